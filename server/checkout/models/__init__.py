@@ -1,0 +1,26 @@
+from checkout.models.checklists import (
+    ChecklistItemTemplate,
+    ChecklistItemType,
+    ChecklistResponse,
+    ChecklistTemplate,
+    InstallAction,
+    InstallReview,
+)
+from checkout.models.controllers import MAX_DEVICE_INSTANCE, Controller, InstallStatus
+from checkout.models.points import CheckStatus, ObjectType, Point, PointCheck
+
+__all__ = [
+    "MAX_DEVICE_INSTANCE",
+    "CheckStatus",
+    "ChecklistItemTemplate",
+    "ChecklistItemType",
+    "ChecklistResponse",
+    "ChecklistTemplate",
+    "Controller",
+    "InstallAction",
+    "InstallReview",
+    "InstallStatus",
+    "ObjectType",
+    "Point",
+    "PointCheck",
+]

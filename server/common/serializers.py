@@ -1,0 +1,32 @@
+from typing import Any
+
+from rest_framework import serializers
+
+
+def to_camel_case(name: str) -> str:
+    first_word, *other_words = name.split("_")
+    return first_word + "".join(word.capitalize() for word in other_words)
+
+
+class CamelCaseSerializer(serializers.Serializer[Any]):
+    """Declares snake_case fields and uses camelCase names in JSON. Keys inside values are unchanged."""
+
+    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+        fields = {}
+        for name, field in super().get_fields().items():
+            json_name = to_camel_case(name)
+            if json_name != name and field.source is None:
+                field.source = name
+            fields[json_name] = field
+        return fields
+
+
+class OptionalTextField(serializers.CharField):
+    """Text that may be omitted or null."""
+
+    def __init__(self, *, max_length: int) -> None:
+        super().__init__(max_length=max_length, required=False, allow_null=True)
+
+
+class ErrorSerializer(CamelCaseSerializer):
+    detail = serializers.CharField()

@@ -1,0 +1,19 @@
+from allauth.account.decorators import secure_admin_login
+from django.contrib import admin
+from django.urls import include, path
+
+from accounts.views import authorize_and_end_session
+from common.views import HealthView
+
+admin.site.site_header = "Ringout administration"
+admin.site.login = secure_admin_login(admin.site.login)  # type: ignore[method-assign]
+
+urlpatterns = [
+    path("admin/", admin.site.urls),
+    path("accounts/", include("allauth.urls")),
+    path("identity/o/authorize", authorize_and_end_session),
+    path("", include("allauth.idp.urls")),
+    path("api/health", HealthView.as_view()),
+    path("api/", include("accounts.urls")),
+    path("api/", include("sync.urls")),
+]

@@ -1,0 +1,1635 @@
+openapi: 3.1.0
+info:
+  title: Ringout API
+  version: '1'
+paths:
+  /api/health:
+    get:
+      operationId: getHealth
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+  /api/session:
+    post:
+      operationId: createSession
+      description: Exchanges the sign-in service's access token for a session.
+      tags:
+      - session
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/session/refresh:
+    post:
+      operationId: refreshSession
+      tags:
+      - session
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshSessionRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/sync:
+    get:
+      operationId: pullChanges
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: The cursor of the previous reply.
+      tags:
+      - sync
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PullResponse'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: pushOperations
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushResponse'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+components:
+  schemas:
+    Account:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+        canCreateProjects:
+          type: boolean
+      required:
+      - canCreateProjects
+      - displayName
+      - email
+      - id
+    ChecklistItemTemplateRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        templateId:
+          type: string
+          format: uuid
+        order:
+          type: integer
+        label:
+          type: string
+        type:
+          enum:
+          - check
+          - text
+          - number
+          - photo
+          type: string
+          x-spec-enum-id: 01ddd956fa00d1ee
+        unit:
+          type:
+          - string
+          - 'null'
+        isRequired:
+          type: boolean
+        instructions:
+          type:
+          - string
+          - 'null'
+        minValue:
+          type:
+          - number
+          - 'null'
+          format: double
+        maxValue:
+          type:
+          - number
+          - 'null'
+          format: double
+        documentId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        documentPage:
+          type:
+          - integer
+          - 'null'
+      required:
+      - documentId
+      - documentPage
+      - id
+      - instructions
+      - isRequired
+      - label
+      - maxValue
+      - minValue
+      - order
+      - projectId
+      - templateId
+      - type
+      - unit
+    ChecklistResponseRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        controllerId:
+          type: string
+          format: uuid
+        itemTemplateId:
+          type: string
+          format: uuid
+        value:
+          type:
+          - string
+          - 'null'
+        note:
+          type:
+          - string
+          - 'null'
+        hasProblem:
+          type: boolean
+        answeredById:
+          type: string
+          format: uuid
+        answeredAt:
+          type: string
+          format: date-time
+      required:
+      - answeredAt
+      - answeredById
+      - controllerId
+      - hasProblem
+      - id
+      - itemTemplateId
+      - note
+      - projectId
+      - value
+    ChecklistTemplateRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+      - projectId
+    ControllerConfigurationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        externalId:
+          type: string
+          minLength: 1
+          maxLength: 255
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
+        deviceInstance:
+          type: integer
+          maximum: 4194302
+          minimum: 0
+        model:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 120
+        networkNumber:
+          type:
+          - integer
+          - 'null'
+          maximum: 65534
+          minimum: 0
+        ipAddress:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        macAddress:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        floor:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        location:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 255
+        labelCode:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 120
+        equipmentType:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 120
+      required:
+      - deviceInstance
+      - externalId
+      - id
+      - name
+    ControllerRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        externalId:
+          type: string
+        name:
+          type: string
+        model:
+          type:
+          - string
+          - 'null'
+        deviceInstance:
+          type: integer
+        networkNumber:
+          type:
+          - integer
+          - 'null'
+        ipAddress:
+          type:
+          - string
+          - 'null'
+        macAddress:
+          type:
+          - string
+          - 'null'
+        floor:
+          type:
+          - string
+          - 'null'
+        location:
+          type:
+          - string
+          - 'null'
+        labelCode:
+          type:
+          - string
+          - 'null'
+        equipmentType:
+          type:
+          - string
+          - 'null'
+        notes:
+          type:
+          - string
+          - 'null'
+        checklistTemplateId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        assigneeId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        dueDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        installStatus:
+          enum:
+          - not_started
+          - in_progress
+          - submitted
+          - approved
+          type: string
+          x-spec-enum-id: faad49e5a54782b0
+        isReturned:
+          type: boolean
+        statusOperationId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - assigneeId
+      - checklistTemplateId
+      - deviceInstance
+      - dueDate
+      - equipmentType
+      - externalId
+      - floor
+      - id
+      - installStatus
+      - ipAddress
+      - isReturned
+      - labelCode
+      - location
+      - macAddress
+      - model
+      - name
+      - networkNumber
+      - notes
+      - projectId
+      - statusOperationId
+      - updatedAt
+    CreateControllersOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - controllers.create
+          type: string
+          x-spec-enum-id: cb11bc76e9ed76cc
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/CreateControllersRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    CreateControllersRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ControllerConfigurationRequest'
+          maxItems: 500
+      required:
+      - rows
+    CreatePointCheckRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        pointId:
+          type: string
+          format: uuid
+        baseOperationId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        checkStatus:
+          enum:
+          - pass
+          - fail
+          - na
+          type: string
+          x-spec-enum-id: a4ade91e375a128c
+        observedValue:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 120
+        liveValue:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 120
+        naReason:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 500
+        note:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 2000
+        tolerance:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 100
+        steps:
+          type:
+          - array
+          - 'null'
+          items:
+            $ref: '#/components/schemas/StrokeStepRequest'
+          maxItems: 300
+        defect:
+          $ref: '#/components/schemas/DefectRequest'
+      required:
+      - baseOperationId
+      - checkStatus
+      - pointId
+    CreatePointChecksOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - pointChecks.create
+          type: string
+          x-spec-enum-id: f0830de6104012f7
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/CreatePointCheckRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    CreatePointsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - points.create
+          type: string
+          x-spec-enum-id: ac6edd4389fea1ac
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/CreatePointsRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    CreatePointsRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/PointConfigurationRequest'
+          maxItems: 500
+      required:
+      - rows
+    CreateProjectRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        siteName:
+          type: string
+          maxLength: 120
+      required:
+      - name
+      - siteName
+    CreateProjectsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - projects.create
+          type: string
+          x-spec-enum-id: 3d71b10b6c3fe8d6
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/CreateProjectRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    DefectRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 140
+        description:
+          type: string
+          maxLength: 4000
+        isCreatedOnDevice:
+          type: boolean
+      required:
+      - description
+      - isCreatedOnDevice
+      - title
+    Deletion:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        table:
+          enum:
+          - checklistItemTemplates
+          - checklistResponses
+          - checklistTemplates
+          - controllers
+          - installReviews
+          - photos
+          - pointChecks
+          - points
+          - projectMembers
+          - projects
+          - punchComments
+          - punchItems
+          - punchStatusChanges
+          type: string
+          x-spec-enum-id: 8a7fbebc5343ebfb
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - table
+    Error:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        detail:
+          type: string
+      required:
+      - detail
+    InstallReviewRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        controllerId:
+          type: string
+          format: uuid
+        action:
+          enum:
+          - submit
+          - approve
+          - reject
+          - reopen
+          type: string
+          x-spec-enum-id: 857c38a79760d5a7
+        comment:
+          type:
+          - string
+          - 'null'
+        authorId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - action
+      - authorId
+      - comment
+      - controllerId
+      - createdAt
+      - id
+      - projectId
+    OperationRequest:
+      oneOf:
+      - $ref: '#/components/schemas/CreateControllersOperationRequest'
+      - $ref: '#/components/schemas/CreatePointChecksOperationRequest'
+      - $ref: '#/components/schemas/CreatePointsOperationRequest'
+      - $ref: '#/components/schemas/CreateProjectsOperationRequest'
+      discriminator:
+        propertyName: kind
+        mapping:
+          controllers.create: '#/components/schemas/CreateControllersOperationRequest'
+          pointChecks.create: '#/components/schemas/CreatePointChecksOperationRequest'
+          points.create: '#/components/schemas/CreatePointsOperationRequest'
+          projects.create: '#/components/schemas/CreateProjectsOperationRequest'
+    OperationResult:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        outcome:
+          enum:
+          - applied
+          - conflict
+          - rejected
+          - deferred
+          type: string
+          x-spec-enum-id: 2d3d29d405add2cb
+        error:
+          type:
+          - string
+          - 'null'
+        conflict:
+          oneOf:
+          - $ref: '#/components/schemas/StatusConflict'
+          - type: 'null'
+      required:
+      - conflict
+      - error
+      - id
+      - outcome
+    PhotoRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        ownerType:
+          enum:
+          - punch
+          - checklist
+          - controller
+          type: string
+          x-spec-enum-id: b6e9906472ac7292
+        ownerId:
+          type: string
+          format: uuid
+        takenById:
+          type: string
+          format: uuid
+        takenAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - ownerId
+      - ownerType
+      - projectId
+      - takenAt
+      - takenById
+    PointCheckRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        steps:
+          type:
+          - array
+          - 'null'
+          items:
+            $ref: '#/components/schemas/StrokeStep'
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        pointId:
+          type: string
+          format: uuid
+        baseOperationId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        checkStatus:
+          enum:
+          - unchecked
+          - pass
+          - fail
+          - na
+          type: string
+          x-spec-enum-id: 8420d80f5830667d
+        observedValue:
+          type:
+          - string
+          - 'null'
+        liveValue:
+          type:
+          - string
+          - 'null'
+        naReason:
+          type:
+          - string
+          - 'null'
+        note:
+          type:
+          - string
+          - 'null'
+        tolerance:
+          type:
+          - string
+          - 'null'
+        isApplied:
+          type: boolean
+        checkedById:
+          type: string
+          format: uuid
+        checkedAt:
+          type: string
+          format: date-time
+      required:
+      - baseOperationId
+      - checkStatus
+      - checkedAt
+      - checkedById
+      - id
+      - isApplied
+      - liveValue
+      - naReason
+      - note
+      - observedValue
+      - pointId
+      - projectId
+      - steps
+      - tolerance
+    PointConfigurationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        controllerId:
+          type: string
+          format: uuid
+        externalId:
+          type: string
+          minLength: 1
+          maxLength: 255
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
+        objectType:
+          enum:
+          - AI
+          - AO
+          - AV
+          - BI
+          - BO
+          - BV
+          - MSI
+          - MSO
+          - MSV
+          type: string
+          x-spec-enum-id: 5c691d520ab68d71
+        objectInstance:
+          type: integer
+          maximum: 4194302
+          minimum: 0
+        description:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 500
+        units:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        expectedValue:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 120
+        terminal:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        signalType:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 120
+        stateTexts:
+          type:
+          - array
+          - 'null'
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 256
+        tolerance:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 32
+        isProtected:
+          type: boolean
+      required:
+      - controllerId
+      - externalId
+      - id
+      - name
+      - objectInstance
+      - objectType
+    PointRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        stateTexts:
+          type:
+          - array
+          - 'null'
+          items:
+            type: string
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        controllerId:
+          type: string
+          format: uuid
+        externalId:
+          type: string
+        name:
+          type: string
+        objectType:
+          enum:
+          - AI
+          - AO
+          - AV
+          - BI
+          - BO
+          - BV
+          - MSI
+          - MSO
+          - MSV
+          type: string
+          x-spec-enum-id: 5c691d520ab68d71
+        objectInstance:
+          type: integer
+        description:
+          type:
+          - string
+          - 'null'
+        units:
+          type:
+          - string
+          - 'null'
+        expectedValue:
+          type:
+          - string
+          - 'null'
+        terminal:
+          type:
+          - string
+          - 'null'
+        signalType:
+          type:
+          - string
+          - 'null'
+        tolerance:
+          type:
+          - string
+          - 'null'
+        isProtected:
+          type: boolean
+        checkStatus:
+          enum:
+          - unchecked
+          - pass
+          - fail
+          - na
+          type: string
+          x-spec-enum-id: 8420d80f5830667d
+        observedValue:
+          type:
+          - string
+          - 'null'
+        liveValue:
+          type:
+          - string
+          - 'null'
+        naReason:
+          type:
+          - string
+          - 'null'
+        checkedById:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        checkedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        statusOperationId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - checkStatus
+      - checkedAt
+      - checkedById
+      - controllerId
+      - description
+      - expectedValue
+      - externalId
+      - id
+      - isProtected
+      - liveValue
+      - naReason
+      - name
+      - objectInstance
+      - objectType
+      - observedValue
+      - projectId
+      - signalType
+      - stateTexts
+      - statusOperationId
+      - terminal
+      - tolerance
+      - units
+    ProjectMemberRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        displayName:
+          type: string
+        email:
+          type: string
+        isRemoved:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - technician
+          - lead
+          - manager
+          type: string
+          x-spec-enum-id: d30c10a97db06c1e
+      required:
+      - displayName
+      - email
+      - id
+      - isRemoved
+      - projectId
+      - role
+      - userId
+    ProjectRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        tolerances:
+          type: object
+          additionalProperties:
+            type: string
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        siteName:
+          type: string
+        status:
+          enum:
+          - active
+          - closed
+          type: string
+          x-spec-enum-id: 14be02fabf702786
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        bacnetPort:
+          type: integer
+        bbmdAddress:
+          type:
+          - string
+          - 'null'
+      required:
+      - bacnetPort
+      - bbmdAddress
+      - createdAt
+      - id
+      - name
+      - siteName
+      - status
+      - tolerances
+      - updatedAt
+    PullResponse:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        serverTime:
+          type: string
+          format: date-time
+        account:
+          $ref: '#/components/schemas/Account'
+        projectIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        revokedProjectIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        rows:
+          $ref: '#/components/schemas/PulledRows'
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+      required:
+      - account
+      - cursor
+      - deletions
+      - hasMore
+      - projectIds
+      - revokedProjectIds
+      - rows
+      - serverTime
+    PulledRows:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        checklistItemTemplates:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItemTemplateRow'
+        checklistResponses:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistResponseRow'
+        checklistTemplates:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistTemplateRow'
+        controllers:
+          type: array
+          items:
+            $ref: '#/components/schemas/ControllerRow'
+        installReviews:
+          type: array
+          items:
+            $ref: '#/components/schemas/InstallReviewRow'
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/PhotoRow'
+        pointChecks:
+          type: array
+          items:
+            $ref: '#/components/schemas/PointCheckRow'
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/PointRow'
+        projectMembers:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectMemberRow'
+        projects:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectRow'
+        punchComments:
+          type: array
+          items:
+            $ref: '#/components/schemas/PunchCommentRow'
+        punchItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/PunchItemRow'
+        punchStatusChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/PunchStatusChangeRow'
+    PunchCommentRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        punchItemId:
+          type: string
+          format: uuid
+        text:
+          type: string
+        authorId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authorId
+      - createdAt
+      - id
+      - projectId
+      - punchItemId
+      - text
+    PunchItemRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        controllerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        pointId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        checklistResponseId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        title:
+          type: string
+        description:
+          type: string
+        priority:
+          enum:
+          - low
+          - medium
+          - high
+          - critical
+          type: string
+          x-spec-enum-id: e88e28221543c897
+        trade:
+          type:
+          - string
+          - 'null'
+        assigneeId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        dueDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        source:
+          enum:
+          - manual
+          - point_fail
+          - checklist_fail
+          type: string
+          x-spec-enum-id: 5637baf1aa836d45
+        status:
+          enum:
+          - open
+          - in_progress
+          - resolved
+          - closed
+          - reopened
+          type: string
+          x-spec-enum-id: 005b771f0701811e
+        statusOperationId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        createdById:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - assigneeId
+      - checklistResponseId
+      - controllerId
+      - createdAt
+      - createdById
+      - description
+      - dueDate
+      - id
+      - number
+      - pointId
+      - priority
+      - projectId
+      - source
+      - status
+      - statusOperationId
+      - title
+      - trade
+    PunchStatusChangeRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        punchItemId:
+          type: string
+          format: uuid
+        fromStatus:
+          enum:
+          - open
+          - in_progress
+          - resolved
+          - closed
+          - reopened
+          type: string
+          x-spec-enum-id: 005b771f0701811e
+        toStatus:
+          enum:
+          - open
+          - in_progress
+          - resolved
+          - closed
+          - reopened
+          type: string
+          x-spec-enum-id: 005b771f0701811e
+        isAutomatic:
+          type: boolean
+        authorId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authorId
+      - createdAt
+      - fromStatus
+      - id
+      - isAutomatic
+      - projectId
+      - punchItemId
+      - toStatus
+    PushRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        operations:
+          type: array
+          items:
+            $ref: '#/components/schemas/OperationRequest'
+      required:
+      - operations
+    PushResponse:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OperationResult'
+      required:
+      - results
+    RefreshSessionRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+      required:
+      - refreshToken
+    Session:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        account:
+          $ref: '#/components/schemas/Account'
+      required:
+      - accessToken
+      - account
+      - refreshToken
+    StatusConflict:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        serverStatus:
+          type: string
+        changedById:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - changedById
+      - serverStatus
+    StrokeStep:
+      type: object
+      description: Stored as JSON and pulled unchanged, so its names are already camelCase.
+      properties:
+        label:
+          type: string
+          maxLength: 120
+        liveValue:
+          type:
+          - string
+          - 'null'
+          maxLength: 120
+        isConfirmed:
+          type: boolean
+      required:
+      - isConfirmed
+      - label
+      - liveValue
+    StrokeStepRequest:
+      type: object
+      description: Stored as JSON and pulled unchanged, so its names are already camelCase.
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 120
+        liveValue:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 120
+        isConfirmed:
+          type: boolean
+      required:
+      - isConfirmed
+      - label
+      - liveValue
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -1,0 +1,65 @@
+from dataclasses import dataclass, field
+from typing import Any
+from uuid import UUID
+
+from accounts.models import User
+from common.database import open_consistent_read
+from common.serializers import to_camel_case
+from projects.models import Project
+from projects.selectors import list_member_projects
+from sync.registry import SYNCED_TABLES
+
+# A page is filled in windows of this many versions, so it holds fewer than twice this many rows.
+PAGE_ROW_COUNT = 4000
+
+
+@dataclass
+class PullPage:
+    versions: dict[UUID, int]
+    revoked_project_ids: list[UUID]
+    has_more: bool = False
+    row_count: int = 0
+    rows: dict[str, list[dict[str, Any]]] = field(default_factory=dict)
+    deletions: list[dict[str, Any]] = field(default_factory=list)
+
+
+def get_pull_page(*, user: User, known_versions: dict[UUID, int]) -> PullPage:
+    """Return the next rows after `known_versions`. The last page completes one consistent snapshot."""
+    with open_consistent_read():
+        latest_versions = dict(
+            list_member_projects(user=user).order_by("id").values_list("id", "latest_version")
+        )
+        page = PullPage(
+            versions={project_id: known_versions.get(project_id, 0) for project_id in latest_versions},
+            revoked_project_ids=[
+                project_id for project_id in known_versions if project_id not in latest_versions
+            ],
+        )
+        for project_id, latest_version in latest_versions.items():
+            while page.versions[project_id] < latest_version:
+                if page.row_count >= PAGE_ROW_COUNT:
+                    page.has_more = True
+                    return page
+                last_version = min(page.versions[project_id] + PAGE_ROW_COUNT, latest_version)
+                _add_version_window(page, user=user, project_id=project_id, last_version=last_version)
+        return page
+
+
+def _add_version_window(page: PullPage, *, user: User, project_id: UUID, last_version: int) -> None:
+    for table_name, table in SYNCED_TABLES.items():
+        filters: dict[str, Any] = {
+            "id" if table.model is Project else "project_id": project_id,
+            "version__gt": page.versions[project_id],
+            "version__lte": last_version,
+        }
+        if table.owner_field:
+            filters[table.owner_field] = user
+        records = table.model.with_deleted.filter(**filters).annotate(**table.annotations)
+        json_names = [to_camel_case(name) for name in table.column_names]
+        for is_deleted, *values in records.values_list("is_deleted", *table.column_names):
+            page.row_count += 1
+            if is_deleted and not table.has_tombstone_rows:
+                page.deletions.append({"table": table_name, "id": values[0]})
+            else:
+                page.rows.setdefault(table_name, []).append(dict(zip(json_names, values, strict=True)))
+    page.versions[project_id] = last_version

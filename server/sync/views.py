@@ -1,0 +1,72 @@
+from django.core.exceptions import ValidationError
+from django.utils import timezone
+from django.utils.decorators import method_decorator
+from django.views.decorators.cache import never_cache
+from django.views.decorators.gzip import gzip_page
+from drf_spectacular.utils import OpenApiParameter, extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from accounts.authentication import get_request_user
+from accounts.serializers import AccountSerializer
+from common.serializers import ErrorSerializer
+from sync.cursor import decode_cursor, encode_cursor
+from sync.selectors import get_pull_page
+from sync.serializers import (
+    OperationResultSerializer,
+    PullResponseSerializer,
+    PushResponseSerializer,
+    PushSerializer,
+)
+from sync.services import push_operations
+
+MAX_PUSH_BYTES = 2 * 1024 * 1024
+MAX_PUSH_OPERATION_COUNT = 500
+
+
+@method_decorator([never_cache, gzip_page], name="dispatch")
+class SyncView(APIView):
+    @extend_schema(
+        operation_id="pullChanges",
+        parameters=[OpenApiParameter("since", str, description="The cursor of the previous reply.")],
+        responses={200: PullResponseSerializer, 400: ErrorSerializer, 401: ErrorSerializer},
+    )
+    def get(self, request: Request) -> Response:
+        user = get_request_user(request)
+        cursor = request.query_params.get("since")
+        page = get_pull_page(user=user, known_versions=decode_cursor(cursor) if cursor else {})
+        # Rows are already in their JSON shape; PullResponseSerializer would only copy them, slowly.
+        return Response(
+            {
+                "cursor": encode_cursor(page.versions),
+                "hasMore": page.has_more,
+                "serverTime": timezone.now(),
+                "account": AccountSerializer(user).data,
+                "projectIds": list(page.versions),
+                "revokedProjectIds": page.revoked_project_ids,
+                "rows": page.rows,
+                "deletions": page.deletions,
+            }
+        )
+
+    @extend_schema(
+        operation_id="pushOperations",
+        request=PushSerializer,
+        responses={
+            200: PushResponseSerializer,
+            400: ErrorSerializer,
+            401: ErrorSerializer,
+            413: ErrorSerializer,
+        },
+    )
+    def post(self, request: Request) -> Response:
+        if int(request.headers.get("Content-Length") or 0) > MAX_PUSH_BYTES:
+            return Response({"detail": f"The request body exceeds {MAX_PUSH_BYTES} bytes."}, status=413)
+        raw_operations = request.data.get("operations") if isinstance(request.data, dict) else None
+        if not isinstance(raw_operations, list):
+            raise ValidationError("operations must be a list.")
+        if len(raw_operations) > MAX_PUSH_OPERATION_COUNT:
+            return Response({"detail": f"operations exceeds {MAX_PUSH_OPERATION_COUNT} items."}, status=413)
+        results = push_operations(user=get_request_user(request), raw_operations=raw_operations)
+        return Response({"results": OperationResultSerializer(results, many=True).data})

@@ -1,0 +1,13 @@
+const isTest = process.env.NODE_ENV === 'test';
+
+module.exports = {
+  // NativeWind only adds styles, which Jest does not render.
+  presets: ['module:@react-native/babel-preset', ...(isTest ? [] : ['nativewind/babel'])],
+  plugins: [
+    ['module-resolver', { cwd: __dirname, alias: { '@': './src' } }],
+    // Bundles the SQL files in drizzle/.
+    ['inline-import', { extensions: ['.sql'] }],
+    // zod uses `export * as`, which React Native's preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+  ],
+};

@@ -1,0 +1,10 @@
+#!/usr/bin/env bash
+# Rewrites every generated file from its source.
+set -euo pipefail
+cd "$(dirname "$0")/../.."
+
+uv run --directory server python manage.py spectacular --settings config.tests.settings \
+  --validate --fail-on-warn --file openapi.yaml
+npx openapi-typescript server/openapi.yaml --default-non-nullable false \
+  --output src/shared/api/generated/schema.ts
+npx drizzle-kit generate

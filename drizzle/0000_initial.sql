@@ -1,0 +1,195 @@
+CREATE TABLE `checklist_item_templates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`template_id` text NOT NULL,
+	`order` integer NOT NULL,
+	`label` text NOT NULL,
+	`type` text NOT NULL,
+	`unit` text,
+	`is_required` integer DEFAULT true NOT NULL,
+	`instructions` text,
+	`min_value` real,
+	`max_value` real,
+	`document_id` text,
+	`document_page` integer
+);
+--> statement-breakpoint
+CREATE TABLE `checklist_responses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`controller_id` text NOT NULL,
+	`item_template_id` text NOT NULL,
+	`value` text,
+	`note` text,
+	`has_problem` integer DEFAULT false NOT NULL,
+	`answered_by_id` text NOT NULL,
+	`answered_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `checklist_responses_controller` ON `checklist_responses` (`controller_id`);--> statement-breakpoint
+CREATE TABLE `checklist_templates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`name` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `install_reviews` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`controller_id` text NOT NULL,
+	`action` text NOT NULL,
+	`comment` text,
+	`author_id` text NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `install_reviews_controller` ON `install_reviews` (`controller_id`);--> statement-breakpoint
+CREATE TABLE `controllers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`external_id` text NOT NULL,
+	`name` text NOT NULL,
+	`model` text,
+	`device_instance` integer NOT NULL,
+	`network_number` integer,
+	`ip_address` text,
+	`mac_address` text,
+	`floor` text,
+	`location` text,
+	`label_code` text,
+	`equipment_type` text,
+	`notes` text,
+	`checklist_template_id` text,
+	`assignee_id` text,
+	`due_date` text,
+	`install_status` text DEFAULT 'not_started' NOT NULL,
+	`is_returned` integer DEFAULT false NOT NULL,
+	`status_operation_id` text,
+	`updated_at` text
+);
+--> statement-breakpoint
+CREATE INDEX `controllers_project` ON `controllers` (`project_id`,`device_instance`);--> statement-breakpoint
+CREATE TABLE `photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`owner_type` text NOT NULL,
+	`owner_id` text NOT NULL,
+	`taken_by_id` text NOT NULL,
+	`taken_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `photos_owner` ON `photos` (`owner_id`);--> statement-breakpoint
+CREATE TABLE `point_checks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`point_id` text NOT NULL,
+	`base_operation_id` text,
+	`check_status` text NOT NULL,
+	`observed_value` text,
+	`live_value` text,
+	`na_reason` text,
+	`note` text,
+	`tolerance` text,
+	`steps` text,
+	`is_applied` integer DEFAULT true NOT NULL,
+	`checked_by_id` text NOT NULL,
+	`checked_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `point_checks_point` ON `point_checks` (`point_id`);--> statement-breakpoint
+CREATE INDEX `point_checks_checker` ON `point_checks` (`project_id`,`checked_by_id`,`checked_at`);--> statement-breakpoint
+CREATE TABLE `points` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`controller_id` text NOT NULL,
+	`external_id` text NOT NULL,
+	`name` text NOT NULL,
+	`object_type` text NOT NULL,
+	`object_instance` integer NOT NULL,
+	`description` text,
+	`units` text,
+	`expected_value` text,
+	`terminal` text,
+	`signal_type` text,
+	`state_texts` text,
+	`tolerance` text,
+	`is_protected` integer DEFAULT false NOT NULL,
+	`check_status` text DEFAULT 'unchecked' NOT NULL,
+	`observed_value` text,
+	`live_value` text,
+	`na_reason` text,
+	`checked_by_id` text,
+	`checked_at` text,
+	`status_operation_id` text
+);
+--> statement-breakpoint
+CREATE INDEX `points_controller` ON `points` (`controller_id`);--> statement-breakpoint
+CREATE INDEX `points_progress` ON `points` (`project_id`,`controller_id`,`check_status`);--> statement-breakpoint
+CREATE TABLE `project_members` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`role` text NOT NULL,
+	`display_name` text NOT NULL,
+	`email` text NOT NULL,
+	`is_removed` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `project_members_project` ON `project_members` (`project_id`,`user_id`);--> statement-breakpoint
+CREATE TABLE `projects` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`site_name` text NOT NULL,
+	`status` text DEFAULT 'active' NOT NULL,
+	`bacnet_port` integer DEFAULT 47808 NOT NULL,
+	`bbmd_address` text,
+	`tolerances` text DEFAULT '{}' NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text
+);
+--> statement-breakpoint
+CREATE TABLE `punch_comments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`punch_item_id` text NOT NULL,
+	`text` text NOT NULL,
+	`author_id` text NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `punch_comments_item` ON `punch_comments` (`punch_item_id`);--> statement-breakpoint
+CREATE TABLE `punch_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`number` integer,
+	`controller_id` text,
+	`point_id` text,
+	`checklist_response_id` text,
+	`title` text NOT NULL,
+	`description` text DEFAULT '' NOT NULL,
+	`priority` text DEFAULT 'medium' NOT NULL,
+	`trade` text,
+	`assignee_id` text,
+	`due_date` text,
+	`source` text DEFAULT 'manual' NOT NULL,
+	`status` text DEFAULT 'open' NOT NULL,
+	`status_operation_id` text,
+	`created_by_id` text NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `punch_items_project` ON `punch_items` (`project_id`,`status`);--> statement-breakpoint
+CREATE INDEX `punch_items_controller` ON `punch_items` (`controller_id`);--> statement-breakpoint
+CREATE INDEX `punch_items_point` ON `punch_items` (`point_id`);--> statement-breakpoint
+CREATE TABLE `punch_status_changes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`punch_item_id` text NOT NULL,
+	`from_status` text NOT NULL,
+	`to_status` text NOT NULL,
+	`is_automatic` integer DEFAULT false NOT NULL,
+	`author_id` text NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `punch_status_changes_item` ON `punch_status_changes` (`punch_item_id`);

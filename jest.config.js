@@ -1,0 +1,19 @@
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'lucide-react-native',
+  'nativewind',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/tests/**/*.test.ts?(x)'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  testTimeout: 30_000,
+};

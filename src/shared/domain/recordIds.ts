@@ -1,0 +1,16 @@
+/** IDs derived from content, so that two offline devices that add the same item make one record. */
+import { v5 as uuidV5 } from 'uuid';
+
+import { formatObjectIdentifier, type ObjectIdentifier } from './objectTypes';
+
+export function deriveControllerId(projectId: string, deviceInstance: number): string {
+  return uuidV5(`controller:${deviceInstance}`, projectId);
+}
+
+export function derivePointId(controllerId: string, object: ObjectIdentifier): string {
+  return uuidV5(`point:${formatObjectIdentifier(object)}`, controllerId);
+}
+
+export function deriveMemberId(projectId: string, userId: string): string {
+  return uuidV5(`member:${userId}`, projectId);
+}

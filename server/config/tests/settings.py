@@ -9,9 +9,10 @@ os.environ.setdefault("REDIS_URL", "redis://127.0.0.1:6379/0")
 os.environ["REDIS_KEY_PREFIX"] = f"ringout-test-{os.getpid()}"
 
 from config.settings import *  # noqa: F403
-from config.settings import DATABASES
+from config.settings import DATABASES, STORAGES
 
 DATABASES["default"]["TEST"] = {"NAME": f"ringout_test_{os.getpid()}"}
+STORAGES["default"] = {"BACKEND": "django.core.files.storage.InMemoryStorage"}
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 SECURE_SSL_REDIRECT = False
 WHITENOISE_AUTOREFRESH = True

@@ -715,6 +715,206 @@ components:
       - prerequisiteIds
       - projectId
       - recordId
+    CreatePunchCommentRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        punchItemId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - punchItemId
+      - text
+    CreatePunchCommentsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - punchComments.create
+          type: string
+          x-spec-enum-id: 13bb46a43c970d9c
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/CreatePunchCommentRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    CreatePunchItemRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 140
+        description:
+          type: string
+          maxLength: 4000
+        priority:
+          enum:
+          - low
+          - medium
+          - high
+          - critical
+          type: string
+          x-spec-enum-id: e88e28221543c897
+        trade:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        assigneeId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        dueDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        controllerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        pointId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - title
+    CreatePunchItemsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - punchItems.create
+          type: string
+          x-spec-enum-id: be053e02f3f29e7b
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/CreatePunchItemRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    CreatePunchStatusChangeRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        punchItemId:
+          type: string
+          format: uuid
+        baseOperationId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        toStatus:
+          enum:
+          - open
+          - in_progress
+          - resolved
+          - closed
+          - reopened
+          type: string
+          x-spec-enum-id: 005b771f0701811e
+      required:
+      - baseOperationId
+      - punchItemId
+      - toStatus
+    CreatePunchStatusChangesOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - punchStatusChanges.create
+          type: string
+          x-spec-enum-id: 2c0dd189276fae99
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/CreatePunchStatusChangeRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
     DefectRequest:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -816,6 +1016,10 @@ components:
       - $ref: '#/components/schemas/CreatePointChecksOperationRequest'
       - $ref: '#/components/schemas/CreatePointsOperationRequest'
       - $ref: '#/components/schemas/CreateProjectsOperationRequest'
+      - $ref: '#/components/schemas/CreatePunchCommentsOperationRequest'
+      - $ref: '#/components/schemas/CreatePunchItemsOperationRequest'
+      - $ref: '#/components/schemas/UpdatePunchItemsOperationRequest'
+      - $ref: '#/components/schemas/CreatePunchStatusChangesOperationRequest'
       discriminator:
         propertyName: kind
         mapping:
@@ -823,6 +1027,10 @@ components:
           pointChecks.create: '#/components/schemas/CreatePointChecksOperationRequest'
           points.create: '#/components/schemas/CreatePointsOperationRequest'
           projects.create: '#/components/schemas/CreateProjectsOperationRequest'
+          punchComments.create: '#/components/schemas/CreatePunchCommentsOperationRequest'
+          punchItems.create: '#/components/schemas/CreatePunchItemsOperationRequest'
+          punchItems.update: '#/components/schemas/UpdatePunchItemsOperationRequest'
+          punchStatusChanges.create: '#/components/schemas/CreatePunchStatusChangesOperationRequest'
     OperationResult:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -1628,6 +1836,89 @@ components:
       - isConfirmed
       - label
       - liveValue
+    UpdatePunchItemRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 140
+        description:
+          type: string
+          maxLength: 4000
+        priority:
+          enum:
+          - low
+          - medium
+          - high
+          - critical
+          type: string
+          x-spec-enum-id: e88e28221543c897
+        trade:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        assigneeId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        dueDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        controllerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        pointId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+    UpdatePunchItemsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - punchItems.update
+          type: string
+          x-spec-enum-id: bb1b02c133107945
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/UpdatePunchItemRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
   securitySchemes:
     jwtAuth:
       type: http

@@ -4,6 +4,11 @@ from accounts.models import User
 from checkout.models import ChecklistResponse, Controller, Point
 from projects.models import ProjectRecord
 
+MAX_TITLE_LENGTH = 140
+MAX_DESCRIPTION_LENGTH = 4000
+MAX_TRADE_LENGTH = 64
+MAX_COMMENT_LENGTH = 2000
+
 
 class PunchPriority(models.TextChoices):
     LOW = "low"
@@ -38,10 +43,10 @@ class PunchItem(ProjectRecord):
     checklist_response = models.ForeignKey(
         ChecklistResponse, on_delete=models.CASCADE, null=True, related_name="punch_items"
     )
-    title = models.CharField(max_length=140)
+    title = models.CharField(max_length=MAX_TITLE_LENGTH)
     description = models.TextField(blank=True)
     priority = models.CharField(max_length=10, choices=PunchPriority, default=PunchPriority.MEDIUM)
-    trade = models.CharField(max_length=64, null=True)
+    trade = models.CharField(max_length=MAX_TRADE_LENGTH, null=True)
     assignee = models.ForeignKey(User, on_delete=models.PROTECT, null=True, related_name="+")
     due_date = models.DateField(null=True)
     source = models.CharField(max_length=16, choices=PunchSource, default=PunchSource.MANUAL)

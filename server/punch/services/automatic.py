@@ -3,15 +3,16 @@
 from typing import TypedDict
 from uuid import UUID
 
-from checkout.models import CheckStatus, Point, PointCheck
+from checkout.models import CheckStatus, PointCheck
 from projects.changes import MemberChange
-from punch.models import OPEN_PUNCH_STATUSES, PunchItem, PunchSource, PunchStatus
+from punch.models import PunchItem, PunchSource, PunchStatus
 from punch.rules import derive_automatic_punch_id, get_automatic_punch_action
-from punch.services.records import get_next_punch_number, set_punch_status
+from punch.selectors import find_open_automatic_item
+from punch.services.records import get_next_punch_number, save_as_open, set_punch_status
 
 
 class Defect(TypedDict):
-    """The text of the punch item for a Fail."""
+    """The text of the punch item for a Fail or a checklist problem."""
 
     title: str
     description: str
@@ -20,12 +21,19 @@ class Defect(TypedDict):
 
 
 def track_point_check(change: MemberChange, *, check: PointCheck, defect: Defect | None) -> None:
-    open_item = _find_open_automatic_item(check.point)
+    open_item = find_open_automatic_item(point_id=check.point_id)
     action = get_automatic_punch_action(
         check_status=check.check_status, has_open_automatic_item=open_item is not None
     )
     if open_item and action == "resolve":
-        _set_status(change, item=open_item, status=PunchStatus.RESOLVED, check=check)
+        set_punch_status(
+            change,
+            item=open_item,
+            status=PunchStatus.RESOLVED,
+            operation_id=check.id,
+            changed_at=check.checked_at,
+            is_automatic=True,
+        )
     elif defect and action == "create":
         _ensure_open_item(change, check=check, defect=defect, source=PunchSource.POINT_FAIL)
     elif defect and defect["is_created_on_device"] and open_item and open_item.id != _derive_item_id(check):
@@ -39,12 +47,6 @@ def preserve_overruled_defect(change: MemberChange, *, check: PointCheck, defect
         track_point_check(change, check=check, defect=defect)
     else:
         _ensure_open_item(change, check=check, defect=defect, source=PunchSource.MANUAL)
-
-
-def _find_open_automatic_item(point: Point) -> PunchItem | None:
-    return PunchItem.objects.filter(
-        point=point, source=PunchSource.POINT_FAIL, status__in=OPEN_PUNCH_STATUSES
-    ).first()
 
 
 def _derive_item_id(check: PointCheck) -> UUID:
@@ -67,19 +69,4 @@ def _ensure_open_item(
         created_at=check.checked_at,
     )
     item.source = source
-    item.is_deleted = False
-    if item.status in OPEN_PUNCH_STATUSES:
-        change.save(item)
-    else:
-        _set_status(change, item=item, status=PunchStatus.REOPENED, check=check)
-
-
-def _set_status(change: MemberChange, *, item: PunchItem, status: PunchStatus, check: PointCheck) -> None:
-    set_punch_status(
-        change,
-        item=item,
-        status=status,
-        operation_id=check.id,
-        changed_at=check.checked_at,
-        is_automatic=True,
-    )
+    save_as_open(change, item=item, operation_id=check.id, changed_at=check.checked_at)

@@ -6,7 +6,7 @@ from uuid import UUID
 from django.db.models import Max
 
 from projects.changes import MemberChange, ProjectChange
-from punch.models import PunchItem, PunchStatusChange
+from punch.models import OPEN_PUNCH_STATUSES, PunchItem, PunchStatus, PunchStatusChange
 from punch.rules import derive_status_change_id
 
 
@@ -40,3 +40,19 @@ def set_punch_status(
     item.status = status
     item.status_operation_id = operation_id
     change.save(item)
+
+
+def save_as_open(change: MemberChange, *, item: PunchItem, operation_id: UUID, changed_at: datetime) -> None:
+    """Save the item of a failed check, reopening it if it is resolved or closed."""
+    item.is_deleted = False
+    if item.status in OPEN_PUNCH_STATUSES:
+        change.save(item)
+    else:
+        set_punch_status(
+            change,
+            item=item,
+            status=PunchStatus.REOPENED,
+            operation_id=operation_id,
+            changed_at=changed_at,
+            is_automatic=True,
+        )

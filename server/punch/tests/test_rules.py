@@ -3,7 +3,7 @@ from uuid import UUID
 import pytest
 
 from common.tests.contract import load_contract_cases
-from punch.rules import derive_automatic_punch_id, get_automatic_punch_action
+from punch.rules import derive_automatic_punch_id, get_automatic_punch_action, get_punch_transitions
 
 
 @pytest.mark.parametrize("case", load_contract_cases("automatic-punch-actions"))
@@ -22,3 +22,8 @@ def test_automatic_id_matches_contract(case):
     )
 
     assert str(item_id) == case["expected"]
+
+
+@pytest.mark.parametrize("case", load_contract_cases("punch-transitions"))
+def test_transitions_match_contract(case):
+    assert get_punch_transitions(from_status=case["fromStatus"]) == case["allowed"]

@@ -8,3 +8,5 @@ uv run --directory server python manage.py spectacular --settings config.tests.s
 npx openapi-typescript server/openapi.yaml --default-non-nullable false \
   --output src/shared/api/generated/schema.ts
 npx drizzle-kit generate
+npx tailwindcss --config server/styles/tailwind.config.js --input server/styles/ringout.css \
+  --output server/static/css/ringout.css

@@ -1,0 +1,107 @@
+/* Source of static/css/ringout.css; `npm run generate` builds it. */
+
+@font-face {
+  font-family: Inter;
+  font-weight: 400;
+  font-display: swap;
+  src: url('../fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 500;
+  font-display: swap;
+  src: url('../fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 600;
+  font-display: swap;
+  src: url('../fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 700;
+  font-display: swap;
+  src: url('../fonts/Inter-Bold.ttf');
+}
+@font-face {
+  font-family: 'JetBrains Mono';
+  font-display: swap;
+  src: url('../fonts/JetBrainsMono-Medium.ttf');
+}
+
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+@layer base {
+  body {
+    @apply bg-background text-foreground antialiased;
+    overflow-wrap: break-word;
+  }
+  :focus-visible {
+    @apply outline outline-2 outline-offset-2 outline-primary;
+  }
+  input:where(:not([type='checkbox'], [type='radio'], [type='hidden'])),
+  select,
+  textarea {
+    @apply block min-h-12 w-full min-w-0 rounded-xl border border-input bg-card px-3.5 py-2 text-base text-foreground;
+    @apply focus-visible:outline-offset-0 disabled:bg-muted aria-[invalid=true]:border-destructive;
+  }
+  input::placeholder,
+  textarea::placeholder {
+    @apply text-muted-foreground;
+  }
+  input::file-selector-button {
+    @apply mr-3 rounded-lg border-0 bg-muted px-3 py-1.5 font-semibold text-foreground;
+  }
+  input:is([type='checkbox'], [type='radio']) {
+    @apply size-5 shrink-0 accent-primary-solid;
+  }
+  [class*='icon-['] {
+    @apply inline-block size-[1.15em] shrink-0 bg-current;
+  }
+}
+
+@layer components {
+  .card {
+    @apply min-w-0 rounded-2xl border bg-card p-5;
+  }
+  .link {
+    @apply rounded font-semibold text-primary hover:underline;
+  }
+  .text-link {
+    @apply link inline-flex min-h-12 items-center justify-center gap-1.5 text-sm;
+  }
+  .button {
+    @apply inline-flex min-h-12 cursor-pointer items-center justify-center gap-2 whitespace-nowrap rounded-xl border bg-card px-4 font-semibold;
+    @apply transition hover:bg-muted active:opacity-70 disabled:pointer-events-none disabled:opacity-50;
+  }
+  .button-primary {
+    @apply button border-transparent bg-primary-solid text-solid-foreground hover:bg-primary-solid/90;
+  }
+  .button-destructive {
+    @apply button text-destructive hover:bg-destructive-muted;
+  }
+  .badge {
+    @apply inline-flex items-center gap-1.5 whitespace-nowrap rounded-full px-2.5 py-1 text-xs font-semibold;
+  }
+  .notice {
+    @apply flex items-start gap-2.5 rounded-xl px-4 py-3 text-sm font-medium;
+  }
+  .tone-neutral {
+    @apply bg-muted text-muted-foreground;
+  }
+  .tone-accent {
+    @apply bg-accent text-accent-foreground;
+  }
+  .tone-success {
+    @apply bg-success-muted text-success;
+  }
+  .tone-warning {
+    @apply bg-warning-muted text-warning;
+  }
+  .tone-destructive {
+    @apply bg-destructive-muted text-destructive;
+  }
+}

@@ -1,0 +1,1 @@
+{% include "components/fields.html" with form=attrs.form %}

@@ -1,0 +1,1 @@
+{% extends "card_page.html" %}

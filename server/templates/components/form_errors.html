@@ -1,0 +1,1 @@
+{% for error in form.non_field_errors %}{% include "components/error.html" %}{% endfor %}

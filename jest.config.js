@@ -1,5 +1,6 @@
 const ES_MODULE_PACKAGES = [
   'react-native',
+  '@exodus/bytes',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',

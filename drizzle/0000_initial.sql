@@ -44,6 +44,25 @@ CREATE TABLE `install_reviews` (
 );
 --> statement-breakpoint
 CREATE INDEX `install_reviews_controller` ON `install_reviews` (`controller_id`);--> statement-breakpoint
+CREATE TABLE `command_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`event` text NOT NULL,
+	`previous_record_id` text,
+	`controller_id` text NOT NULL,
+	`object_type` text NOT NULL,
+	`object_instance` integer NOT NULL,
+	`point_name` text NOT NULL,
+	`value` real NOT NULL,
+	`value_text` text NOT NULL,
+	`priority` integer,
+	`original_value` real,
+	`recorded_by_id` text NOT NULL,
+	`recorded_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `command_records_project` ON `command_records` (`project_id`,`event`);--> statement-breakpoint
+CREATE INDEX `command_records_previous` ON `command_records` (`previous_record_id`);--> statement-breakpoint
 CREATE TABLE `controllers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,

@@ -284,6 +284,85 @@ components:
       - id
       - name
       - projectId
+    CommandRecordRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        event:
+          enum:
+          - commanded
+          - released
+          - overwritten
+          - dismissed
+          type: string
+          x-spec-enum-id: e880feda3e013c3d
+        previousRecordId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        controllerId:
+          type: string
+          format: uuid
+        objectType:
+          enum:
+          - AI
+          - AO
+          - AV
+          - BI
+          - BO
+          - BV
+          - MSI
+          - MSO
+          - MSV
+          type: string
+          x-spec-enum-id: 5c691d520ab68d71
+        objectInstance:
+          type: integer
+        pointName:
+          type: string
+        value:
+          type: number
+          format: double
+        valueText:
+          type: string
+        priority:
+          type:
+          - integer
+          - 'null'
+        originalValue:
+          type:
+          - number
+          - 'null'
+          format: double
+        recordedById:
+          type: string
+          format: uuid
+        recordedAt:
+          type: string
+          format: date-time
+      required:
+      - controllerId
+      - event
+      - id
+      - objectInstance
+      - objectType
+      - originalValue
+      - pointName
+      - previousRecordId
+      - priority
+      - projectId
+      - recordedAt
+      - recordedById
+      - value
+      - valueText
     ControllerConfigurationRequest:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -465,6 +544,118 @@ components:
       - projectId
       - statusOperationId
       - updatedAt
+    CreateCommandRecordRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        event:
+          enum:
+          - commanded
+          - released
+          - overwritten
+          - dismissed
+          type: string
+          x-spec-enum-id: e880feda3e013c3d
+        previousRecordId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        controllerId:
+          type: string
+          format: uuid
+        objectType:
+          enum:
+          - AI
+          - AO
+          - AV
+          - BI
+          - BO
+          - BV
+          - MSI
+          - MSO
+          - MSV
+          type: string
+          x-spec-enum-id: 5c691d520ab68d71
+        objectInstance:
+          type: integer
+          maximum: 4194302
+          minimum: 0
+        pointName:
+          type: string
+          minLength: 1
+          maxLength: 255
+        value:
+          type: number
+          format: double
+        valueText:
+          type: string
+          minLength: 1
+          maxLength: 120
+        priority:
+          type:
+          - integer
+          - 'null'
+          maximum: 16
+          minimum: 7
+        originalValue:
+          type:
+          - number
+          - 'null'
+          format: double
+        recordedAt:
+          type: string
+          format: date-time
+      required:
+      - controllerId
+      - event
+      - objectInstance
+      - objectType
+      - originalValue
+      - pointName
+      - previousRecordId
+      - priority
+      - recordedAt
+      - value
+      - valueText
+    CreateCommandRecordsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - commandRecords.create
+          type: string
+          x-spec-enum-id: a9ca5e8f372a26b6
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/CreateCommandRecordRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
     CreateControllersOperationRequest:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -943,6 +1134,7 @@ components:
           - checklistItemTemplates
           - checklistResponses
           - checklistTemplates
+          - commandRecords
           - controllers
           - installReviews
           - photos
@@ -954,7 +1146,7 @@ components:
           - punchItems
           - punchStatusChanges
           type: string
-          x-spec-enum-id: 8a7fbebc5343ebfb
+          x-spec-enum-id: c4ff6e45804326b7
         id:
           type: string
           format: uuid
@@ -1012,6 +1204,7 @@ components:
       - projectId
     OperationRequest:
       oneOf:
+      - $ref: '#/components/schemas/CreateCommandRecordsOperationRequest'
       - $ref: '#/components/schemas/CreateControllersOperationRequest'
       - $ref: '#/components/schemas/CreatePointChecksOperationRequest'
       - $ref: '#/components/schemas/CreatePointsOperationRequest'
@@ -1023,6 +1216,7 @@ components:
       discriminator:
         propertyName: kind
         mapping:
+          commandRecords.create: '#/components/schemas/CreateCommandRecordsOperationRequest'
           controllers.create: '#/components/schemas/CreateControllersOperationRequest'
           pointChecks.create: '#/components/schemas/CreatePointChecksOperationRequest'
           points.create: '#/components/schemas/CreatePointsOperationRequest'
@@ -1519,6 +1713,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ChecklistTemplateRow'
+        commandRecords:
+          type: array
+          items:
+            $ref: '#/components/schemas/CommandRecordRow'
         controllers:
           type: array
           items:

@@ -21,6 +21,7 @@ INSTALLED_APPS = [
     "checkout",
     "punch",
     "photos",
+    "commands",
     "sync",
     "django.contrib.admin",
     "django.contrib.auth",

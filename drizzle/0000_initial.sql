@@ -88,6 +88,17 @@ CREATE TABLE `controllers` (
 );
 --> statement-breakpoint
 CREATE INDEX `controllers_project` ON `controllers` (`project_id`,`device_instance`);--> statement-breakpoint
+CREATE TABLE `documents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`title` text NOT NULL,
+	`byte_count` integer NOT NULL,
+	`page_count` integer NOT NULL,
+	`index_state` text NOT NULL,
+	`index_failure` text,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,

@@ -3,6 +3,155 @@ info:
   title: Ringout API
   version: '1'
 paths:
+  /api/documents:
+    post:
+      operationId: uploadDocument
+      tags:
+      - documents
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadDocumentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadedDocument'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/documents/{document_id}/file:
+    get:
+      operationId: downloadDocument
+      parameters:
+      - in: path
+        name: document_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - jwtAuth: []
+      - cookieAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/documents/{document_id}/index:
+    post:
+      operationId: restartIndexing
+      parameters:
+      - in: path
+        name: document_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/documents/{document_id}/pages:
+    get:
+      operationId: listDocumentPages
+      parameters:
+      - in: path
+        name: document_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DocumentPage'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /api/health:
     get:
       operationId: getHealth
@@ -1124,6 +1273,40 @@ components:
       - description
       - isCreatedOnDevice
       - title
+    DeleteDocumentsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - documents.delete
+          type: string
+          x-spec-enum-id: 4c9ca1f966a866cc
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - changedAt
+      - id
+      - kind
+      - prerequisiteIds
+      - projectId
+      - recordId
     Deletion:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -1136,6 +1319,7 @@ components:
           - checklistTemplates
           - commandRecords
           - controllers
+          - documents
           - installReviews
           - photos
           - pointChecks
@@ -1146,13 +1330,73 @@ components:
           - punchItems
           - punchStatusChanges
           type: string
-          x-spec-enum-id: c4ff6e45804326b7
+          x-spec-enum-id: e21e6ee5de2add8d
         id:
           type: string
           format: uuid
       required:
       - id
       - table
+    DocumentPage:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        number:
+          type: integer
+        text:
+          type: string
+      required:
+      - number
+      - text
+    DocumentRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        byteCount:
+          type: integer
+        pageCount:
+          type: integer
+        indexState:
+          enum:
+          - pending
+          - indexed
+          - failed
+          type: string
+          x-spec-enum-id: 6999d22dc02f29c4
+        indexFailure:
+          enum:
+          - encrypted
+          - corrupt
+          - no_text
+          - too_many_pages
+          - interrupted
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: d0d8db25da31dd74
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - byteCount
+      - createdAt
+      - id
+      - indexFailure
+      - indexState
+      - pageCount
+      - projectId
+      - title
     Error:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -1206,6 +1450,8 @@ components:
       oneOf:
       - $ref: '#/components/schemas/CreateCommandRecordsOperationRequest'
       - $ref: '#/components/schemas/CreateControllersOperationRequest'
+      - $ref: '#/components/schemas/DeleteDocumentsOperationRequest'
+      - $ref: '#/components/schemas/UpdateDocumentsOperationRequest'
       - $ref: '#/components/schemas/CreatePointChecksOperationRequest'
       - $ref: '#/components/schemas/CreatePointsOperationRequest'
       - $ref: '#/components/schemas/CreateProjectsOperationRequest'
@@ -1218,6 +1464,8 @@ components:
         mapping:
           commandRecords.create: '#/components/schemas/CreateCommandRecordsOperationRequest'
           controllers.create: '#/components/schemas/CreateControllersOperationRequest'
+          documents.delete: '#/components/schemas/DeleteDocumentsOperationRequest'
+          documents.update: '#/components/schemas/UpdateDocumentsOperationRequest'
           pointChecks.create: '#/components/schemas/CreatePointChecksOperationRequest'
           points.create: '#/components/schemas/CreatePointsOperationRequest'
           projects.create: '#/components/schemas/CreateProjectsOperationRequest'
@@ -1721,6 +1969,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ControllerRow'
+        documents:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentRow'
         installReviews:
           type: array
           items:
@@ -1966,6 +2218,17 @@ components:
           minLength: 1
       required:
       - refreshToken
+    RenameDocumentRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - title
     Session:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -2034,6 +2297,43 @@ components:
       - isConfirmed
       - label
       - liveValue
+    UpdateDocumentsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - documents.update
+          type: string
+          x-spec-enum-id: e87e55c092057a4e
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/RenameDocumentRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
     UpdatePunchItemRequest:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -2117,7 +2417,40 @@ components:
       - prerequisiteIds
       - projectId
       - recordId
+    UploadDocumentRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        projectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - projectId
+      - title
+    UploadedDocument:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
   securitySchemes:
+    cookieAuth:
+      type: apiKey
+      in: cookie
+      name: sessionid
     jwtAuth:
       type: http
       scheme: bearer

@@ -22,6 +22,7 @@ INSTALLED_APPS = [
     "punch",
     "photos",
     "commands",
+    "documents",
     "sync",
     "django.contrib.admin",
     "django.contrib.auth",

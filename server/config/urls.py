@@ -19,5 +19,6 @@ urlpatterns = [
     path("", include("allauth.idp.urls")),
     path("api/health", HealthView.as_view()),
     path("api/", include("accounts.urls")),
+    path("api/", include("documents.urls")),
     path("api/", include("sync.urls")),
 ]

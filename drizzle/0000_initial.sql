@@ -99,11 +99,22 @@ CREATE TABLE `documents` (
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `invitations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`email` text NOT NULL,
+	`role` text NOT NULL,
+	`mail_state` text DEFAULT 'queued' NOT NULL,
+	`expires_at` text
+);
+--> statement-breakpoint
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,
 	`owner_type` text NOT NULL,
 	`owner_id` text NOT NULL,
+	`marks` text DEFAULT '[]' NOT NULL,
+	`remote_url` text,
 	`taken_by_id` text NOT NULL,
 	`taken_at` text NOT NULL
 );

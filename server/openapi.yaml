@@ -162,6 +162,124 @@ paths:
       responses:
         '204':
           description: No response body
+  /api/photos:
+    post:
+      operationId: uploadPhoto
+      tags:
+      - photos
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadPhotoRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadedPhoto'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/photos/{photo_id}:
+    get:
+      operationId: getPhotoFile
+      parameters:
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/photos/{photo_id}/thumbnail:
+    get:
+      operationId: getPhotoThumbnail
+      parameters:
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /api/session:
     post:
       operationId: createSession
@@ -854,6 +972,127 @@ components:
           maxItems: 500
       required:
       - rows
+    CreateInvitationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        role:
+          enum:
+          - technician
+          - lead
+          - manager
+          type: string
+          x-spec-enum-id: d30c10a97db06c1e
+      required:
+      - email
+      - role
+    CreateInvitationsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - invitations.create
+          type: string
+          x-spec-enum-id: 6a3064a1cca0c403
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/CreateInvitationRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    CreatePhotoRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        ownerType:
+          enum:
+          - punch
+          - checklist
+          - controller
+          type: string
+          x-spec-enum-id: b6e9906472ac7292
+        ownerId:
+          type: string
+          format: uuid
+        takenAt:
+          type: string
+          format: date-time
+          description: Defaults to the operation's changedAt.
+        marks:
+          type: array
+          items:
+            $ref: '#/components/schemas/PhotoMarkRequest'
+          maxItems: 50
+      required:
+      - ownerId
+      - ownerType
+    CreatePhotosOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - photos.create
+          type: string
+          x-spec-enum-id: 15752acf30f099da
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/CreatePhotoRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
     CreatePointCheckRequest:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -1307,6 +1546,120 @@ components:
       - prerequisiteIds
       - projectId
       - recordId
+    DeleteInvitationsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - invitations.delete
+          type: string
+          x-spec-enum-id: a7897991faad5ade
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          type: object
+          additionalProperties: false
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    DeletePhotosOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - photos.delete
+          type: string
+          x-spec-enum-id: a5e22614c72eaf32
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          type: object
+          additionalProperties: false
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    DeleteProjectMembersOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - projectMembers.delete
+          type: string
+          x-spec-enum-id: 6b6975661a5d57ad
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          type: object
+          additionalProperties: false
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
     Deletion:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -1321,6 +1674,7 @@ components:
           - controllers
           - documents
           - installReviews
+          - invitations
           - photos
           - pointChecks
           - points
@@ -1330,7 +1684,7 @@ components:
           - punchItems
           - punchStatusChanges
           type: string
-          x-spec-enum-id: e21e6ee5de2add8d
+          x-spec-enum-id: ca8798260e24dc56
         id:
           type: string
           format: uuid
@@ -1446,15 +1800,61 @@ components:
       - createdAt
       - id
       - projectId
+    InvitationRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        role:
+          enum:
+          - technician
+          - lead
+          - manager
+          type: string
+          x-spec-enum-id: d30c10a97db06c1e
+        mailState:
+          enum:
+          - queued
+          - sent
+          - failed
+          type: string
+          x-spec-enum-id: fa21b7a8e05efd93
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - email
+      - expiresAt
+      - id
+      - mailState
+      - projectId
+      - role
     OperationRequest:
       oneOf:
       - $ref: '#/components/schemas/CreateCommandRecordsOperationRequest'
       - $ref: '#/components/schemas/CreateControllersOperationRequest'
       - $ref: '#/components/schemas/DeleteDocumentsOperationRequest'
       - $ref: '#/components/schemas/UpdateDocumentsOperationRequest'
+      - $ref: '#/components/schemas/CreateInvitationsOperationRequest'
+      - $ref: '#/components/schemas/DeleteInvitationsOperationRequest'
+      - $ref: '#/components/schemas/CreatePhotosOperationRequest'
+      - $ref: '#/components/schemas/DeletePhotosOperationRequest'
+      - $ref: '#/components/schemas/UpdatePhotosOperationRequest'
       - $ref: '#/components/schemas/CreatePointChecksOperationRequest'
       - $ref: '#/components/schemas/CreatePointsOperationRequest'
+      - $ref: '#/components/schemas/DeleteProjectMembersOperationRequest'
+      - $ref: '#/components/schemas/UpdateProjectMembersOperationRequest'
       - $ref: '#/components/schemas/CreateProjectsOperationRequest'
+      - $ref: '#/components/schemas/UpdateProjectsOperationRequest'
       - $ref: '#/components/schemas/CreatePunchCommentsOperationRequest'
       - $ref: '#/components/schemas/CreatePunchItemsOperationRequest'
       - $ref: '#/components/schemas/UpdatePunchItemsOperationRequest'
@@ -1466,9 +1866,17 @@ components:
           controllers.create: '#/components/schemas/CreateControllersOperationRequest'
           documents.delete: '#/components/schemas/DeleteDocumentsOperationRequest'
           documents.update: '#/components/schemas/UpdateDocumentsOperationRequest'
+          invitations.create: '#/components/schemas/CreateInvitationsOperationRequest'
+          invitations.delete: '#/components/schemas/DeleteInvitationsOperationRequest'
+          photos.create: '#/components/schemas/CreatePhotosOperationRequest'
+          photos.delete: '#/components/schemas/DeletePhotosOperationRequest'
+          photos.update: '#/components/schemas/UpdatePhotosOperationRequest'
           pointChecks.create: '#/components/schemas/CreatePointChecksOperationRequest'
           points.create: '#/components/schemas/CreatePointsOperationRequest'
+          projectMembers.delete: '#/components/schemas/DeleteProjectMembersOperationRequest'
+          projectMembers.update: '#/components/schemas/UpdateProjectMembersOperationRequest'
           projects.create: '#/components/schemas/CreateProjectsOperationRequest'
+          projects.update: '#/components/schemas/UpdateProjectsOperationRequest'
           punchComments.create: '#/components/schemas/CreatePunchCommentsOperationRequest'
           punchItems.create: '#/components/schemas/CreatePunchItemsOperationRequest'
           punchItems.update: '#/components/schemas/UpdatePunchItemsOperationRequest'
@@ -1504,11 +1912,109 @@ components:
       - error
       - id
       - outcome
+    PhotoMark:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        shape:
+          enum:
+          - arrow
+          - circle
+          type: string
+          x-spec-enum-id: 304ee168ab494810
+        color:
+          enum:
+          - red
+          - yellow
+          - blue
+          type: string
+          x-spec-enum-id: ae3d2136835d8637
+        x1:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        y1:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        x2:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        y2:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+      required:
+      - color
+      - shape
+      - x1
+      - x2
+      - y1
+      - y2
+    PhotoMarkRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        shape:
+          enum:
+          - arrow
+          - circle
+          type: string
+          x-spec-enum-id: 304ee168ab494810
+        color:
+          enum:
+          - red
+          - yellow
+          - blue
+          type: string
+          x-spec-enum-id: ae3d2136835d8637
+        x1:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        y1:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        x2:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        y2:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+      required:
+      - color
+      - shape
+      - x1
+      - x2
+      - y1
+      - y2
     PhotoRow:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
         inside values are unchanged.
       properties:
+        marks:
+          type: array
+          items:
+            $ref: '#/components/schemas/PhotoMark'
+        remoteUrl:
+          type:
+          - string
+          - 'null'
         id:
           type: string
           format: uuid
@@ -1533,9 +2039,11 @@ components:
           format: date-time
       required:
       - id
+      - marks
       - ownerId
       - ownerType
       - projectId
+      - remoteUrl
       - takenAt
       - takenById
     PointCheckRow:
@@ -1977,6 +2485,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/InstallReviewRow'
+        invitations:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvitationRow'
         photos:
           type: array
           items:
@@ -2334,6 +2846,177 @@ components:
       - prerequisiteIds
       - projectId
       - recordId
+    UpdatePhotoRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        marks:
+          type: array
+          items:
+            $ref: '#/components/schemas/PhotoMarkRequest'
+          maxItems: 50
+      required:
+      - marks
+    UpdatePhotosOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - photos.update
+          type: string
+          x-spec-enum-id: 166b0a863927596e
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/UpdatePhotoRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    UpdateProjectMemberRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        role:
+          enum:
+          - technician
+          - lead
+          - manager
+          type: string
+          x-spec-enum-id: d30c10a97db06c1e
+      required:
+      - role
+    UpdateProjectMembersOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - projectMembers.update
+          type: string
+          x-spec-enum-id: fbd56c8c44f03364
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/UpdateProjectMemberRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    UpdateProjectRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        siteName:
+          type: string
+          maxLength: 120
+        status:
+          enum:
+          - active
+          - closed
+          type: string
+          x-spec-enum-id: 14be02fabf702786
+        bacnetPort:
+          type: integer
+          maximum: 65535
+          minimum: 1
+        bbmdAddress:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        tolerances:
+          type: object
+          additionalProperties:
+            type: string
+            minLength: 1
+            maxLength: 100
+    UpdateProjectsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - projects.update
+          type: string
+          x-spec-enum-id: c748ee3a8b3b584a
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/UpdateProjectRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
     UpdatePunchItemRequest:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -2436,6 +3119,20 @@ components:
       - file
       - projectId
       - title
+    UploadPhotoRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - id
     UploadedDocument:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -2446,6 +3143,15 @@ components:
           format: uuid
       required:
       - id
+    UploadedPhoto:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        remoteUrl:
+          type: string
+      required:
+      - remoteUrl
   securitySchemes:
     cookieAuth:
       type: apiKey

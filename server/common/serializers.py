@@ -1,5 +1,6 @@
 from typing import Any
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 
@@ -30,3 +31,9 @@ class OptionalTextField(serializers.CharField):
 
 class ErrorSerializer(CamelCaseSerializer):
     detail = serializers.CharField()
+
+
+# Without the override, drf-spectacular omits a field whose serializer has no fields.
+@extend_schema_field({"type": "object", "additionalProperties": False})
+class EmptyPayloadSerializer(CamelCaseSerializer):
+    """The payload of an operation that needs only its record ID."""

@@ -122,7 +122,10 @@ if AWS_STORAGE_BUCKET_NAME := env("AWS_STORAGE_BUCKET_NAME", default=None):
     # Larger downloads spool to disk; by default every download stays in memory.
     AWS_S3_MAX_MEMORY_SIZE = 2 * 1024 * 1024
 
+# The origin of links in mail.
+PUBLIC_URL = env("PUBLIC_URL", default=f"https://{ALLOWED_HOSTS[0]}")
 DEFAULT_FROM_EMAIL = env("DEFAULT_FROM_EMAIL", default="Ringout <ringout@localhost>")
+EMAIL_TIMEOUT = 20
 vars().update(env.email("EMAIL_URL", default="smtp://localhost:25"))
 
 # Accounts

@@ -21,4 +21,6 @@ urlpatterns = [
     path("api/", include("accounts.urls")),
     path("api/", include("documents.urls")),
     path("api/", include("sync.urls")),
+    path("api/", include("photos.urls")),
+    path("invitations/", include("projects.urls")),
 ]

@@ -3,6 +3,9 @@ from django.db import models
 from accounts.models import User
 from projects.models import ProjectRecord
 
+# Followed by a photo ID, this is the path of its file.
+REMOTE_URL_PREFIX = "/api/photos/"
+
 
 class PhotoOwnerType(models.TextChoices):
     PUNCH = "punch"
@@ -18,6 +21,11 @@ class Photo(ProjectRecord):
     owner_id = models.UUIDField(db_index=True)
     file = models.FileField(blank=True, max_length=200)
     thumbnail = models.FileField(blank=True, max_length=200)
+    # The pixel size of `file`.
+    width = models.PositiveIntegerField(null=True)
+    height = models.PositiveIntegerField(null=True)
+    # A list of `photos.marks.Mark`. Marks never alter `file`.
+    marks = models.JSONField(default=list)
     taken_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
     taken_at = models.DateTimeField()
 

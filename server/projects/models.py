@@ -1,3 +1,4 @@
+import hashlib
 import uuid
 from typing import ClassVar, Self, TypeVar
 
@@ -77,3 +78,28 @@ class ProjectMember(ProjectRecord):
 
     def __str__(self) -> str:
         return f"{self.user} in {self.project}"
+
+
+class MailState(models.TextChoices):
+    QUEUED = "queued"
+    SENT = "sent"
+    FAILED = "failed"
+
+
+class Invitation(ProjectRecord):
+    """A pending invitation. Accepting, revoking or replacing it leaves a tombstone."""
+
+    email = models.EmailField()
+    role = models.CharField(max_length=10, choices=Role)
+    invited_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
+    mail_state = models.CharField(max_length=10, choices=MailState, default=MailState.QUEUED)
+    # The SHA-256 of the token in the mail; null until the mail is composed.
+    token_hash = models.CharField(max_length=64, null=True, unique=True)
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"Invitation of {self.email} to {self.project}"
+
+    @staticmethod
+    def hash_token(token: str) -> str:
+        return hashlib.sha256(token.encode()).hexdigest()

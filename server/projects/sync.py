@@ -1,9 +1,17 @@
+from ipaddress import IPv4Address
+
 from django.db.models import F
 from rest_framework import serializers
 
-from common.serializers import CamelCaseSerializer
-from projects.models import Project, ProjectMember
-from sync.registry import register_table
+from common.serializers import CamelCaseSerializer, EmptyPayloadSerializer
+from projects.changes import MemberChange
+from projects.invitations import invite_member, revoke_invitation
+from projects.models import Invitation, Project, ProjectMember, ProjectStatus, Role
+from projects.team import change_member_role, remove_team_member, update_project
+from sync.registry import Operation, register_operation, register_table
+
+MAX_PORT = 65535
+MAX_TOLERANCE_COUNT = 200
 
 
 class CreateProjectSerializer(CamelCaseSerializer):
@@ -43,3 +51,68 @@ register_table(
     },
     has_tombstone_rows=True,
 )
+
+register_table("invitations", Invitation, fields=["email", "role", "mail_state", "expires_at"])
+
+
+def validate_bbmd_address(value: str) -> None:
+    host, separator, port = value.partition(":")
+    try:
+        IPv4Address(host)
+        is_valid = not separator or (port.isascii() and port.isdigit() and 1 <= int(port) <= MAX_PORT)
+    except ValueError:
+        is_valid = False
+    if not is_valid:
+        raise serializers.ValidationError("Enter an IPv4 address with an optional port, like 10.0.4.2:47808.")
+
+
+def validate_tolerance_count(value: dict[str, str]) -> None:
+    if len(value) > MAX_TOLERANCE_COUNT:
+        raise serializers.ValidationError(f"A project can have up to {MAX_TOLERANCE_COUNT} tolerances.")
+
+
+class UpdateProjectSerializer(CamelCaseSerializer):
+    name = serializers.CharField(max_length=120, required=False)
+    site_name = serializers.CharField(max_length=120, allow_blank=True, required=False)
+    status = serializers.ChoiceField(ProjectStatus.choices, required=False)
+    bacnet_port = serializers.IntegerField(min_value=1, max_value=MAX_PORT, required=False)
+    bbmd_address = serializers.CharField(
+        max_length=64, allow_null=True, required=False, validators=[validate_bbmd_address]
+    )
+    tolerances = serializers.DictField(
+        child=serializers.CharField(max_length=100), required=False, validators=[validate_tolerance_count]
+    )
+
+
+@register_operation("projects.update", UpdateProjectSerializer)
+def apply_update_project(change: MemberChange, operation: Operation) -> None:
+    update_project(change, fields=operation.payload, changed_at=operation.changed_at)
+
+
+class UpdateProjectMemberSerializer(CamelCaseSerializer):
+    role = serializers.ChoiceField(Role.choices)
+
+
+@register_operation("projectMembers.update", UpdateProjectMemberSerializer)
+def apply_update_member(change: MemberChange, operation: Operation) -> None:
+    change_member_role(change, member_id=operation.record_id, **operation.payload)
+
+
+@register_operation("projectMembers.delete", EmptyPayloadSerializer)
+def apply_delete_member(change: MemberChange, operation: Operation) -> None:
+    remove_team_member(change, member_id=operation.record_id)
+
+
+class CreateInvitationSerializer(CamelCaseSerializer):
+    email = serializers.EmailField(max_length=254)
+    role = serializers.ChoiceField(Role.choices)
+
+
+@register_operation("invitations.create", CreateInvitationSerializer)
+def apply_create_invitation(change: MemberChange, operation: Operation) -> None:
+    invite_member(change, invitation_id=operation.record_id, **operation.payload)
+
+
+@register_operation("invitations.delete", EmptyPayloadSerializer)
+def apply_delete_invitation(change: MemberChange, operation: Operation) -> None:
+    revoke_invitation(change, invitation_id=operation.record_id)

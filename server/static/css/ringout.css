@@ -1057,10 +1057,6 @@ input:is([type='checkbox'], [type='radio']) {
   color: rgb(var(--muted-foreground) / var(--tw-text-opacity, 1));
 }
 
-.outline {
-  outline-style: solid;
-}
-
 .\[\&_a\]\:link a {
   border-radius: 0.25rem;
   font-weight: 600;

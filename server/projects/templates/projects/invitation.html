@@ -1,19 +1,14 @@
-{% extends "allauth/layouts/entrance.html" %}
-{% load allauth %}
-{% block head_title %}Join {{ invitation.project.name }}{% endblock head_title %}
+{% extends "card_page.html" %}
+{% block head_title %}Join {{ invitation.project.name }}{% endblock %}
 {% block content %}
-  {% element h1 %}Join {{ invitation.project.name }}{% endelement %}
-  {% element p %}
+  {% include "components/heading.html" with title="Join "|add:invitation.project.name %}
+  <p class="text-muted-foreground">
     {{ invitation.invited_by.display_name }} invited <strong>{{ invitation.email }}</strong> as a {{ invitation.role }}.
     {% if not has_account %}Set up your account to get started.{% endif %}
-  {% endelement %}
-  {% element form form=form method="post" action=request.path %}
-    {% slot body %}
-      {% csrf_token %}
-      {% element fields form=form %}{% endelement %}
-    {% endslot %}
-    {% slot actions %}
-      {% element button type="submit" tags="prominent" %}Join project{% endelement %}
-    {% endslot %}
-  {% endelement %}
-{% endblock content %}
+  </p>
+  <form method="post" class="flex flex-col gap-4">
+    {% csrf_token %}
+    {% include "components/fields.html" %}
+    <button class="button-primary">Join project</button>
+  </form>
+{% endblock %}

@@ -1,12 +1,6 @@
-{% extends "allauth/layouts/entrance.html" %}
-{% load allauth %}
-{% block head_title %}This link no longer works{% endblock head_title %}
+{% extends "card_page.html" %}
+{% block head_title %}This link no longer works{% endblock %}
 {% block content %}
-  {% element h1 %}This link no longer works{% endelement %}
-  {% element p %}
-    The invitation was already used, has expired or was canceled. If you've joined, sign in. Otherwise ask your
-    lead to invite you again.
-  {% endelement %}
-  {% url "account_login" as login_url %}
-  {% element button href=login_url tags="prominent" %}Sign in{% endelement %}
-{% endblock content %}
+  {% include "components/heading.html" with title="This link no longer works" text="The invitation was already used, has expired or was canceled. If you haven’t joined yet, ask your lead to invite you again." %}
+  <a href="{% url 'account_login' %}" class="button-primary">Sign in</a>
+{% endblock %}

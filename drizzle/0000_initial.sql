@@ -11,7 +11,8 @@ CREATE TABLE `checklist_item_templates` (
 	`min_value` real,
 	`max_value` real,
 	`document_id` text,
-	`document_page` integer
+	`document_page` integer,
+	`is_removed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `checklist_responses` (
@@ -39,6 +40,7 @@ CREATE TABLE `install_reviews` (
 	`controller_id` text NOT NULL,
 	`action` text NOT NULL,
 	`comment` text,
+	`items` text,
 	`author_id` text NOT NULL,
 	`created_at` text NOT NULL
 );
@@ -84,6 +86,7 @@ CREATE TABLE `controllers` (
 	`install_status` text DEFAULT 'not_started' NOT NULL,
 	`is_returned` integer DEFAULT false NOT NULL,
 	`status_operation_id` text,
+	`submission_id` text,
 	`updated_at` text
 );
 --> statement-breakpoint

@@ -427,6 +427,8 @@ components:
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
         inside values are unchanged.
       properties:
+        isRemoved:
+          type: boolean
         id:
           type: string
           format: uuid
@@ -482,6 +484,7 @@ components:
       - documentPage
       - id
       - instructions
+      - isRemoved
       - isRequired
       - label
       - maxValue
@@ -786,6 +789,11 @@ components:
           - string
           - 'null'
           format: uuid
+        submissionId:
+          type:
+          - string
+          - 'null'
+          format: uuid
         updatedAt:
           type: string
           format: date-time
@@ -810,7 +818,234 @@ components:
       - notes
       - projectId
       - statusOperationId
+      - submissionId
       - updatedAt
+    CreateChecklistItemRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        order:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        label:
+          type: string
+          minLength: 1
+          maxLength: 200
+        type:
+          enum:
+          - check
+          - text
+          - number
+          - photo
+          type: string
+          x-spec-enum-id: 01ddd956fa00d1ee
+        unit:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 32
+        isRequired:
+          type: boolean
+        instructions:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 2000
+        minValue:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        maxValue:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        documentId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        documentPage:
+          type:
+          - integer
+          - 'null'
+          maximum: 100000
+          minimum: 1
+        templateId:
+          type: string
+          format: uuid
+      required:
+      - isRequired
+      - label
+      - order
+      - templateId
+      - type
+    CreateChecklistItemTemplatesOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - checklistItemTemplates.create
+          type: string
+          x-spec-enum-id: 804b09152508007c
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/CreateChecklistItemRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    CreateChecklistResponseRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        controllerId:
+          type: string
+          format: uuid
+        itemTemplateId:
+          type: string
+          format: uuid
+        value:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 2000
+        note:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 2000
+        hasProblem:
+          type: boolean
+        defect:
+          $ref: '#/components/schemas/DefectRequest'
+      required:
+      - controllerId
+      - itemTemplateId
+    CreateChecklistResponsesOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - checklistResponses.create
+          type: string
+          x-spec-enum-id: 9b6215edc914dccc
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/CreateChecklistResponseRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    CreateChecklistTemplateRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewTemplateItemRequest'
+          maxItems: 100
+      required:
+      - name
+    CreateChecklistTemplatesOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - checklistTemplates.create
+          type: string
+          x-spec-enum-id: 02ac9af1160189fd
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/CreateChecklistTemplateRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
     CreateCommandRecordRequest:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -972,6 +1207,74 @@ components:
           maxItems: 500
       required:
       - rows
+    CreateInstallReviewRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        controllerId:
+          type: string
+          format: uuid
+        baseOperationId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        action:
+          enum:
+          - submit
+          - approve
+          - reject
+          - reopen
+          type: string
+          x-spec-enum-id: 857c38a79760d5a7
+        comment:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 2000
+      required:
+      - action
+      - baseOperationId
+      - controllerId
+    CreateInstallReviewsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - installReviews.create
+          type: string
+          x-spec-enum-id: eb9f781b75d5d062
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/CreateInstallReviewRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
     CreateInvitationRequest:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -1512,6 +1815,74 @@ components:
       - description
       - isCreatedOnDevice
       - title
+    DeleteChecklistItemTemplatesOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - checklistItemTemplates.delete
+          type: string
+          x-spec-enum-id: b65355757e2af355
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - changedAt
+      - id
+      - kind
+      - prerequisiteIds
+      - projectId
+      - recordId
+    DeleteChecklistTemplatesOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - checklistTemplates.delete
+          type: string
+          x-spec-enum-id: cc646f25335ded60
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - changedAt
+      - id
+      - kind
+      - prerequisiteIds
+      - projectId
+      - recordId
     DeleteDocumentsOperationRequest:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -1765,6 +2136,12 @@ components:
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
         inside values are unchanged.
       properties:
+        items:
+          type:
+          - array
+          - 'null'
+          items:
+            $ref: '#/components/schemas/SubmittedItem'
         id:
           type: string
           format: uuid
@@ -1799,6 +2176,7 @@ components:
       - controllerId
       - createdAt
       - id
+      - items
       - projectId
     InvitationRow:
       type: object
@@ -1838,12 +2216,90 @@ components:
       - mailState
       - projectId
       - role
+    NewTemplateItemRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        order:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        label:
+          type: string
+          minLength: 1
+          maxLength: 200
+        type:
+          enum:
+          - check
+          - text
+          - number
+          - photo
+          type: string
+          x-spec-enum-id: 01ddd956fa00d1ee
+        unit:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 32
+        isRequired:
+          type: boolean
+        instructions:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 2000
+        minValue:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        maxValue:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        documentId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        documentPage:
+          type:
+          - integer
+          - 'null'
+          maximum: 100000
+          minimum: 1
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - isRequired
+      - label
+      - order
+      - type
     OperationRequest:
       oneOf:
+      - $ref: '#/components/schemas/CreateChecklistItemTemplatesOperationRequest'
+      - $ref: '#/components/schemas/DeleteChecklistItemTemplatesOperationRequest'
+      - $ref: '#/components/schemas/UpdateChecklistItemTemplatesOperationRequest'
+      - $ref: '#/components/schemas/CreateChecklistResponsesOperationRequest'
+      - $ref: '#/components/schemas/CreateChecklistTemplatesOperationRequest'
+      - $ref: '#/components/schemas/DeleteChecklistTemplatesOperationRequest'
+      - $ref: '#/components/schemas/UpdateChecklistTemplatesOperationRequest'
       - $ref: '#/components/schemas/CreateCommandRecordsOperationRequest'
       - $ref: '#/components/schemas/CreateControllersOperationRequest'
+      - $ref: '#/components/schemas/UpdateControllersOperationRequest'
       - $ref: '#/components/schemas/DeleteDocumentsOperationRequest'
       - $ref: '#/components/schemas/UpdateDocumentsOperationRequest'
+      - $ref: '#/components/schemas/CreateInstallReviewsOperationRequest'
       - $ref: '#/components/schemas/CreateInvitationsOperationRequest'
       - $ref: '#/components/schemas/DeleteInvitationsOperationRequest'
       - $ref: '#/components/schemas/CreatePhotosOperationRequest'
@@ -1851,6 +2307,7 @@ components:
       - $ref: '#/components/schemas/UpdatePhotosOperationRequest'
       - $ref: '#/components/schemas/CreatePointChecksOperationRequest'
       - $ref: '#/components/schemas/CreatePointsOperationRequest'
+      - $ref: '#/components/schemas/UpdatePointsOperationRequest'
       - $ref: '#/components/schemas/DeleteProjectMembersOperationRequest'
       - $ref: '#/components/schemas/UpdateProjectMembersOperationRequest'
       - $ref: '#/components/schemas/CreateProjectsOperationRequest'
@@ -1862,10 +2319,19 @@ components:
       discriminator:
         propertyName: kind
         mapping:
+          checklistItemTemplates.create: '#/components/schemas/CreateChecklistItemTemplatesOperationRequest'
+          checklistItemTemplates.delete: '#/components/schemas/DeleteChecklistItemTemplatesOperationRequest'
+          checklistItemTemplates.update: '#/components/schemas/UpdateChecklistItemTemplatesOperationRequest'
+          checklistResponses.create: '#/components/schemas/CreateChecklistResponsesOperationRequest'
+          checklistTemplates.create: '#/components/schemas/CreateChecklistTemplatesOperationRequest'
+          checklistTemplates.delete: '#/components/schemas/DeleteChecklistTemplatesOperationRequest'
+          checklistTemplates.update: '#/components/schemas/UpdateChecklistTemplatesOperationRequest'
           commandRecords.create: '#/components/schemas/CreateCommandRecordsOperationRequest'
           controllers.create: '#/components/schemas/CreateControllersOperationRequest'
+          controllers.update: '#/components/schemas/UpdateControllersOperationRequest'
           documents.delete: '#/components/schemas/DeleteDocumentsOperationRequest'
           documents.update: '#/components/schemas/UpdateDocumentsOperationRequest'
+          installReviews.create: '#/components/schemas/CreateInstallReviewsOperationRequest'
           invitations.create: '#/components/schemas/CreateInvitationsOperationRequest'
           invitations.delete: '#/components/schemas/DeleteInvitationsOperationRequest'
           photos.create: '#/components/schemas/CreatePhotosOperationRequest'
@@ -1873,6 +2339,7 @@ components:
           photos.update: '#/components/schemas/UpdatePhotosOperationRequest'
           pointChecks.create: '#/components/schemas/CreatePointChecksOperationRequest'
           points.create: '#/components/schemas/CreatePointsOperationRequest'
+          points.update: '#/components/schemas/UpdatePointsOperationRequest'
           projectMembers.delete: '#/components/schemas/DeleteProjectMembersOperationRequest'
           projectMembers.update: '#/components/schemas/UpdateProjectMembersOperationRequest'
           projects.create: '#/components/schemas/CreateProjectsOperationRequest'
@@ -2809,6 +3276,332 @@ components:
       - isConfirmed
       - label
       - liveValue
+    SubmittedItem:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+        type:
+          enum:
+          - check
+          - text
+          - number
+          - photo
+          type: string
+          x-spec-enum-id: 01ddd956fa00d1ee
+        unit:
+          type:
+          - string
+          - 'null'
+        isRequired:
+          type: boolean
+        minValue:
+          type:
+          - number
+          - 'null'
+          format: double
+        maxValue:
+          type:
+          - number
+          - 'null'
+          format: double
+        isRetired:
+          type: boolean
+      required:
+      - id
+      - isRequired
+      - isRetired
+      - label
+      - maxValue
+      - minValue
+      - type
+      - unit
+    UpdateChecklistItemRequest:
+      type: object
+      description: Makes the fields of a create payload optional, for the matching
+        update. Names are in camelCase.
+      properties:
+        order:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        label:
+          type: string
+          minLength: 1
+          maxLength: 200
+        type:
+          enum:
+          - check
+          - text
+          - number
+          - photo
+          type: string
+          x-spec-enum-id: 01ddd956fa00d1ee
+        unit:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 32
+        isRequired:
+          type: boolean
+        instructions:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 2000
+        minValue:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        maxValue:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000000000000000.0
+          minimum: -1000000000000000.0
+        documentId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        documentPage:
+          type:
+          - integer
+          - 'null'
+          maximum: 100000
+          minimum: 1
+    UpdateChecklistItemTemplatesOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - checklistItemTemplates.update
+          type: string
+          x-spec-enum-id: a6de84504db5a3e5
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/UpdateChecklistItemRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    UpdateChecklistTemplateRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        itemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+    UpdateChecklistTemplatesOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - checklistTemplates.update
+          type: string
+          x-spec-enum-id: 43c302eb8af4a15f
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/UpdateChecklistTemplateRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    UpdateControllersOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - controllers.update
+          type: string
+          x-spec-enum-id: 7eedc6121f72adbb
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/UpdateControllersRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    UpdateControllersRequest:
+      type: object
+      description: Makes the fields of a create payload optional, for the matching
+        update. Names are in camelCase.
+      properties:
+        externalId:
+          type: string
+          minLength: 1
+          maxLength: 255
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
+        deviceInstance:
+          type: integer
+          maximum: 4194302
+          minimum: 0
+        model:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 120
+        networkNumber:
+          type:
+          - integer
+          - 'null'
+          maximum: 65534
+          minimum: 0
+        ipAddress:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        macAddress:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        floor:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        location:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 255
+        labelCode:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 120
+        equipmentType:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 120
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+          minItems: 1
+        notes:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 4000
+        checklistTemplateId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        assigneeId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        dueDate:
+          type:
+          - string
+          - 'null'
+          format: date
+      required:
+      - ids
     UpdateDocumentsOperationRequest:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -2887,6 +3680,119 @@ components:
             format: uuid
         payload:
           $ref: '#/components/schemas/UpdatePhotoRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    UpdatePointRequest:
+      type: object
+      description: Makes the fields of a create payload optional, for the matching
+        update. Names are in camelCase.
+      properties:
+        externalId:
+          type: string
+          minLength: 1
+          maxLength: 255
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
+        objectType:
+          enum:
+          - AI
+          - AO
+          - AV
+          - BI
+          - BO
+          - BV
+          - MSI
+          - MSO
+          - MSV
+          type: string
+          x-spec-enum-id: 5c691d520ab68d71
+        objectInstance:
+          type: integer
+          maximum: 4194302
+          minimum: 0
+        description:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 500
+        units:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        expectedValue:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 120
+        terminal:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        signalType:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 120
+        stateTexts:
+          type:
+          - array
+          - 'null'
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 256
+        tolerance:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 32
+        isProtected:
+          type: boolean
+    UpdatePointsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - points.update
+          type: string
+          x-spec-enum-id: 23ae64af1521530e
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/UpdatePointRequest'
       required:
       - changedAt
       - id

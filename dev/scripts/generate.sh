@@ -10,3 +10,4 @@ npx openapi-typescript server/openapi.yaml --default-non-nullable false \
 npx drizzle-kit generate
 npx tailwindcss --config server/styles/tailwind.config.js --input server/styles/ringout.css \
   --output server/static/css/ringout.css
+cp server/checkout/default_templates.json src/shared/api/generated/defaultTemplates.json

@@ -6,6 +6,7 @@ from django.core.exceptions import PermissionDenied, ValidationError
 from django.db import transaction
 
 from accounts.models import User
+from checkout.services.templates import create_default_templates
 from projects.changes import ProjectChange, open_system_change
 from projects.models import Project, ProjectMember, Role
 from projects.notifications import notify_access_changed
@@ -23,6 +24,7 @@ def create_project(
     with open_system_change(project_id=project_id) as change:
         change.save(change.project)
         set_member_role(change, user=user, role=Role.LEAD)
+        create_default_templates(change)
     return change.project
 
 

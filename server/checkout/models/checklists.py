@@ -20,6 +20,8 @@ class ChecklistItemType(models.TextChoices):
 
 
 class ChecklistItemTemplate(ProjectRecord):
+    """A deleted item's tombstone is pulled as a row, so that its answers keep their label."""
+
     template = models.ForeignKey(ChecklistTemplate, on_delete=models.CASCADE, related_name="items")
     order = models.IntegerField()
     label = models.CharField(max_length=200)
@@ -69,6 +71,8 @@ class InstallReview(ProjectRecord):
     controller = models.ForeignKey(Controller, on_delete=models.CASCADE, related_name="reviews")
     action = models.CharField(max_length=10, choices=InstallAction)
     comment = models.TextField(null=True)
+    # For a submission, the checklist's items at that time, in the shape of SubmittedItemSerializer.
+    items = models.JSONField(null=True)
     author = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
     created_at = models.DateTimeField()
 

@@ -35,6 +35,8 @@ class Controller(ProjectRecord):
     # True from a rejection until the next submission. The status is then in_progress.
     is_returned = models.BooleanField(default=False)
     status_operation_id = models.UUIDField(null=True)
+    # The InstallReview whose items are shown. Set only while the status is submitted or approved.
+    submission_id = models.UUIDField(null=True)
 
     class Meta(ProjectRecord.Meta):
         constraints = [

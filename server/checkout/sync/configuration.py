@@ -28,6 +28,7 @@ register_table(
         "install_status",
         "is_returned",
         "status_operation_id",
+        "submission_id",
         "updated_at",
     ],
 )

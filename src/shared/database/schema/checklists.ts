@@ -20,7 +20,18 @@ export const checklistItemTemplates = sqliteTable('checklist_item_templates', {
   maxValue: real(),
   documentId: text(),
   documentPage: integer(),
+  /** A deleted item stays, so that its answers keep their label. */
+  isRemoved: integer({ mode: 'boolean' }).notNull().default(false),
 });
+
+/** An item as it stood when its checklist was submitted. */
+export interface SubmittedItem extends Pick<
+  ChecklistItemTemplate,
+  'id' | 'label' | 'type' | 'unit' | 'isRequired' | 'minValue' | 'maxValue'
+> {
+  /** True if the item has an answer but is no longer in the controller's template. */
+  isRetired: boolean;
+}
 
 export const checklistResponses = sqliteTable(
   'checklist_responses',
@@ -46,6 +57,7 @@ export const installReviews = sqliteTable(
     controllerId: text().notNull(),
     action: text({ enum: ['submit', 'approve', 'reject', 'reopen'] }).notNull(),
     comment: text(),
+    items: text({ mode: 'json' }).$type<SubmittedItem[]>(),
     authorId: text().notNull(),
     createdAt: text().notNull(),
   },

@@ -26,6 +26,8 @@ export const controllers = sqliteTable(
     /** True from a rejection until the next submission. */
     isReturned: integer({ mode: 'boolean' }).notNull().default(false),
     statusOperationId: text(),
+    /** The install review whose items are shown. Set only while submitted or approved. */
+    submissionId: text(),
     updatedAt: text(),
   },
   table => [index('controllers_project').on(table.projectId, table.deviceInstance)],

@@ -14,3 +14,15 @@ export function derivePointId(controllerId: string, object: ObjectIdentifier): s
 export function deriveMemberId(projectId: string, userId: string): string {
   return uuidV5(`member:${userId}`, projectId);
 }
+
+export function deriveDefaultTemplateId(projectId: string, templateKey: string): string {
+  return uuidV5(`template:${templateKey}`, projectId);
+}
+
+export function deriveDefaultItemId(templateId: string, itemKey: string): string {
+  return uuidV5(`item:${itemKey}`, templateId);
+}
+
+export function deriveResponseId(controllerId: string, itemId: string): string {
+  return uuidV5(`response:${itemId}`, controllerId);
+}

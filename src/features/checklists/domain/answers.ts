@@ -1,0 +1,80 @@
+/** Answer rules that the server also runs. `contract/` holds the shared cases. */
+import type { ChecklistResponse, SubmittedItem } from '@/shared/database/schema/checklists';
+
+export const CHECKED_VALUE = 'true';
+export const MAX_ANSWER_LENGTH = 2000;
+
+const NUMBER_PATTERN = /^[+-]?(\d{1,15}([.,]\d{0,15})?|[.,]\d{1,15})$/;
+
+export type ItemType = SubmittedItem['type'];
+type Limits = Pick<SubmittedItem, 'minValue' | 'maxValue'>;
+
+export interface AnsweredItem {
+  item: Pick<SubmittedItem, 'type' | 'isRequired' | 'isRetired'> & Limits;
+  response: Pick<ChecklistResponse, 'value' | 'hasProblem'> | null;
+  photoCount: number;
+}
+
+/** Returns null unless `text` is a plain decimal number, with a decimal point or comma. */
+export function parseNumber(text: string | null | undefined): number | null {
+  const trimmedText = (text ?? '').trim();
+  return NUMBER_PATTERN.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : null;
+}
+
+export function isAnswered({ item, response, photoCount }: AnsweredItem): boolean {
+  switch (item.type) {
+    case 'check':
+      return response !== null && (response.value === CHECKED_VALUE || response.hasProblem);
+    case 'number':
+      return parseNumber(response?.value) !== null;
+    case 'photo':
+      return photoCount > 0;
+    case 'text':
+      return Boolean(response?.value?.trim());
+  }
+}
+
+export function isFailing({ item, response }: AnsweredItem): boolean {
+  if (item.type === 'check') {
+    return response?.hasProblem ?? false;
+  }
+  const number = item.type === 'number' ? parseNumber(response?.value) : null;
+  return (
+    number !== null &&
+    (number < (item.minValue ?? -Infinity) || number > (item.maxValue ?? Infinity))
+  );
+}
+
+export function blocksSubmission(entry: AnsweredItem): boolean {
+  return entry.item.isRequired && !entry.item.isRetired && !isAnswered(entry);
+}
+
+/** Returns an empty string for an unanswered item. */
+export function formatAnswer(entry: AnsweredItem & { item: Pick<SubmittedItem, 'unit'> }): string {
+  if (!isAnswered(entry)) {
+    return '';
+  }
+  switch (entry.item.type) {
+    case 'check':
+      return isFailing(entry) ? 'Problem' : 'Done';
+    case 'photo':
+      return entry.photoCount === 1 ? '1 photo' : `${entry.photoCount} photos`;
+    default:
+      return [entry.response?.value, entry.item.unit].filter(Boolean).join(' ');
+  }
+}
+
+export function formatLimits({
+  minValue,
+  maxValue,
+  unit,
+}: Limits & Pick<SubmittedItem, 'unit'>): string | null {
+  const suffix = unit ? ` ${unit}` : '';
+  if (minValue !== null && maxValue !== null) {
+    return `${minValue} to ${maxValue}${suffix}`;
+  }
+  if (minValue !== null) {
+    return `at least ${minValue}${suffix}`;
+  }
+  return maxValue === null ? null : `at most ${maxValue}${suffix}`;
+}

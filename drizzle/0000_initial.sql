@@ -236,4 +236,26 @@ CREATE TABLE `punch_status_changes` (
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `punch_status_changes_item` ON `punch_status_changes` (`punch_item_id`);
+CREATE INDEX `punch_status_changes_item` ON `punch_status_changes` (`punch_item_id`);--> statement-breakpoint
+CREATE TABLE `device_reports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`controller_id` text,
+	`created_at` text NOT NULL,
+	`page_count` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `reports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`controller_id` text,
+	`requested_by_id` text,
+	`created_at` text NOT NULL,
+	`state` text NOT NULL,
+	`is_waiting_for_photos` integer NOT NULL,
+	`failure_reason` text,
+	`page_count` integer,
+	`generated_at` text
+);

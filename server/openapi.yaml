@@ -280,6 +280,145 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /api/reports:
+    post:
+      operationId: requestReport
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequestRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/reports/{report_id}:
+    get:
+      operationId: getReport
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/reports/{report_id}/file:
+    get:
+      operationId: getReportFile
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      - cookieAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /api/reports/{report_id}/retry:
+    post:
+      operationId: retryReport
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /api/session:
     post:
       operationId: createSession
@@ -2054,8 +2193,9 @@ components:
           - punchComments
           - punchItems
           - punchStatusChanges
+          - reports
           type: string
-          x-spec-enum-id: ca8798260e24dc56
+          x-spec-enum-id: d633d6b0938a13ba
         id:
           type: string
           format: uuid
@@ -2988,6 +3128,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PunchStatusChangeRow'
+        reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportRow'
     PunchCommentRow:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -3208,6 +3352,172 @@ components:
           maxLength: 200
       required:
       - title
+    Report:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        controllerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        kind:
+          enum:
+          - install
+          - point
+          - punch
+          - labels
+          type: string
+          x-spec-enum-id: cd757396dfe767e6
+        requestedById:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        state:
+          enum:
+          - queued
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: 7b84ca9f0eeba9a7
+        isWaitingForPhotos:
+          type: boolean
+        failureReason:
+          type:
+          - string
+          - 'null'
+        pageCount:
+          type:
+          - integer
+          - 'null'
+        generatedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        fileUrl:
+          type:
+          - string
+          - 'null'
+      required:
+      - controllerId
+      - createdAt
+      - failureReason
+      - fileUrl
+      - generatedAt
+      - id
+      - isWaitingForPhotos
+      - kind
+      - pageCount
+      - projectId
+      - requestedById
+      - state
+    ReportRequestRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        projectId:
+          type: string
+          format: uuid
+        controllerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        kind:
+          enum:
+          - install
+          - point
+          - punch
+          - labels
+          type: string
+          x-spec-enum-id: cd757396dfe767e6
+        timeZone:
+          type: string
+          minLength: 1
+          default: UTC
+          maxLength: 64
+      required:
+      - kind
+      - projectId
+    ReportRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - install
+          - point
+          - punch
+          - labels
+          type: string
+          x-spec-enum-id: cd757396dfe767e6
+        controllerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        requestedById:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        state:
+          enum:
+          - queued
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: 7b84ca9f0eeba9a7
+        isWaitingForPhotos:
+          type: boolean
+        failureReason:
+          type:
+          - string
+          - 'null'
+        pageCount:
+          type:
+          - integer
+          - 'null'
+        generatedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - controllerId
+      - createdAt
+      - failureReason
+      - generatedAt
+      - id
+      - isWaitingForPhotos
+      - kind
+      - pageCount
+      - projectId
+      - requestedById
+      - state
     Session:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys

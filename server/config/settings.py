@@ -23,6 +23,7 @@ INSTALLED_APPS = [
     "photos",
     "commands",
     "documents",
+    "reports",
     "sync",
     "django.contrib.admin",
     "django.contrib.auth",
@@ -103,6 +104,10 @@ CHANNEL_LAYERS = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {
+    # expires: runs that were sent while no worker was free are dropped instead of accumulating.
+    "schedule-reports": {"task": "reports.schedule", "schedule": 5, "options": {"expires": 30}},
+}
 
 # Files and mail
 

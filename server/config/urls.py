@@ -23,5 +23,6 @@ urlpatterns = [
     path("api/", include("reports.urls")),
     path("api/", include("sync.urls")),
     path("api/", include("photos.urls")),
+    path("", include("portal.urls")),
     path("invitations/", include("projects.urls")),
 ]

@@ -89,6 +89,68 @@
   .notice {
     @apply flex items-start gap-2.5 rounded-xl px-4 py-3 text-sm font-medium;
   }
+  .button-small {
+    @apply min-h-11 px-3.5 text-sm;
+  }
+  .card-title {
+    @apply text-lg font-bold;
+  }
+  .eyebrow {
+    @apply text-xs font-semibold uppercase tracking-wide text-muted-foreground;
+  }
+  .caption {
+    @apply text-sm font-normal text-muted-foreground;
+  }
+  .chip {
+    @apply inline-flex min-h-11 items-center rounded-full border bg-card px-4 text-sm font-semibold hover:bg-muted;
+    @apply aria-[current]:border-transparent aria-[current]:bg-primary-solid aria-[current]:text-solid-foreground;
+  }
+  .avatar {
+    @apply flex size-9 shrink-0 items-center justify-center rounded-full text-sm font-semibold;
+  }
+  .nav-link {
+    @apply flex min-h-11 shrink-0 items-center gap-3 rounded-xl px-3 text-sm font-semibold text-muted-foreground -outline-offset-2;
+    @apply hover:bg-muted aria-[current]:bg-accent aria-[current]:text-accent-foreground;
+  }
+  .data-table {
+    @apply w-full text-left text-sm;
+  }
+  .data-table :where(th, td) {
+    @apply px-3 py-2.5 first:pl-5 last:pr-5;
+  }
+  .data-table :where(thead th) {
+    @apply eyebrow h-11 whitespace-nowrap py-0;
+  }
+  .data-table :where(tbody tr) {
+    @apply h-14 border-t hover:bg-muted/40;
+  }
+  .row-link {
+    @apply font-semibold [overflow-wrap:anywhere] hover:text-primary hover:underline;
+  }
+  .progress-bar {
+    @apply h-2 w-full min-w-8 appearance-none overflow-hidden rounded-full bg-muted;
+  }
+  .progress-bar::-webkit-progress-bar {
+    @apply bg-muted;
+  }
+  .progress-bar::-webkit-progress-value {
+    @apply rounded-full bg-current;
+  }
+  .progress-bar::-moz-progress-bar {
+    @apply rounded-full bg-current;
+  }
+  .grid-cell {
+    @apply flex h-10 items-center justify-center rounded-lg text-sm hover:ring-2 hover:ring-primary;
+  }
+  .grid-cell.tone-neutral > * {
+    @apply invisible;
+  }
+  .chart-line {
+    @apply fill-none stroke-current [stroke-linecap:round] [stroke-linejoin:round] [vector-effect:non-scaling-stroke];
+  }
+  form[aria-busy] button {
+    @apply cursor-progress opacity-60;
+  }
   .tone-neutral {
     @apply bg-muted text-muted-foreground;
   }

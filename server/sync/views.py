@@ -11,6 +11,7 @@ from rest_framework.views import APIView
 from accounts.authentication import get_request_user
 from accounts.serializers import AccountSerializer
 from common.serializers import ErrorSerializer
+from portal.services import record_last_sync
 from sync.cursor import decode_cursor, encode_cursor
 from sync.selectors import get_pull_page
 from sync.serializers import (
@@ -36,6 +37,7 @@ class SyncView(APIView):
         user = get_request_user(request)
         cursor = request.query_params.get("since")
         page = get_pull_page(user=user, known_versions=decode_cursor(cursor) if cursor else {})
+        record_last_sync(user=user, synced_at=timezone.now())
         # Rows are already in their JSON shape; PullResponseSerializer would only copy them, slowly.
         return Response(
             {

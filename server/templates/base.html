@@ -6,6 +6,7 @@
     <title>{% block head_title %}{% endblock %} · Ringout</title>
     <link rel="icon" href="{% static 'images/logo.svg' %}">
     <link rel="stylesheet" href="{% static 'css/ringout.css' %}">
+    <script src="{% static 'js/time-zone.js' %}" defer></script>
     {% block extra_head %}{% endblock %}
   </head>
   <body>

@@ -15,6 +15,12 @@ def test_sign_in_page_has_no_sign_up_link(client, db):
     assert "/accounts/signup/" not in client.get("/accounts/login/").text
 
 
+def test_sign_in_form_may_redirect_to_the_app(client, db):
+    policy = client.get("/accounts/login/")["Content-Security-Policy"]
+
+    assert "com.ringout.app:" in re.search(r"form-action [^;]+", policy)[0].split()
+
+
 def test_sign_up_is_closed(client, db):
     response = client.post("/accounts/signup/", {"email": "new@example.com", "password1": PASSWORD})
 

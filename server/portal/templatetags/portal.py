@@ -1,0 +1,155 @@
+from collections import Counter
+from collections.abc import Iterable
+from datetime import datetime, timedelta
+from typing import Any
+
+from django import template
+from django.template.defaultfilters import date as format_date
+from django.urls import reverse
+from django.utils import timezone
+from django.utils.html import format_html, format_html_join
+from django.utils.safestring import SafeString
+from django.utils.timesince import timesince
+
+from checkout.models import Controller, InstallStatus
+from checkout.progress import calculate_percent
+from portal.appearances import (
+    APPEARANCES,
+    INSTALL_STATES,
+    POINT_STATES,
+    Appearance,
+    get_install_state,
+    get_point_state,
+)
+from portal.selectors.overview import ControllerGroup, ControllerSummary
+from punch.models import OPEN_PUNCH_STATUSES, PunchItem
+
+register = template.Library()
+
+
+@register.filter(name="appearance")
+def get_appearance(state: str) -> Appearance:
+    return APPEARANCES[state]
+
+
+@register.filter(name="install_state")
+def get_controller_install_state(controller: Controller | ControllerSummary) -> str:
+    return get_install_state(install_status=controller.install_status, is_returned=controller.is_returned)
+
+
+@register.filter(name="percent_of")
+def get_percent(completed_count: int, total_count: int) -> int | None:
+    return calculate_percent(completed_count=completed_count, total_count=total_count)
+
+
+@register.filter(name="percent")
+def format_percent(percent: int | None) -> str:
+    return "—" if percent is None else f"{percent}%"
+
+
+@register.filter(name="initials")
+def format_initials(name: str) -> str:
+    return "".join(word[0] for word in name.split()[:2]).upper()
+
+
+@register.filter(name="relative_time")
+def render_relative_time(time: datetime) -> SafeString:
+    age = timezone.now() - time
+    local_time = timezone.localtime(time)
+    if age < timedelta(minutes=1):
+        text = "just now"
+    elif age < timedelta(weeks=1):
+        text = f"{timesince(time, depth=1)} ago"
+    else:
+        text = format_date(local_time, "M j, Y")
+    title = format_date(local_time, "M j, Y, g:i A T")
+    return format_html('<time datetime="{}" title="{}">{}</time>', time.isoformat(), title, text)
+
+
+@register.simple_tag(name="badge")
+def render_badge(state: str, count: int | None = None) -> SafeString:
+    label, tone, icon = APPEARANCES[state]
+    text = label if count is None else f"{count:,} {label}"
+    return format_html('<span class="badge {}"><span class="{}"></span>{}</span>', tone, icon, text)
+
+
+@register.simple_tag(name="progress_bar")
+def render_progress_bar(completed_count: int, total_count: int, kind: str) -> SafeString:
+    """`kind` is "install" or "points"."""
+    percent = get_percent(completed_count, total_count)
+    return format_html(
+        '<span class="flex items-center gap-2.5" title="{} of {}">'
+        '<progress class="progress-bar {}" max="100" value="{}" aria-hidden="true"></progress>'
+        '<span class="w-10 shrink-0 text-right text-sm font-semibold tabular-nums">{}</span></span>',
+        f"{completed_count:,}",
+        f"{total_count:,}",
+        "text-primary" if kind == "install" else "text-success",
+        percent or 0,
+        format_percent(percent),
+    )
+
+
+@register.inclusion_tag("portal/components/due_date.html", name="due_date", takes_context=True)
+def build_due_date(context: template.Context, record: Controller | PunchItem) -> dict[str, Any]:
+    if isinstance(record, Controller):
+        is_open = record.install_status != InstallStatus.APPROVED
+    else:
+        is_open = record.status in OPEN_PUNCH_STATUSES
+    return {"due_date": record.due_date, "is_open": is_open, "today": context["today"]}
+
+
+@register.inclusion_tag("portal/components/sort_header.html", name="sort_header", takes_context=True)
+def build_sort_header(
+    context: template.RequestContext, column: str, label: str, classes: str = ""
+) -> dict[str, Any]:
+    sort = context["filter_form"].get_sort()
+    query = context.request.GET.copy()
+    query.pop("page", None)
+    query["sort"] = f"-{column}" if sort == column else column
+    direction = {column: "ascending", f"-{column}": "descending"}.get(sort)
+    return {"label": label, "classes": classes, "direction": direction, "query": query.urlencode()}
+
+
+@register.simple_tag(name="grid_cells", takes_context=True)
+def render_grid_cells(context: template.Context, controllers: Iterable[ControllerSummary]) -> SafeString:
+    """Built here because a template loop over 1,000 cells is several times slower."""
+    list_url = reverse("portal:controllers", args=[context["project"].id])
+    is_point_grid = context["is_point_grid"]
+    return format_html_join(
+        "",
+        '<a href="{}{}/" title="{}: {}" tabindex="-1" class="grid-cell {}"><span class="{}"></span></a>',
+        (
+            (
+                list_url,
+                controller.id,
+                controller.name,
+                *APPEARANCES[_get_cell_state(controller, is_point_grid)],
+            )
+            for controller in controllers
+        ),
+    )
+
+
+@register.simple_tag(name="grid_legend", takes_context=True)
+def render_grid_legend(
+    context: template.Context, floors: Iterable[tuple[str, ControllerGroup]]
+) -> SafeString:
+    is_point_grid = context["is_point_grid"]
+    counts = Counter(
+        _get_cell_state(controller, is_point_grid) for _, group in floors for controller in group.controllers
+    )
+    states = POINT_STATES if is_point_grid else INSTALL_STATES
+    return format_html_join(
+        "", "{}", ((render_badge(state, counts[state]),) for state in states if counts[state])
+    )
+
+
+def _get_cell_state(controller: ControllerSummary, is_point_grid: bool) -> str:
+    if not is_point_grid:
+        return get_controller_install_state(controller)
+    progress = controller.progress
+    return get_point_state(
+        point_count=progress.point_count,
+        completed_count=progress.completed_point_count,
+        fail_count=progress.fail_count,
+    )

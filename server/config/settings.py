@@ -24,6 +24,7 @@ INSTALLED_APPS = [
     "commands",
     "documents",
     "reports",
+    "assistant",
     "sync",
     "portal",
     "django.contrib.admin",
@@ -31,6 +32,7 @@ INSTALLED_APPS = [
     "django.contrib.contenttypes",
     "django.contrib.sessions",
     "django.contrib.messages",
+    "django.contrib.postgres",
     "django.contrib.staticfiles",
     "allauth",
     "allauth.account",
@@ -184,6 +186,13 @@ SPECTACULAR_SETTINGS = {
     "POSTPROCESSING_HOOKS": [],
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
 }
+
+# Assistant. Without ASSISTANT_MODEL_URL, answers are quotations.
+
+ASSISTANT_MODEL_URL = env("ASSISTANT_MODEL_URL", default="")
+ASSISTANT_MODEL_NAME = env("ASSISTANT_MODEL_NAME", default="")
+ASSISTANT_MODEL_API_KEY = env("ASSISTANT_MODEL_API_KEY", default="")
+ASSISTANT_MODEL_TIMEOUT_SECONDS = env.float("ASSISTANT_MODEL_TIMEOUT_SECONDS", default=20)
 
 # Transport security
 

@@ -20,6 +20,7 @@ urlpatterns = [
     path("api/health", HealthView.as_view()),
     path("api/", include("accounts.urls")),
     path("api/", include("documents.urls")),
+    path("api/", include("assistant.urls")),
     path("api/", include("reports.urls")),
     path("api/", include("sync.urls")),
     path("api/", include("photos.urls")),

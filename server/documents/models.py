@@ -1,8 +1,11 @@
+from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
+from django.contrib.postgres.search import SearchVectorField
 from django.db import models
 from django.utils import timezone
 
 from accounts.models import User
-from projects.models import ProjectRecord
+from projects.models import Project, ProjectRecord
 
 MAX_FILE_MEGABYTES = 100
 MAX_PAGE_COUNT = 2000
@@ -50,3 +53,38 @@ class DocumentPage(models.Model):
 
     def __str__(self) -> str:
         return f"Page {self.number} of document {self.document_id}"
+
+
+class Passage(models.Model):
+    """Consecutive sentences or table rows of one section on one page."""
+
+    document = models.ForeignKey(Document, on_delete=models.CASCADE, related_name="+")
+    page_number = models.PositiveIntegerField()
+    # Outermost first.
+    headings = ArrayField(models.TextField())
+    lines = ArrayField(models.TextField())
+    # The terms of `extract_index_terms`, which PostgreSQL stores without parsing them again.
+    search_vector = SearchVectorField()
+
+    class Meta:
+        indexes = [GinIndex(fields=["search_vector"], name="passage_search", fastupdate=False)]
+
+    def __str__(self) -> str:
+        return f"Passage on page {self.page_number} of document {self.document_id}"
+
+
+class DocumentTerm(models.Model):
+    """How often a document uses a term, so that a search can weigh terms without counting passages."""
+
+    project = models.ForeignKey(Project, on_delete=models.CASCADE, related_name="+", db_index=False)
+    document = models.ForeignKey(Document, on_delete=models.CASCADE, related_name="+")
+    term = models.TextField()
+    passage_count = models.PositiveIntegerField()
+    # In the first page's largest text, or in a running header or footer.
+    is_on_cover = models.BooleanField()
+
+    class Meta:
+        indexes = [models.Index(fields=["project", "term"], name="document_term_lookup")]
+
+    def __str__(self) -> str:
+        return f"{self.term} in document {self.document_id}"

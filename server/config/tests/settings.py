@@ -16,3 +16,4 @@ STORAGES["default"] = {"BACKEND": "django.core.files.storage.InMemoryStorage"}
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 SECURE_SSL_REDIRECT = False
 WHITENOISE_AUTOREFRESH = True
+ASSISTANT_MODEL_URL = ""

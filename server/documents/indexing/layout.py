@@ -1,20 +1,19 @@
 """Turns a page's line fragments into rows: paragraphs, headings and table rows, in reading order."""
 
 import re
-from collections import Counter
 from dataclasses import dataclass, replace
 from itertools import pairwise
 from statistics import fmean
 
-from documents.indexing.extraction import BULLET, TextBox
+from documents.indexing.geometry import BULLET, PageContent, TextBox
+from documents.indexing.tables import extract_ruled_rows
 
-CELL_SEPARATOR = " | "
+CELL_SEPARATOR = "\t"
 # A line of this many characters probably ended because it reached the margin.
-WRAPPED_LINE_LENGTH = 45
+WRAPPED_LINE_LENGTH = 40
 # Side-by-side text with lines this long on average is columns of prose, not columns of a table.
 PROSE_LINE_LENGTH = 24
 MIN_COLUMN_LINE_COUNT = 8
-MARGIN_LINE_COUNT = 2
 _LIST_ITEM_PATTERN = re.compile(rf"([{BULLET}*−–-]|\(?\d{{1,2}}[.)]|\(?[a-z][.)])\s")
 
 
@@ -23,43 +22,20 @@ class Row:
     cells: list[str]
     line_height: float
     is_bold: bool
+    top: float
 
     @property
     def text(self) -> str:
         return CELL_SEPARATOR.join(self.cells)
 
 
-def build_rows(fragments: list[TextBox]) -> list[Row]:
-    return [
-        _build_row(paragraphs)
-        for column in _split_columns(fragments)
-        for paragraphs in _group_side_by_side(_join_wrapped_lines(column))
-    ]
-
-
-def remove_running_text(pages: list[list[TextBox]]) -> list[list[TextBox]]:
-    """Remove headers, footers and page numbers: text repeated at one height on a third of the pages."""
-    page_counts = Counter(key for page in pages for key in {_get_repeat_key(box) for box in page})
-    min_page_count = max(3, len(pages) / 3)
-    return [
-        [
-            box
-            for box in page
-            if page_counts[_get_repeat_key(box)] < min_page_count or not _is_in_margin(box, page)
-        ]
-        for page in pages
-    ]
-
-
-def _get_repeat_key(box: TextBox) -> tuple[str, int]:
-    return re.sub(r"\d+", "0", box.text), round(box.top / 4)
-
-
-def _is_in_margin(box: TextBox, page: list[TextBox]) -> bool:
-    distance = min(
-        box.top - min(other.top for other in page), max(other.bottom for other in page) - box.bottom
-    )
-    return distance < MARGIN_LINE_COUNT * box.line_height
+def build_rows(page: PageContent) -> list[Row]:
+    rows: list[Row] = []
+    for column in _split_columns(page.fragments):
+        ruled_rows, other_fragments = extract_ruled_rows(column, shapes=page.shapes)
+        unruled_rows = map(_group_stacked, _group_side_by_side(_join_wrapped_lines(other_fragments)))
+        rows += sorted(map(_build_row, [*ruled_rows, *unruled_rows]), key=lambda row: row.top)
+    return rows
 
 
 def _split_columns(fragments: list[TextBox]) -> list[list[TextBox]]:
@@ -119,16 +95,22 @@ def _group_side_by_side(paragraphs: list[TextBox]) -> list[list[TextBox]]:
     return groups
 
 
-def _build_row(paragraphs: list[TextBox]) -> Row:
-    """Paragraphs that are stacked within the row form one cell."""
+def _group_stacked(paragraphs: list[TextBox]) -> list[list[TextBox]]:
+    """Return the cells of an unruled row: paragraphs that overlap horizontally form one cell."""
     cells: list[list[TextBox]] = []
     for paragraph in sorted(paragraphs, key=lambda box: box.left):
         if cells and paragraph.left < max(member.right for member in cells[-1]):
             cells[-1].append(paragraph)
         else:
             cells.append([paragraph])
+    return [sorted(cell, key=lambda box: box.top) for cell in cells]
+
+
+def _build_row(cells: list[list[TextBox]]) -> Row:
+    boxes = [box for cell in cells for box in cell]
     return Row(
-        cells=[" ".join(box.text for box in sorted(cell, key=lambda box: box.top)) for cell in cells],
-        line_height=min(paragraph.line_height for paragraph in paragraphs),
-        is_bold=all(paragraph.is_bold for paragraph in paragraphs),
+        cells=[" ".join(box.text for box in cell) for cell in cells],
+        line_height=min(box.line_height for box in boxes),
+        is_bold=all(box.is_bold for box in boxes),
+        top=min(box.top for box in boxes),
     )

@@ -1,0 +1,5 @@
+from django.urls import path
+
+from assistant.views import AssistantView
+
+urlpatterns = [path("assistant", AssistantView.as_view())]

@@ -1,0 +1,22 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from accounts.authentication import get_request_user
+from assistant.serializers import AnswerSerializer, QuestionSerializer
+from assistant.services import ask_question
+from common.serializers import ErrorSerializer
+
+
+class AssistantView(APIView):
+    @extend_schema(
+        operation_id="askQuestion",
+        request=QuestionSerializer,
+        responses={200: AnswerSerializer, **dict.fromkeys([400, 401, 403], ErrorSerializer)},
+    )
+    def post(self, request: Request) -> Response:
+        serializer = QuestionSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        message = ask_question(user=get_request_user(request), **serializer.validated_data)
+        return Response(AnswerSerializer(message).data)

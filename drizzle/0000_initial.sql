@@ -1,3 +1,15 @@
+CREATE TABLE `assistant_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`controller_id` text,
+	`role` text NOT NULL,
+	`text` text NOT NULL,
+	`answer_kind` text,
+	`citations` text NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `assistant_messages_project` ON `assistant_messages` (`project_id`);--> statement-breakpoint
 CREATE TABLE `checklist_item_templates` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,

@@ -3,6 +3,44 @@ info:
   title: Ringout API
   version: '1'
 paths:
+  /api/assistant:
+    post:
+      operationId: askQuestion
+      tags:
+      - assistant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuestionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Answer'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /api/documents:
     post:
       operationId: uploadDocument
@@ -561,6 +599,74 @@ components:
       - displayName
       - email
       - id
+    Answer:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        citations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Citation'
+      required:
+      - citations
+      - id
+      - text
+    AssistantMessageRow:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        citations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Citation'
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        controllerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        role:
+          enum:
+          - user
+          - assistant
+          type: string
+          x-spec-enum-id: 2e2e12641bb6632e
+        text:
+          type: string
+        answerKind:
+          enum:
+          - quotation
+          - written
+          - not_found
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: d0449ea312400697
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - answerKind
+      - citations
+      - controllerId
+      - createdAt
+      - id
+      - projectId
+      - role
+      - text
     ChecklistItemTemplateRow:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -693,6 +799,19 @@ components:
       - id
       - name
       - projectId
+    Citation:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        documentId:
+          type: string
+          format: uuid
+        page:
+          type: integer
+      required:
+      - documentId
+      - page
     CommandRecordRow:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -2177,6 +2296,7 @@ components:
       properties:
         table:
           enum:
+          - assistantMessages
           - checklistItemTemplates
           - checklistResponses
           - checklistTemplates
@@ -2195,7 +2315,7 @@ components:
           - punchStatusChanges
           - reports
           type: string
-          x-spec-enum-id: d633d6b0938a13ba
+          x-spec-enum-id: 0bba324b26181340
         id:
           type: string
           format: uuid
@@ -3064,6 +3184,10 @@ components:
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
         inside values are unchanged.
       properties:
+        assistantMessages:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantMessageRow'
         checklistItemTemplates:
           type: array
           items:
@@ -3331,6 +3455,26 @@ components:
             $ref: '#/components/schemas/OperationResult'
       required:
       - results
+    QuestionRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        projectId:
+          type: string
+          format: uuid
+        controllerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        question:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - projectId
+      - question
     RefreshSessionRequest:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys

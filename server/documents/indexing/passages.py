@@ -18,6 +18,7 @@ MIN_CONTENTS_ENTRY_COUNT = 5
 
 _SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[^\s.]{4}[.!?])\s+(?=[A-Z“\"])")
 _SECTION_NUMBER_PATTERN = re.compile(r"(\d{1,2}(?:\.\d{1,2})*)\.? +(?=[A-Z])")
+_PAGE_NUMBER_PATTERN = re.compile(r"(\w{1,2}-)?\d{1,2}")
 _DOT_LEADER_PATTERN = re.compile(r"(\. ?){8}")
 _CONTENTS_TITLE_PATTERN = re.compile(r"(table of )?contents|index", re.IGNORECASE)
 _CALLOUT_PATTERN = re.compile(r"(notes?|notice|caution|warning|danger|important|examples?)\W*", re.IGNORECASE)
@@ -45,7 +46,7 @@ def build_passages(pages: list[list[Row]]) -> Iterator[PassageText]:
             continue
         lines: list[str] = []
         has_new_heading = False
-        for row in rows:
+        for row in _remove_page_number(rows):
             heading = _parse_heading(row, body_height=body_height)
             if heading is None:
                 lines += _split_row(row)
@@ -101,6 +102,11 @@ def _is_contents_page(rows: list[Row]) -> bool:
     has_title = any(_CONTENTS_TITLE_PATTERN.fullmatch(row.text) for row in rows)
     entry_count = sum(row.text[-1].isdigit() for row in rows)
     return has_title and entry_count >= max(MIN_CONTENTS_ENTRY_COUNT, len(rows) / 2)
+
+
+def _remove_page_number(rows: list[Row]) -> list[Row]:
+    """Numbers such as "B-2" change form between chapters, so they are not found as running text."""
+    return rows[:-1] if rows and _PAGE_NUMBER_PATTERN.fullmatch(rows[-1].text) else rows
 
 
 def _parse_heading(row: Row, *, body_height: float) -> _Heading | None:

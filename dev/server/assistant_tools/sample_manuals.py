@@ -148,7 +148,7 @@ CONTROLS_SPECIFICATION = Manual(
     [
         [
             "# Point-to-point checkout",
-            "Verify every input against a calibrated instrument. Temperature readings shall agree within 1 °F.",
+            "Verify every input against a calibrated instrument. Temperatures shall agree within 1 °F.",
             "Drive every modulating output to 0%, 50% and 100%, and watch the device move.",
         ],
         [

@@ -1,4 +1,4 @@
-"""The benchmark's baseline: reads a device with BACpypes3's BatchRead. Arguments: UDP port, device instance."""
+"""Reads a device with BACpypes3's BatchRead, as a baseline. Arguments: UDP port, device instance."""
 
 import asyncio
 import json
@@ -11,7 +11,6 @@ from bacpypes3.app import Application
 from bacpypes3.lib.batchread import BatchRead, DeviceAddressObjectPropertyReference
 from bacpypes3.local.device import DeviceObject
 from bacpypes3.pdu import Address
-
 from loopback import create_loopback_port
 
 POINT_TYPE_PREFIXES = ("analog", "binary", "multi-state")
@@ -45,7 +44,10 @@ def list_properties(object_type: str) -> list[str]:
 
 async def measure_read(port: int, instance: int) -> None:
     device = DeviceObject(
-        objectIdentifier=("device", 4001), objectName="Baseline", maxApduLengthAccepted=1476, maxSegmentsAccepted=64
+        objectIdentifier=("device", 4001),
+        objectName="Baseline",
+        maxApduLengthAccepted=1476,
+        maxSegmentsAccepted=64,
     )
     application = Application.from_object_list([device, create_loopback_port()])
     await application.ready()

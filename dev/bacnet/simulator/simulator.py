@@ -15,8 +15,8 @@ from bacpypes3.basetypes import IPMode, PriorityValue
 from bacpypes3.local import analog, binary, multistate
 from bacpypes3.local.device import DeviceObject
 from bacpypes3.local.networkport import NetworkPortObject
+from bacpypes3.primitivedata import Null
 from bacpypes3.vlan import VirtualNetwork
-
 from loopback import create_loopback_port
 
 ROUTER_INSTANCE = 4000
@@ -57,8 +57,8 @@ class SimulatedController(Application):
         await super().do_WritePropertyRequest(apdu)
         written_object = self.get_object_id(apdu.objectIdentifier)
         key = next(key for key, candidate in self.objects_by_key.items() if candidate is written_object)
-        value = apdu.propertyValue.tagList[0].app_to_object()
-        number = None if value == () else float(value)
+        value = apdu.propertyValue.cast_out(written_object.get_property_type("presentValue"), null=True)
+        number = None if isinstance(value, Null) else float(value)
         self.writes.append({"object": key, "value": number, "priority": apdu.priority})
 
     def run_control_request(self, request: dict[str, Any]) -> dict[str, Any]:
@@ -68,7 +68,9 @@ class SimulatedController(Application):
             return state
         staged_object = self.objects_by_key[request["object"]]
         if "priority" in request:
-            staged_object.priorityArray[request["priority"] - 1] = create_slot(staged_object, request["value"])
+            staged_object.priorityArray[request["priority"] - 1] = create_slot(
+                staged_object, request["value"]
+            )
         elif "value" in request:
             staged_object.presentValue = request["value"]
         if "isFaulted" in request:
@@ -86,7 +88,9 @@ def create_slot(commandable_object: Any, value: float | None) -> PriorityValue:
 
 def create_object(options: dict[str, Any]) -> Any:
     object_type = options["objectType"]
-    object_class = (OBJECT_CLASSES if options.get("isCommandable", True) else NON_COMMANDABLE_CLASSES)[object_type]
+    object_class = (OBJECT_CLASSES if options.get("isCommandable", True) else NON_COMMANDABLE_CLASSES)[
+        object_type
+    ]
     properties = {"presentValue": options["value"]}
     state_texts = options.get("stateTexts")
     if object_type.startswith("A"):
@@ -137,7 +141,9 @@ async def run_simulator(configuration: dict[str, Any]) -> None:
         objectIdentifier=("device", configuration["instance"]),
         objectName=configuration["name"],
         maxApduLengthAccepted=configuration.get("maxApduLength", 1476),
-        segmentationSupported="segmented-both" if configuration.get("canSegment", True) else "no-segmentation",
+        segmentationSupported="segmented-both"
+        if configuration.get("canSegment", True)
+        else "no-segmentation",
         maxSegmentsAccepted=64,
     )
     objects_by_key = {

@@ -15,14 +15,16 @@ export async function attemptRelease(
   command: ActiveCommand,
   options: ReleaseOptions,
 ): Promise<ReleaseOutcome> {
-  const outcome = await clearSlot(client, command, options);
+  const runRelease = () =>
+    client.runExclusively(command.target.device, () => clearSlot(client, command, options));
+  const outcome = await runRelease();
   const isFinished = outcome.kind === 'released' || outcome.kind === 'overwritten';
   if (!isFinished || !command.mayHaveDelayedWrite) {
     return outcome;
   }
   // A copy of the write can land after the release, so look again once it has timed out.
   await waitFor(options.apduTimeoutMs);
-  return clearSlot(client, command, options);
+  return runRelease();
 }
 
 async function clearSlot(

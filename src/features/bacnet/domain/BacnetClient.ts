@@ -82,6 +82,9 @@ export interface BacnetClient {
     signal?: AbortSignal,
   ): Promise<Map<string, PriorityArray>>;
 
+  /** Holds back the reads above while `task` runs, which may use only the methods below. */
+  runExclusively<Result>(device: BacnetDevice, task: () => Promise<Result>): Promise<Result>;
+
   // The methods below go ahead of queued reads. Only CommandManager may write.
   readIdentity(device: BacnetDevice, object: ObjectIdentifier): Promise<TargetIdentity>;
   readCommandState(device: BacnetDevice, object: ObjectIdentifier): Promise<CommandState>;

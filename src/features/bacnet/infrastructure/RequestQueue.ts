@@ -41,6 +41,7 @@ interface Attempt {
 export class RequestQueue {
   private readonly transactions = new Set<Transaction>();
   private attempt: Attempt | null = null;
+  private exclusiveTaskCount = 0;
   // Random, so that a restarted app is unlikely to reuse an ID that the device still remembers.
   private lastInvokeId = Math.floor(Math.random() * INVOKE_ID_COUNT);
 
@@ -84,6 +85,17 @@ export class RequestQueue {
     });
   }
 
+  /** Holds back requests that are not urgent, so that none goes between the steps of `task`. */
+  async runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
+    this.exclusiveTaskCount++;
+    try {
+      return await task();
+    } finally {
+      this.exclusiveTaskCount--;
+      this.startNextAttempt();
+    }
+  }
+
   receive(apdu: Apdu): void {
     const { attempt } = this;
     if (!attempt || !('invokeId' in apdu) || apdu.invokeId !== attempt.transaction.invokeId) {
@@ -109,7 +121,9 @@ export class RequestQueue {
 
   private startNextAttempt(): void {
     const waiting = [...this.transactions];
-    const transaction = waiting.find(({ request }) => request.isUrgent) ?? waiting[0];
+    const transaction =
+      waiting.find(({ request }) => request.isUrgent) ??
+      (this.exclusiveTaskCount === 0 ? waiting[0] : undefined);
     if (this.attempt || !transaction) {
       return;
     }

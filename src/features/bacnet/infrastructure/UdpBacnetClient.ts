@@ -108,6 +108,10 @@ export class UdpBacnetClient implements BacnetClient {
     return new Map((await this.getSession(device).reader.readGroups(groups, { signal })).flat());
   }
 
+  runExclusively<Result>(device: BacnetDevice, task: () => Promise<Result>) {
+    return this.getQueue(device.address).runExclusively(task);
+  }
+
   readIdentity(device: BacnetDevice, object: ObjectIdentifier) {
     return this.getSession(device).readIdentity(object);
   }

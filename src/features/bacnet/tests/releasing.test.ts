@@ -1,0 +1,316 @@
+import fc from 'fast-check';
+
+import { FAKE_BROADCAST_HOST } from '../../../../dev/bacnet/fake/FakeNetwork';
+import { CONFIRMED_SERVICE } from '../domain/codec/constants';
+import {
+  createCommandSite,
+  FAN,
+  isWrite,
+  listSentServices,
+  runUntilSettled,
+  SETPOINT,
+  VALVE,
+  ZONE_TEMP,
+} from './fixtures';
+
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
+
+const MINUTE_MS = 60_000;
+
+async function createHeldSite(value = 100) {
+  const site = createCommandSite();
+  await site.app.command(VALVE, value);
+  return site;
+}
+
+describe('release', () => {
+  it('writes NULL at the commanded priority', async () => {
+    const { app, fakeDevice } = await createHeldSite();
+
+    await app.manager.releaseAll();
+
+    expect(fakeDevice.writes.at(-1)).toEqual({ object: 'AO:1', value: null, priority: 8 });
+  });
+
+  it('affects only the commands of the screen that is left', async () => {
+    const { app, valve } = await createHeldSite();
+
+    await app.manager.releaseAll('screen-2');
+
+    expect(valve.getSlot(8)).toBe(100);
+  });
+
+  it('restores the first original value of an object that is not commandable', async () => {
+    const { app, fakeDevice } = createCommandSite();
+    await app.command(SETPOINT, 60);
+    await app.command(SETPOINT, 80);
+
+    await app.manager.releaseAll();
+
+    expect(fakeDevice.getObject('AV:1').presentValue).toBe(70);
+  });
+
+  it('recognizes its value in single precision', async () => {
+    const { app, valve } = await createHeldSite(33.3);
+
+    await app.manager.releaseAll();
+
+    expect(valve.getSlot(8)).toBeNull();
+  });
+
+  it('recognizes its value as the controller limited it', async () => {
+    const { app, valve } = createCommandSite();
+    valve.adjustWrittenValue = value => Math.min(value, 80);
+    await app.command(VALVE, 100);
+
+    await app.manager.releaseAll();
+
+    expect(valve.getSlot(8)).toBeNull();
+  });
+
+  it('leaves a value that someone else wrote, and says so', async () => {
+    const { app, valve } = await createHeldSite();
+    valve.setSlot(8, 45);
+
+    await app.manager.releaseAll();
+
+    expect(valve.getSlot(8)).toBe(45);
+    expect(app.store.getSnapshot()).toMatchObject({ commands: [], notices: [{ heldValue: 45 }] });
+  });
+
+  it('is not confirmed by an acknowledgement alone', async () => {
+    const { app, valve } = await createHeldSite();
+    valve.setSlot = () => undefined;
+
+    await app.manager.releaseAll();
+
+    expect(app.getCommand(VALVE)).toMatchObject({
+      status: 'unreleased',
+      problem: { kind: 'failed' },
+    });
+  });
+
+  it('goes ahead of queued polls', async () => {
+    const { app, fakeNetwork, device } = await createHeldSite();
+    fakeNetwork.replyRule = () => [50];
+    const polls = Array.from({ length: 20 }, () => app.client.readPresent(device, [ZONE_TEMP]));
+
+    await runUntilSettled(Promise.all([app.manager.releaseAll(), ...polls]));
+
+    expect(listSentServices(fakeNetwork).slice(-19)).toEqual(
+      Array(19).fill(CONFIRMED_SERVICE.readPropertyMultiple),
+    );
+  });
+
+  it('works when storage fails', async () => {
+    const { app, valve } = await createHeldSite();
+    app.storage.setItem = () => Promise.reject(new Error('ENOSPC'));
+
+    await app.manager.releaseAll();
+
+    expect(valve.getSlot(8)).toBeNull();
+  });
+
+  it('is retried until the controller answers', async () => {
+    const { app, fakeDevice, valve } = await createHeldSite();
+    fakeDevice.isOnline = false;
+    await runUntilSettled(app.manager.releaseAll());
+
+    fakeDevice.isOnline = true;
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect([valve.getSlot(8), app.getCommand(VALVE)]).toEqual([null, undefined]);
+  });
+
+  it('follows a controller to its new address', async () => {
+    const { app, fakeDevice, valve } = await createHeldSite();
+    app.network.broadcastHost = FAKE_BROADCAST_HOST;
+    fakeDevice.options.address = { host: '192.168.1.77', port: 47808, route: null };
+
+    await runUntilSettled(app.manager.releaseAll());
+
+    expect(valve.getSlot(8)).toBeNull();
+  });
+});
+
+describe('hold timeout', () => {
+  it('releases after 5 minutes', async () => {
+    const { valve } = await createHeldSite();
+
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+
+    expect(valve.getSlot(8)).toBeNull();
+  });
+
+  it('is extended by 5 minutes', async () => {
+    const { app, valve } = await createHeldSite();
+
+    await app.manager.extendHold(app.getKey(VALVE));
+    await jest.advanceTimersByTimeAsync(10 * MINUTE_MS - 1);
+    const slotBeforeTimeout = valve.getSlot(8);
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect([slotBeforeTimeout, valve.getSlot(8)]).toEqual([100, null]);
+  });
+});
+
+describe('unreliable writes', () => {
+  it('releases a write whose acknowledgements are all lost', async () => {
+    const { app, fakeNetwork, valve } = createCommandSite();
+    fakeNetwork.replyRule = apdu => (isWrite(apdu) && valve.getSlot(8) !== null ? [] : [0]);
+
+    await expect(runUntilSettled(app.command(VALVE, 100))).rejects.toThrow('timeout');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(valve.getSlot(8)).toBeNull();
+  });
+
+  it('cancels a write that has not been sent', async () => {
+    const { app, fakeDevice } = createCommandSite();
+
+    const command = app.commandAt(VALVE, 100, 8);
+    await app.manager.releaseAll('screen-1');
+
+    await expect(command).rejects.toThrow('cancelled');
+    expect(fakeDevice.writes).toEqual([]);
+  });
+
+  it('cancels the retries of a write', async () => {
+    const { app, fakeNetwork, fakeDevice } = createCommandSite();
+    fakeNetwork.requestRule = apdu => (isWrite(apdu) ? [] : [0]);
+    app.commandAt(VALVE, 100, 8).catch(() => undefined);
+    await jest.advanceTimersByTimeAsync(100);
+
+    fakeNetwork.requestRule = () => [0];
+    await runUntilSettled(app.manager.releaseAll());
+
+    expect(fakeDevice.writes).toEqual([]);
+  });
+
+  it('releases again when a delayed copy lands after the release', async () => {
+    const { app, fakeNetwork, fakeDevice } = createCommandSite();
+    const writeDelays = [4000];
+    fakeNetwork.requestRule = apdu => [(isWrite(apdu) && writeDelays.pop()) || 0];
+    await runUntilSettled(app.command(FAN, 1));
+
+    await runUntilSettled(app.manager.releaseAll());
+
+    expect(fakeDevice.writes.map(({ value }) => value)).toEqual([1, null, 1, null]);
+  });
+
+  it('leaves no override after any pattern of loss and delay', async () => {
+    const deliveries = fc.array(fc.constantFrom([], [0], [0], [0], [20], [1500], [2900]), {
+      maxLength: 60,
+      size: 'max',
+    });
+    const property = fc.asyncProperty(deliveries, fc.nat(15_000), async (delays, leaveAfterMs) => {
+      const { app, fakeNetwork, valve } = createCommandSite();
+      fakeNetwork.requestRule = fakeNetwork.replyRule = () => delays.pop() ?? [0];
+      [100, 50].forEach(value => app.commandAt(VALVE, value, 8).catch(() => undefined));
+
+      await jest.advanceTimersByTimeAsync(leaveAfterMs);
+      void app.manager.releaseAll();
+      await jest.advanceTimersByTimeAsync(4 * MINUTE_MS);
+
+      expect([valve.getSlot(8), app.getCommand(VALVE)]).toEqual([null, undefined]);
+    });
+    await fc.assert(property, { seed: 8, numRuns: 60 });
+  });
+});
+
+describe('after a restart', () => {
+  it('releases the stored command', async () => {
+    const { restartApp, valve } = await createHeldSite();
+
+    await (await restartApp()).manager.resumeReleases();
+
+    expect(valve.getSlot(8)).toBeNull();
+  });
+
+  it('asks first when the release is over an hour late', async () => {
+    const { restartApp } = await createHeldSite();
+    const app = await restartApp();
+    jest.setSystemTime(Date.now() + 66 * MINUTE_MS);
+
+    await app.manager.resumeReleases();
+
+    expect(app.getCommand(VALVE).problem).toEqual({
+      kind: 'needsReview',
+      reason: 'late',
+      heldValue: 100,
+    });
+  });
+
+  it.each([
+    [100, null],
+    [45, 45],
+  ])(
+    'applies an approval of 100 only to that value: %d becomes %s',
+    async (slotValue, expected) => {
+      const { restartApp, valve } = await createHeldSite();
+      const app = await restartApp();
+      jest.setSystemTime(Date.now() + 66 * MINUTE_MS);
+      await app.manager.resumeReleases();
+      valve.setSlot(8, slotValue);
+
+      await app.manager.release(app.getKey(VALVE), { heldValue: 100 });
+
+      expect(valve.getSlot(8)).toBe(expected);
+    },
+  );
+
+  it.each([100, null])(
+    'asks first when another device has the address and holds %s',
+    async slotValue => {
+      const { restartApp, fakeDevice, valve } = await createHeldSite();
+      fakeDevice.options.name = 'Other site AHU';
+      valve.setSlot(8, slotValue);
+      const app = await restartApp();
+
+      await app.manager.resumeReleases();
+
+      expect([valve.getSlot(8), app.getCommand(VALVE).problem.reason]).toEqual([
+        slotValue,
+        'otherDevice',
+      ]);
+    },
+  );
+
+  it('asks first while another project is open', async () => {
+    const { restartApp, valve } = await createHeldSite();
+    const app = await restartApp();
+    app.manager.openProjectId = 'project-2';
+
+    await app.manager.resumeReleases();
+
+    expect([valve.getSlot(8), app.getCommand(VALVE).problem.reason]).toEqual([100, 'otherProject']);
+  });
+
+  it('asks about an unknown value when the write was never read back', async () => {
+    const { app, fakeNetwork, valve } = createCommandSite();
+    valve.adjustWrittenValue = value => Math.min(value, 80);
+    fakeNetwork.replyRule = apdu => (isWrite(apdu) ? [] : [0]);
+
+    await runUntilSettled(app.command(VALVE, 100).catch(() => undefined));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(app.getCommand(VALVE).problem).toEqual({
+      kind: 'needsReview',
+      reason: 'unknownValue',
+      heldValue: 80,
+    });
+  });
+
+  it('keeps records that no account has queued yet', async () => {
+    const { restartApp } = await createHeldSite();
+    const app = await restartApp();
+
+    await app.manager.resumeReleases();
+
+    expect(app.store.getSnapshot().unqueuedRecords.map(({ event }) => event)).toEqual([
+      'commanded',
+      'released',
+    ]);
+  });
+});

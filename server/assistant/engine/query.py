@@ -11,6 +11,8 @@ from assistant.engine.vocabulary import ConceptKind
 PASSAGES_PER_PAGE = 3
 # The weight of a concept on every page, relative to one that occurs once.
 MIN_RARITY = 0.45
+# An uncommon word that no document has is probably the subject that they do not cover.
+ABSENT_WORD_WEIGHT = 1.0
 _KIND_WEIGHTS = {
     ConceptKind.IDENTIFIER: 1.3,
     ConceptKind.PROPER_NAME: 1.1,
@@ -69,6 +71,8 @@ def _get_weight(concept: Concept, documents: list[DocumentProfile]) -> float:
     if concept.kind == ConceptKind.NUMBER and match_count == 0:
         # A number that no document has is a reading that the user took.
         return _KIND_WEIGHTS[ConceptKind.COMMON_WORD]
+    if concept.kind == ConceptKind.OTHER_WORD and match_count == 0:
+        return ABSENT_WORD_WEIGHT
     passage_count = PASSAGES_PER_PAGE * sum(document.page_count for document in documents)
     frequency = min(1, math.log1p(match_count) / math.log1p(passage_count))
     return _KIND_WEIGHTS[concept.kind] * (1 - (1 - MIN_RARITY) * frequency)

@@ -11,6 +11,7 @@ ROW_SCORE_MARGIN = 0.1
 # Text is quoted from this many lines before the best line to this many after it.
 LINES_BEFORE = 1
 LINES_AFTER = 3
+LIST_LINES_AFTER = 10
 
 
 def build_quotation(ranked: RankedPassage) -> str:
@@ -36,7 +37,8 @@ def _list_context_indexes(ranked: RankedPassage, best_index: int) -> list[int]:
     close_indexes = [index for index in by_score if scores[index] >= ranked.score - ROW_SCORE_MARGIN]
     if header := find_table_header(lines, best_index):
         return [lines.index(header), *close_indexes]
-    following = range(best_index + 1, min(len(lines), best_index + 1 + LINES_AFTER))
+    following_count = LIST_LINES_AFTER if lines[best_index].endswith(":") else LINES_AFTER
+    following = range(best_index + 1, min(len(lines), best_index + 1 + following_count))
     preceding = range(max(0, best_index - LINES_BEFORE), best_index)
     return [*following[:1], *close_indexes, *preceding, *following[1:]]
 

@@ -1,7 +1,12 @@
 from rest_framework import serializers
 
 from checkout.models import MAX_DEVICE_INSTANCE, Controller, ObjectType, Point
-from checkout.services.configuration import import_controllers, import_points
+from checkout.services.configuration import (
+    delete_controllers,
+    delete_points,
+    import_controllers,
+    import_points,
+)
 from common.serializers import CamelCaseSerializer, OptionalTextField
 from projects.changes import MemberChange
 from sync.registry import MAX_ROWS_PER_OPERATION, Operation, register_operation, register_table
@@ -107,6 +112,10 @@ class CreatePointsSerializer(CamelCaseSerializer):
     rows = serializers.ListField(child=PointConfigurationSerializer(), max_length=MAX_ROWS_PER_OPERATION)
 
 
+class DeleteRecordsSerializer(CamelCaseSerializer):
+    ids = serializers.ListField(child=serializers.UUIDField(), max_length=MAX_ROWS_PER_OPERATION)
+
+
 @register_operation("controllers.create", CreateControllersSerializer)
 def apply_create_controllers(change: MemberChange, operation: Operation) -> None:
     import_controllers(change, rows=operation.payload["rows"], changed_at=operation.changed_at)
@@ -115,3 +124,13 @@ def apply_create_controllers(change: MemberChange, operation: Operation) -> None
 @register_operation("points.create", CreatePointsSerializer)
 def apply_create_points(change: MemberChange, operation: Operation) -> None:
     import_points(change, rows=operation.payload["rows"], changed_at=operation.changed_at)
+
+
+@register_operation("controllers.delete", DeleteRecordsSerializer)
+def apply_delete_controllers(change: MemberChange, operation: Operation) -> None:
+    delete_controllers(change, controller_ids=operation.payload["ids"])
+
+
+@register_operation("points.delete", DeleteRecordsSerializer)
+def apply_delete_points(change: MemberChange, operation: Operation) -> None:
+    delete_points(change, point_ids=operation.payload["ids"])

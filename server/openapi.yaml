@@ -2141,6 +2141,43 @@ components:
       - prerequisiteIds
       - projectId
       - recordId
+    DeleteControllersOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - controllers.delete
+          type: string
+          x-spec-enum-id: c60f8c2ed9e26273
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/DeleteRecordsRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
     DeleteDocumentsOperationRequest:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -2251,6 +2288,43 @@ components:
       - prerequisiteIds
       - projectId
       - recordId
+    DeletePointsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - points.delete
+          type: string
+          x-spec-enum-id: d500fa2d9926fcc0
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/DeleteRecordsRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
     DeleteProjectMembersOperationRequest:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -2289,6 +2363,19 @@ components:
       - prerequisiteIds
       - projectId
       - recordId
+    DeleteRecordsRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+      required:
+      - ids
     Deletion:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -2556,6 +2643,7 @@ components:
       - $ref: '#/components/schemas/UpdateChecklistTemplatesOperationRequest'
       - $ref: '#/components/schemas/CreateCommandRecordsOperationRequest'
       - $ref: '#/components/schemas/CreateControllersOperationRequest'
+      - $ref: '#/components/schemas/DeleteControllersOperationRequest'
       - $ref: '#/components/schemas/UpdateControllersOperationRequest'
       - $ref: '#/components/schemas/DeleteDocumentsOperationRequest'
       - $ref: '#/components/schemas/UpdateDocumentsOperationRequest'
@@ -2567,6 +2655,7 @@ components:
       - $ref: '#/components/schemas/UpdatePhotosOperationRequest'
       - $ref: '#/components/schemas/CreatePointChecksOperationRequest'
       - $ref: '#/components/schemas/CreatePointsOperationRequest'
+      - $ref: '#/components/schemas/DeletePointsOperationRequest'
       - $ref: '#/components/schemas/UpdatePointsOperationRequest'
       - $ref: '#/components/schemas/DeleteProjectMembersOperationRequest'
       - $ref: '#/components/schemas/UpdateProjectMembersOperationRequest'
@@ -2588,6 +2677,7 @@ components:
           checklistTemplates.update: '#/components/schemas/UpdateChecklistTemplatesOperationRequest'
           commandRecords.create: '#/components/schemas/CreateCommandRecordsOperationRequest'
           controllers.create: '#/components/schemas/CreateControllersOperationRequest'
+          controllers.delete: '#/components/schemas/DeleteControllersOperationRequest'
           controllers.update: '#/components/schemas/UpdateControllersOperationRequest'
           documents.delete: '#/components/schemas/DeleteDocumentsOperationRequest'
           documents.update: '#/components/schemas/UpdateDocumentsOperationRequest'
@@ -2599,6 +2689,7 @@ components:
           photos.update: '#/components/schemas/UpdatePhotosOperationRequest'
           pointChecks.create: '#/components/schemas/CreatePointChecksOperationRequest'
           points.create: '#/components/schemas/CreatePointsOperationRequest'
+          points.delete: '#/components/schemas/DeletePointsOperationRequest'
           points.update: '#/components/schemas/UpdatePointsOperationRequest'
           projectMembers.delete: '#/components/schemas/DeleteProjectMembersOperationRequest'
           projectMembers.update: '#/components/schemas/UpdateProjectMembersOperationRequest'

@@ -172,7 +172,7 @@ export const ENGINEERING_UNITS: readonly EngineeringUnit[] = [
   [167, 'amperesPerMeter', 'A/m'],
   [168, 'amperesPerSquareMeter', 'A/m²'],
   [169, 'ampereSquareMeters', 'A·m²'],
-  [170, 'farads', 'F'],
+  [170, 'farads', 'farad'],
   [171, 'henrys', 'H'],
   [172, 'ohmMeters', 'Ω·m'],
   [173, 'siemens', 'S'],

@@ -94,9 +94,9 @@ def _describe_limits(item: ChecklistItem) -> str | None:
     if item.min_value is not None and item.max_value is not None:
         return f"{item.min_value:.12g} to {item.max_value:.12g}{unit}"
     if item.min_value is not None:
-        return f"≥ {item.min_value:.12g}{unit}"
+        return f"at least {item.min_value:.12g}{unit}"
     if item.max_value is not None:
-        return f"≤ {item.max_value:.12g}{unit}"
+        return f"at most {item.max_value:.12g}{unit}"
     return None
 
 

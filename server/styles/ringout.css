@@ -48,6 +48,17 @@
     @apply block min-h-12 w-full min-w-0 rounded-xl border border-input bg-card px-3.5 py-2 text-base text-foreground;
     @apply focus-visible:outline-offset-0 disabled:bg-muted aria-[invalid=true]:border-destructive;
   }
+  /* The browser's own arrow touches the border, so two gradients draw one. */
+  select {
+    @apply appearance-none truncate bg-no-repeat pr-8;
+    background-image:
+      linear-gradient(45deg, transparent 50%, currentColor 50%),
+      linear-gradient(135deg, currentColor 50%, transparent 50%);
+    background-position:
+      right 19px center,
+      right 14px center;
+    background-size: 5px 5px;
+  }
   input::placeholder,
   textarea::placeholder {
     @apply text-muted-foreground;
@@ -140,7 +151,7 @@
     @apply rounded-full bg-current;
   }
   .grid-cell {
-    @apply flex h-10 items-center justify-center rounded-lg text-sm hover:ring-2 hover:ring-primary;
+    @apply flex h-8 items-center justify-center rounded-lg text-sm sm:h-10 hover:ring-2 hover:ring-primary;
   }
   .grid-cell.tone-neutral > * {
     @apply invisible;

@@ -5,6 +5,7 @@ from django.http import QueryDict
 
 from common.serializers import to_camel_case
 from documents.models import MAX_FILE_MEGABYTES, MAX_TITLE_LENGTH
+from documents.services import FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES
 from projects.models import Project, ProjectStatus, Role
 from projects.sync import UpdateProjectSerializer
 from reports.models import ReportKind
@@ -19,7 +20,13 @@ class DocumentForm(forms.Form):
     file = forms.FileField(
         label="PDF file",
         help_text=f"Up to {MAX_FILE_MEGABYTES} MB.",
-        widget=forms.FileInput({"accept": "application/pdf,.pdf"}),
+        widget=forms.FileInput(
+            {
+                "accept": "application/pdf,.pdf",
+                "data-max-bytes": MAX_FILE_BYTES,
+                "data-too-large-message": FILE_TOO_LARGE_MESSAGE,
+            }
+        ),
     )
     title = forms.CharField(
         required=False, max_length=MAX_TITLE_LENGTH, help_text="Leave it empty to use the file’s name."

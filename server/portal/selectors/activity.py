@@ -12,7 +12,7 @@ from checkout.models import CheckStatus, Controller, InstallReview, PointCheck
 from projects.models import Project
 from punch.models import PunchComment, PunchItem, PunchStatus, PunchStatusChange
 
-RECENT_EVENT_COUNT = 8
+RECENT_EVENT_COUNT = 6
 
 _CHECK_VERBS: dict[str, str] = {
     CheckStatus.PASS: "passed",

@@ -11,12 +11,12 @@ from django.db.models.functions import TruncDate
 
 from checkout.models import Controller, InstallReview, InstallStatus, Point
 from checkout.selectors.progress import Progress, get_progress_by_controller, get_project_progress
+from common.sorting import get_natural_sort_key
 from portal.chart import ProgressChart, Series, build_progress_chart
 from portal.schedule import Forecast, PlanStatus, forecast_finish, get_project_finish_date
 from portal.selectors.controllers import COMPLETED_CHECK_STATUSES
 from portal.selectors.plan import get_plan_statuses
 from portal.selectors.team import list_members
-from portal.sorting import get_natural_sort_key
 from projects.models import Project, ProjectMember
 
 

@@ -80,7 +80,7 @@ def render_progress_bar(completed_count: int, total_count: int, kind: str) -> Sa
     return format_html(
         '<span class="flex items-center gap-2.5" title="{} of {}">'
         '<progress class="progress-bar {}" max="100" value="{}" aria-hidden="true"></progress>'
-        '<span class="w-10 shrink-0 text-right text-sm font-semibold tabular-nums">{}</span></span>',
+        '<span class="w-11 shrink-0 whitespace-nowrap text-right text-sm font-semibold">{}</span></span>',
         f"{completed_count:,}",
         f"{total_count:,}",
         "text-primary" if kind == "install" else "text-success",

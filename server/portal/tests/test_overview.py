@@ -43,6 +43,13 @@ def test_floors_are_listed_from_the_top(project, lead):
     assert [floor for floor, _ in get_overview(lead, project).floors] == ["L10", "L2", "L1", ""]
 
 
+def test_floor_grid_is_paged_by_floor(project, lead):
+    for index in range(1, 13):
+        ControllerFactory(project=project, floor=f"L{index}")
+
+    assert [floor for floor, _ in get_page(lead, "overview", project, page=2).context["page"]] == ["L2", "L1"]
+
+
 def test_technician_progress_covers_their_controllers(project, lead, technician):
     controller = create_approved_controller(project, lead, assignee=technician)
     PointFactory(project=project, controller=controller, check_status="na")

@@ -1,4 +1,5 @@
 from django.contrib.auth.decorators import login_required
+from django.core.paginator import Paginator
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.utils import timezone
@@ -15,6 +16,8 @@ from portal.selectors.plan import get_plan_statuses
 from portal.views.base import render_project_page, require_membership
 from projects.models import ProjectMember
 from projects.selectors import list_member_projects
+
+FLOOR_PAGE_SIZE = 10
 
 
 @require_safe
@@ -43,6 +46,7 @@ def show_overview(request: HttpRequest, member: ProjectMember) -> HttpResponse:
         "overview",
         overview=overview,
         progress=overview.progress,
+        page=Paginator(overview.floors, FLOOR_PAGE_SIZE).get_page(request.GET.get("page")),
         is_point_grid=request.GET.get("grid") == "points",
         events=list_recent_events(project=member.project),
         held_commands=list_held_commands(project=member.project),

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from django.contrib import messages
+from django.core.paginator import Paginator
 from django.http import HttpRequest, HttpResponse
 from django.utils import timezone
 from django.views.decorators.http import require_POST
@@ -8,6 +9,7 @@ from django.views.decorators.http import require_POST
 from portal.forms.project import InvitationForm, RoleForm
 from portal.selectors.team import list_members
 from portal.views.base import (
+    PAGE_SIZE,
     get_submitted_data,
     open_button_change,
     open_form_change,
@@ -35,7 +37,7 @@ def manage_team(request: HttpRequest, member: ProjectMember) -> HttpResponse:
         "team",
         form=form,
         roles=Role.choices,
-        members=list_members(project=member.project),
+        page=Paginator(list_members(project=member.project), PAGE_SIZE).get_page(request.GET.get("page")),
         invitations=Invitation.objects.filter(project=member.project).order_by("email"),
         now=timezone.now(),
     )

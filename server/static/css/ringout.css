@@ -713,6 +713,26 @@ input:where(:not([type='checkbox'], [type='radio'], [type='hidden']))[aria-inval
   border-color: rgb(var(--destructive) / var(--tw-border-opacity, 1));
 }
 
+/* The browser's own arrow touches the border, so two gradients draw one. */
+
+select {
+  -webkit-appearance: none;
+     -moz-appearance: none;
+          appearance: none;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+  background-repeat: no-repeat;
+  padding-right: 2rem;
+  background-image:
+      linear-gradient(45deg, transparent 50%, currentColor 50%),
+      linear-gradient(135deg, currentColor 50%, transparent 50%);
+  background-position:
+      right 19px center,
+      right 14px center;
+  background-size: 5px 5px;
+}
+
 input::-moz-placeholder, textarea::-moz-placeholder {
   --tw-text-opacity: 1;
   color: rgb(var(--muted-foreground) / var(--tw-text-opacity, 1));
@@ -1377,7 +1397,7 @@ input:is([type='checkbox'], [type='radio']) {
 
 .grid-cell {
   display: flex;
-  height: 2.5rem;
+  height: 2rem;
   align-items: center;
   justify-content: center;
   border-radius: 0.5rem;
@@ -1391,6 +1411,12 @@ input:is([type='checkbox'], [type='radio']) {
   box-shadow: var(--tw-ring-offset-shadow), var(--tw-ring-shadow), var(--tw-shadow, 0 0 #0000);
   --tw-ring-opacity: 1;
   --tw-ring-color: rgb(var(--primary) / var(--tw-ring-opacity, 1));
+}
+
+@media (min-width: 640px) {
+  .grid-cell {
+    height: 2.5rem;
+  }
 }
 
 .grid-cell.tone-neutral > * {
@@ -1517,6 +1543,11 @@ form[aria-busy] button {
   margin: 0.75rem;
 }
 
+.-mx-5 {
+  margin-left: -1.25rem;
+  margin-right: -1.25rem;
+}
+
 .-my-2 {
   margin-top: -0.5rem;
   margin-bottom: -0.5rem;
@@ -1530,6 +1561,10 @@ form[aria-busy] button {
 .my-2 {
   margin-top: 0.5rem;
   margin-bottom: 0.5rem;
+}
+
+.-mb-5 {
+  margin-bottom: -1.25rem;
 }
 
 .mb-1 {
@@ -1646,6 +1681,11 @@ form[aria-busy] button {
   height: 2rem;
 }
 
+.size-full {
+  width: 100%;
+  height: 100%;
+}
+
 .h-0\.5 {
   height: 0.125rem;
 }
@@ -1662,20 +1702,16 @@ form[aria-busy] button {
   height: 7rem;
 }
 
-.h-52 {
-  height: 13rem;
-}
-
-.min-h-10 {
-  min-height: 2.5rem;
-}
-
 .min-h-11 {
   min-height: 2.75rem;
 }
 
 .min-h-12 {
   min-height: 3rem;
+}
+
+.min-h-8 {
+  min-height: 2rem;
 }
 
 .min-h-dvh {
@@ -1692,6 +1728,10 @@ form[aria-busy] button {
 
 .w-10 {
   width: 2.5rem;
+}
+
+.w-11 {
+  width: 2.75rem;
 }
 
 .w-2\/5 {
@@ -1801,8 +1841,12 @@ form[aria-busy] button {
   grid-template-columns: fit-content(6rem) 1fr;
 }
 
-.grid-cols-\[repeat\(auto-fill\2c minmax\(2\.125rem\2c 1fr\)\)\] {
-  grid-template-columns: repeat(auto-fill,minmax(2.125rem,1fr));
+.grid-cols-\[repeat\(auto-fill\2c minmax\(1\.75rem\2c 1fr\)\)\] {
+  grid-template-columns: repeat(auto-fill,minmax(1.75rem,1fr));
+}
+
+.grid-rows-\[minmax\(13rem\2c 1fr\)_auto\] {
+  grid-template-rows: minmax(13rem,1fr) auto;
 }
 
 .flex-col {
@@ -1884,9 +1928,9 @@ form[aria-busy] button {
        column-gap: 1.25rem;
 }
 
-.gap-x-8 {
-  -moz-column-gap: 2rem;
-       column-gap: 2rem;
+.gap-x-6 {
+  -moz-column-gap: 1.5rem;
+       column-gap: 1.5rem;
 }
 
 .gap-y-1 {
@@ -2217,11 +2261,6 @@ form[aria-busy] button {
   font-weight: 600;
 }
 
-.tabular-nums {
-  --tw-numeric-spacing: tabular-nums;
-  font-variant-numeric: var(--tw-ordinal) var(--tw-slashed-zero) var(--tw-numeric-figure) var(--tw-numeric-spacing) var(--tw-numeric-fraction);
-}
-
 .leading-snug {
   line-height: 1.375;
 }
@@ -2431,12 +2470,20 @@ form[aria-busy] button {
     display: none;
   }
 
+  .sm\:min-h-10 {
+    min-height: 2.5rem;
+  }
+
   .sm\:w-44 {
     width: 11rem;
   }
 
   .sm\:grid-cols-2 {
     grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+
+  .sm\:grid-cols-\[repeat\(auto-fill\2c minmax\(2\.125rem\2c 1fr\)\)\] {
+    grid-template-columns: repeat(auto-fill,minmax(2.125rem,1fr));
   }
 
   .sm\:p-8 {
@@ -2555,6 +2602,10 @@ form[aria-busy] button {
     width: 20rem;
   }
 
+  .xl\:grid-cols-2 {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+
   .xl\:grid-cols-3 {
     grid-template-columns: repeat(3, minmax(0, 1fr));
   }
@@ -2567,8 +2618,8 @@ form[aria-busy] button {
     grid-template-columns: repeat(6, minmax(0, 1fr));
   }
 
-  .xl\:grid-cols-\[1\.5fr_1fr_1fr_7rem_13rem\] {
-    grid-template-columns: 1.5fr 1fr 1fr 7rem 13rem;
+  .xl\:grid-cols-\[2fr_1fr_1fr_5\.5rem_12\.5rem\] {
+    grid-template-columns: 2fr 1fr 1fr 5.5rem 12.5rem;
   }
 
   .xl\:flex-row {

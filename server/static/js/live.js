@@ -23,8 +23,10 @@ async function requestRefresh() {
   isStale = false;
   isRefreshing = true;
   const selectOOB = [...document.querySelectorAll('[data-live]')].map(region => `#${region.id}`).join(',');
+  // With a fragment, htmx would scroll to it after each refresh.
+  const url = location.pathname + location.search;
   await Promise.allSettled([
-    htmx.ajax('GET', location.href, { source: indicator, target: indicator, swap: 'none', selectOOB }),
+    htmx.ajax('GET', url, { source: indicator, target: indicator, swap: 'none', selectOOB }),
     new Promise(resolve => setTimeout(resolve, MIN_REFRESH_INTERVAL_MS)),
   ]);
   isRefreshing = false;
@@ -78,11 +80,7 @@ document.addEventListener('htmx:oobBeforeSwap', ({ detail }) => {
 });
 
 indicator.addEventListener('htmx:beforeSwap', ({ detail }) => {
-  const responseUrl = new URL(detail.xhr.responseURL);
-  if (detail.xhr.status === 404 || responseUrl.pathname !== location.pathname) {
-    // The record or the membership is gone, or the session has ended.
-    location.reload();
-  } else if (responseUrl.search !== location.search) {
+  if (new URL(detail.xhr.responseURL).search !== location.search) {
     // A filter changed while the request was in flight.
     detail.shouldSwap = false;
     isStale = true;

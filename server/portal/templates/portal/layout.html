@@ -3,7 +3,7 @@
 {% block extra_head %}
   <meta name="htmx-config" content='{"allowEval": false, "allowScriptTags": false, "includeIndicatorStyles": false, "historyCacheSize": 0, "refreshOnHistoryMiss": true, "attributesToSettle": []}'>
   {% htmx_script %}
-  <script src="{% static 'js/forms.js' %}" type="module"></script>
+  <script src="{% static 'js/controls.js' %}" type="module"></script>
   {% if request.method == "GET" %}<script src="{% static 'js/live.js' %}" type="module"></script>{% endif %}
 {% endblock %}
 {% block body %}

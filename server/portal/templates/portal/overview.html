@@ -9,23 +9,23 @@
   <div id="overview" data-live class="flex flex-col gap-4">
     {% include "portal/overview/totals.html" %}
     {% include "portal/components/held_commands.html" %}
-    <div class="grid items-start gap-4 xl:grid-cols-3">
+    <div class="grid gap-4 xl:grid-cols-3">
       <div class="flex min-w-0 flex-col gap-4 xl:col-span-2">
         {% if progress.controller_count %}
           {% include "portal/overview/floor_grid.html" %}
           {% include "portal/overview/chart.html" %}
         {% else %}
-          <div class="card">{% include "portal/components/no_controllers.html" %}</div>
+          <div class="card grow">{% include "portal/components/no_controllers.html" %}</div>
         {% endif %}
-        {% include "portal/overview/breakdowns.html" %}
       </div>
       <div class="flex min-w-0 flex-col gap-4">
         {% include "portal/overview/forecast.html" %}
-        <section class="card" aria-labelledby="activity-title">
+        <section class="card grow" aria-labelledby="activity-title">
           <h2 id="activity-title" class="card-title mb-4">Recent activity</h2>
           {% include "portal/components/events.html" with is_brief=True %}
         </section>
       </div>
     </div>
+    <div class="grid items-start gap-4 xl:grid-cols-2">{% include "portal/overview/breakdowns.html" %}</div>
   </div>
 {% endblock %}

@@ -6,7 +6,7 @@
 {% block content %}
   <div id="projects" data-live class="flex flex-col gap-3">
     {% for project, progress, plan_status in rows %}
-      <article class="card relative grid grid-cols-2 items-center gap-x-8 gap-y-4 hover:border-primary xl:grid-cols-[1.5fr_1fr_1fr_7rem_13rem]">
+      <article class="card relative grid grid-cols-2 items-center gap-x-6 gap-y-4 hover:border-primary xl:grid-cols-[2fr_1fr_1fr_5.5rem_12.5rem]">
         <div class="col-span-2 flex min-w-0 items-center gap-3 xl:col-span-1">
           <span class="tone-accent flex size-11 shrink-0 items-center justify-center rounded-xl"><span class="icon-[building-2] text-lg"></span></span>
           <div class="min-w-0">

@@ -27,7 +27,7 @@
             <p class="caption">
               {{ report.requested_by.display_name|default:"Automatic" }} · {{ report.created_at|relative_time }}{% if report.state == "ready" %} · {{ report.page_count }} page{{ report.page_count|pluralize }}{% endif %}
             </p>
-            {% if report.state == "failed" %}<p class="text-sm text-destructive">{{ report.failure_reason }}</p>{% endif %}
+            {% if report.state == "failed" %}<p class="text-sm text-destructive">{{ report.failure_reason|default:"This report couldn’t be generated." }}</p>{% endif %}
           </div>
           {% if report.state == "ready" %}
             <a href="{% url 'reports:file' report.id %}" download class="button button-small"><span class="icon-[download]"></span>Download</a>

@@ -10,7 +10,7 @@
         <li class="flex flex-wrap items-baseline justify-between gap-x-4 rounded-xl bg-card px-4 py-2.5 text-sm text-foreground">
           <span class="min-w-0">
             <a href="{% url 'portal:controller' project.id command.controller_id %}" class="row-link">{{ command.controller.name }}</a>
-            · {{ command.point_name }} at <span class="font-mono">{{ command.value_text }}</span>{% if command.priority %}, priority {{ command.priority }}{% endif %}
+            · {{ command.point_name }} at <span class="whitespace-nowrap font-mono">{{ command.value_text }}</span>{% if command.priority %}, priority {{ command.priority }}{% endif %}
           </span>
           <span class="caption">{{ command.recorded_by.display_name }} · {{ command.recorded_at|relative_time }}</span>
         </li>

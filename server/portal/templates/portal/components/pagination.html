@@ -1,6 +1,6 @@
 {% if page.has_other_pages %}
   <nav aria-label="Pages" class="flex items-center justify-between gap-3 border-t px-5 py-3">
-    <p class="caption">{{ page.start_index|floatformat:"g" }}–{{ page.end_index|floatformat:"g" }} of {{ page.paginator.count|floatformat:"g" }}</p>
+    <p class="caption">{{ page.start_index|floatformat:"g" }}–{{ page.end_index|floatformat:"g" }} of {{ page.paginator.count|floatformat:"g" }} {{ unit }}</p>
     <div class="flex gap-2">
       {% if page.has_previous %}
         <a href="{{ page_url }}{% querystring page=page.previous_page_number %}{{ anchor }}" class="button button-small" aria-label="Previous page"><span class="icon-[chevron-left]"></span></a>

@@ -1,5 +1,5 @@
 {% load portal %}
-<section class="card" aria-labelledby="chart-title">
+<section class="card flex grow flex-col" aria-labelledby="chart-title">
   <h2 id="chart-title" class="card-title">Planned against actual</h2>
   {% with chart=overview.chart %}
     {% if chart %}
@@ -8,9 +8,9 @@
         <li><span class="h-1 w-5 rounded-full bg-primary"></span>Approved installs</li>
         <li><span class="h-0.5 w-5 rounded-full bg-success"></span>Points checked</li>
       </ul>
-      <div class="mt-8 grid grid-cols-[auto_1fr] gap-x-3 gap-y-3 text-xs text-muted-foreground">
+      <div class="mt-8 grid grow grid-cols-[auto_1fr] grid-rows-[minmax(13rem,1fr)_auto] gap-x-3 gap-y-3 text-xs text-muted-foreground">
         <div class="-my-2 flex flex-col justify-between text-right" aria-hidden="true"><span>100%</span><span>75%</span><span>50%</span><span>25%</span><span>0%</span></div>
-        <svg class="h-52 w-full overflow-visible" role="img"
+        <svg class="size-full overflow-visible" role="img"
              aria-label="{{ overview.plan_status.past_due_count }} installs were planned by today and {{ progress.approved_count }} are approved. Points checked: {{ progress.point_percent|percent }}.">
           <svg viewBox="0 0 100 100" preserveAspectRatio="none" class="overflow-visible">
             <path d="M0 0H100M0 25H100M0 50H100M0 75H100M0 100H100" class="chart-line text-border"/>

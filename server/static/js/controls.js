@@ -1,4 +1,4 @@
-// Small additions to plain HTML forms. Listeners are on the document, because htmx replaces elements.
+// Small additions to plain HTML. Listeners are on the document, because htmx replaces elements.
 
 function updateSelection(form) {
   const checkboxes = [...form.querySelectorAll('[data-selectable]')];
@@ -18,6 +18,28 @@ document.addEventListener('change', ({ target }) => {
     updateSelection(target.form);
   }
 });
+
+// Refuses an oversized file before it is sent. The server checks again.
+document.addEventListener('change', ({ target }) => {
+  if (target.matches('[data-max-bytes]')) {
+    const isTooLarge = target.files[0]?.size > Number(target.dataset.maxBytes);
+    target.setCustomValidity(isTooLarge ? target.dataset.tooLargeMessage : '');
+    target.reportValidity();
+  }
+});
+
+document.addEventListener('htmx:beforeSwap', ({ detail }) => {
+  // The record or the membership is gone, or the request was redirected to the sign-in page.
+  if (detail.xhr.status === 404 || new URL(detail.xhr.responseURL).pathname !== location.pathname) {
+    detail.shouldSwap = false;
+    location.reload();
+  }
+});
+
+// A failed filter request becomes a navigation, which shows the error instead of stale results.
+for (const eventName of ['htmx:sendError', 'htmx:responseError']) {
+  document.addEventListener(eventName, ({ target }) => target.closest('form[role=search]')?.submit());
+}
 
 document.addEventListener('click', ({ target }) => {
   const dialogId = target.closest('[data-opens-dialog]')?.dataset.opensDialog;
@@ -45,5 +67,11 @@ window.addEventListener('pageshow', () => {
   for (const form of document.forms) {
     form.ariaBusy = null;
   }
-  document.querySelector('nav [aria-current]')?.scrollIntoView({ block: 'nearest', inline: 'center' });
 });
+
+// At phone width the navigation scrolls sideways. scrollIntoView would also scroll the page.
+const currentLink = document.querySelector('header [aria-current]');
+if (currentLink) {
+  const navigation = currentLink.closest('nav');
+  navigation.scrollLeft = currentLink.offsetLeft - (navigation.clientWidth - currentLink.clientWidth) / 2;
+}

@@ -1,0 +1,3 @@
+export { SessionManager } from './application/SessionManager';
+export type { Account } from './domain/session';
+export { AccountContext, SessionManagerContext, useAccount, useSessionManager } from './hooks/useSession';

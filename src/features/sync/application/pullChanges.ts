@@ -1,0 +1,55 @@
+import type { Api, ApiSchemas } from '@/shared/api/Api';
+import type { Database, Queryable } from '@/shared/database/Database';
+import { SYNCED_TABLES, type SyncedTableName } from '@/shared/database/syncedTables';
+import { groupBy } from '@/shared/domain/collections';
+
+import { deleteOperations, listAcknowledgedIds } from '../infrastructure/queueRepository';
+import { applyServerRows, deleteProjectRows, removePendingChanges } from '../infrastructure/recordRepository';
+import { getSyncState, updateSyncState } from '../infrastructure/syncStateRepository';
+
+type PullResponse = ApiSchemas['PullResponse'];
+
+/** Pulls every page. Each page and its cursor are committed together. Returns the caller's account. */
+export async function pullChanges(database: Database, api: Api): Promise<PullResponse['account']> {
+  for (;;) {
+    const { cursor } = await getSyncState(database.reader);
+    const requestTime = Date.now();
+    const page = await api.send(client => client.GET('/api/sync', { params: { query: { since: cursor ?? undefined } } }));
+    const clockOffsetMs = Math.round(Date.parse(page.serverTime) - (requestTime + Date.now()) / 2);
+
+    await database.runTransaction(async transaction => {
+      await applyPage(transaction, page);
+      await updateSyncState(transaction, { cursor: page.cursor, clockOffsetMs });
+      if (!page.hasMore) {
+        await settleAcknowledgedOperations(transaction);
+        await updateSyncState(transaction, { lastSyncedAt: page.serverTime });
+      }
+    });
+    if (!page.hasMore) {
+      return page.account;
+    }
+  }
+}
+
+async function applyPage(transaction: Queryable, page: PullResponse): Promise<void> {
+  for (const projectId of page.revokedProjectIds) {
+    await deleteProjectRows(transaction, projectId);
+  }
+  const deletionsByTable = groupBy(page.deletions, deletion => deletion.table);
+  for (const tableName of Object.keys(SYNCED_TABLES) as SyncedTableName[]) {
+    const rows = page.rows[tableName] ?? [];
+    const deletedIds = deletionsByTable.get(tableName)?.map(deletion => deletion.id) ?? [];
+    if (rows.length > 0 || deletedIds.length > 0) {
+      await applyServerRows(transaction, tableName, { rows, deletedIds });
+    }
+  }
+}
+
+/** The server's rows now hold the result of every acknowledged operation, so its local changes can go. */
+async function settleAcknowledgedOperations(transaction: Queryable): Promise<void> {
+  const ids = await listAcknowledgedIds(transaction);
+  if (ids.length > 0) {
+    await removePendingChanges(transaction, ids);
+    await deleteOperations(transaction, ids);
+  }
+}

@@ -1,0 +1,29 @@
+import { useDatabaseQuery } from '@/shared/database/DatabaseContext';
+import { syncOperations, syncState } from '@/shared/database/schema/sync';
+import { createRequiredContext } from '@/shared/react/createRequiredContext';
+import { useObservableValue } from '@/shared/react/useObservableValue';
+
+import type { SyncEngine } from '../application/SyncEngine';
+import { countUnsentOperations, type UnsentCounts } from '../infrastructure/queueRepository';
+import { getSyncState } from '../infrastructure/syncStateRepository';
+
+export const [SyncEngineContext, useSyncEngine] = createRequiredContext<SyncEngine>('SyncEngineContext');
+
+/** True while the server cannot be reached, which includes site Wi-Fi without internet. */
+export function useIsOffline(): boolean {
+  return useObservableValue(useSyncEngine().isOffline);
+}
+
+/** Undefined while loading. */
+export function useUnsentCounts(): UnsentCounts | undefined {
+  return useDatabaseQuery({ queryKey: ['sync', 'unsentCounts'], tables: [syncOperations], read: countUnsentOperations }).data;
+}
+
+/** Null if this device has never completed a sync, and undefined while loading. */
+export function useLastSyncedAt(): string | null | undefined {
+  return useDatabaseQuery({
+    queryKey: ['sync', 'lastSyncedAt'],
+    tables: [syncState],
+    read: async reader => (await getSyncState(reader)).lastSyncedAt,
+  }).data;
+}

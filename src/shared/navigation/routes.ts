@@ -1,0 +1,48 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Every screen inside a project. Each tab has its own stack of them. */
+export type ProjectStackParams = {
+  Controllers: undefined;
+  Overview: undefined;
+  PointCheckout: { controllerId: string; pointId?: string };
+};
+
+export type ProjectTabParams = Record<
+  `${keyof ProjectStackParams}Tab`,
+  NavigatorScreenParams<ProjectStackParams> | undefined
+>;
+
+export type RootStackParams = {
+  Projects: undefined;
+  Project: { projectId: string } & Partial<NavigatorScreenParams<ProjectTabParams>>;
+  Settings: undefined;
+};
+
+export type ProjectScreenProps<Name extends keyof ProjectStackParams> = NativeStackScreenProps<ProjectStackParams, Name>;
+
+export function useRootNavigation(): NativeStackNavigationProp<RootStackParams> {
+  return useNavigation();
+}
+
+export function useProjectNavigation(): NativeStackNavigationProp<ProjectStackParams> {
+  return useNavigation();
+}
+
+/** For switching tabs: navigate('ControllersTab'). */
+export function useProjectTabNavigation(): NativeStackNavigationProp<ProjectTabParams> {
+  return useNavigation();
+}
+
+export type ProjectDestination = NavigatorScreenParams<ProjectStackParams>;
+
+/** Returns a function that opens a project from any screen, optionally with a screen on top of its overview. */
+export function useOpenProject(): (projectId: string, destination?: ProjectDestination) => void {
+  const navigation = useRootNavigation();
+  return (projectId, destination) =>
+    navigation.navigate(
+      'Project',
+      destination ? { projectId, screen: 'OverviewTab', params: { ...destination, initial: false } as ProjectDestination } : { projectId },
+      { pop: true },
+    );
+}

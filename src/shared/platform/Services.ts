@@ -1,0 +1,25 @@
+import { createRequiredContext } from '@/shared/react/createRequiredContext';
+
+import type { FileStore } from './files';
+import type { SignInBrowser } from './signIn';
+import type { SqliteDriver } from './sqlite';
+import type { Keychain, KeyValueStore } from './storage';
+import type { AppLifecycle, BackgroundFetch, CrashReporter, NetworkMonitor, Notifications } from './system';
+
+/** Every device capability. index.js hands in native adapters; the preview and tests hand in stand-ins. */
+export interface Services {
+  appLifecycle: AppLifecycle;
+  backgroundFetch: BackgroundFetch;
+  crashReporter: CrashReporter;
+  fileStore: FileStore;
+  keychain: Keychain;
+  keyValueStore: KeyValueStore;
+  networkMonitor: NetworkMonitor;
+  notifications: Notifications;
+  /** The server's origin, without a trailing slash. */
+  serverUrl: string;
+  signInBrowser: SignInBrowser;
+  sqliteDriver: SqliteDriver;
+}
+
+export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

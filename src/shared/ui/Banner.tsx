@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { mergeClasses } from './mergeClasses';
+import { Text } from './Text';
+import { TONES, type Tone } from './theme/tones';
+
+interface BannerProps {
+  tone: Tone;
+  icon: LucideIcon;
+  title?: string;
+  message: string;
+  /** Buttons. They move under the text where the banner is narrow. */
+  children?: ReactNode;
+  className?: string;
+}
+
+export function Banner({ tone, icon, title, message, children, className }: BannerProps) {
+  const { surfaceClass, textClass, color } = TONES[tone];
+  return (
+    <View role="alert" className={mergeClasses('flex-row flex-wrap items-center justify-end gap-x-3 rounded-xl py-1.5 pl-4 pr-1.5', surfaceClass, className)}>
+      <View className="min-w-52 flex-1 flex-row items-center gap-3 py-1.5 pr-2.5">
+        <Icon icon={icon} color={color} />
+        <View className="flex-1">
+          {title !== undefined && <Text className={mergeClasses('font-semibold text-[15px]', textClass)}>{title}</Text>}
+          <Text className={mergeClasses('text-sm', textClass)}>{message}</Text>
+        </View>
+      </View>
+      {children && <View className="flex-row gap-1.5">{children}</View>}
+    </View>
+  );
+}
+
+/** Renders nothing while message is null. */
+export function ErrorBanner({ message, className }: { message: string | null; className?: string }) {
+  return message === null ? null : <Banner tone="destructive" icon={CircleAlert} message={message} className={className} />;
+}

@@ -1,0 +1,4 @@
+declare module '*/drizzle/migrations' {
+  const bundle: import('@/shared/database/openDatabase').MigrationBundle;
+  export default bundle;
+}

@@ -7,6 +7,7 @@ module.exports = {
     ['module-resolver', { cwd: __dirname, alias: { '@': './src' } }],
     // Bundles the SQL files in drizzle/.
     ['inline-import', { extensions: ['.sql'] }],
+    ['transform-inline-environment-variables', { include: ['RINGOUT_SERVER_URL', 'RINGOUT_SENTRY_DSN'] }],
     // zod uses `export * as`, which React Native's preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
   ],

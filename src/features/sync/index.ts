@@ -8,3 +8,4 @@ export { SyncEngineContext, useIsOffline, useLastSyncedAt, useSyncEngine, useUns
 export { addNotice } from './infrastructure/noticeRepository';
 export { listQueueEntries } from './infrastructure/queueRepository';
 export { getServerTime } from './infrastructure/syncStateRepository';
+export { NoticeBanner } from './components/NoticeBanner';

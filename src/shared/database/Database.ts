@@ -15,6 +15,8 @@ function createQueryable(execute: SqliteConnection['execute']): Queryable {
       // For get(), sqlite-proxy expects the single row, or undefined.
       return { rows: method === 'get' ? (rows[0] as SqliteValue[]) : rows };
     },
+    // drizzle reads the casing option only from its third parameter.
+    undefined,
     { casing: 'snake_case' },
   );
 }

@@ -2,6 +2,11 @@ import type { components } from '@/shared/api/generated/schema';
 
 import { checklistItemTemplates, checklistResponses, checklistTemplates, installReviews } from './schema/checklists';
 import { controllers } from './schema/controllers';
+import { assistantMessages } from './schema/assistant';
+import { commandRecords } from './schema/commands';
+import { documents } from './schema/documents';
+import { invitations } from './schema/invitations';
+import { reports } from './schema/reports';
 import { photos } from './schema/photos';
 import { pointChecks, points } from './schema/points';
 import { projectMembers, projects } from './schema/projects';
@@ -15,6 +20,11 @@ export const SYNCED_TABLES = {
   checklistResponses,
   checklistTemplates,
   controllers,
+  reports,
+  invitations,
+  documents,
+  commandRecords,
+  assistantMessages,
   installReviews,
   photos,
   pointChecks,

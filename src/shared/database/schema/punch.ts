@@ -2,6 +2,8 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 const PUNCH_STATUSES = ['open', 'in_progress', 'resolved', 'closed', 'reopened'] as const;
 
+export const OPEN_PUNCH_STATUSES: PunchStatus[] = ['open', 'in_progress', 'reopened'];
+
 export const punchItems = sqliteTable(
   'punch_items',
   {

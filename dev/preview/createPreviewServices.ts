@@ -1,0 +1,23 @@
+import type { Services } from '@/shared/platform/Services';
+
+import { fileStore } from './standIns/fileStore';
+import { signInBrowser } from './standIns/signInBrowser';
+import { sqliteDriver } from './standIns/sqliteDriver';
+import { keychain, keyValueStore } from './standIns/storage';
+import { appLifecycle, backgroundFetch, crashReporter, networkMonitor, notifications } from './standIns/system';
+
+export function createPreviewServices(serverUrl: string): Services {
+  return {
+    appLifecycle,
+    backgroundFetch,
+    crashReporter,
+    fileStore,
+    keychain,
+    keyValueStore,
+    networkMonitor,
+    notifications,
+    serverUrl,
+    signInBrowser,
+    sqliteDriver,
+  };
+}

@@ -1,0 +1,30 @@
+from collections.abc import Callable
+
+from django.db import transaction
+
+from devtools.demo.building import add_building, add_small_building
+from devtools.demo.team import Team, create_team, create_team_project
+from devtools.demo.verdicts import add_verdicts
+from projects.models import Project
+
+# Each scenario is a project with the whole team, followed by these steps.
+SCENARIO_STEPS: dict[str, list[Callable[[Project, Team], None]]] = {
+    "empty": [],
+    "small": [add_small_building],
+    "demo": [
+        add_building,
+        add_verdicts,
+    ],
+}
+
+
+@transaction.atomic
+def create_scenario(name: str, *, email_domain: str) -> tuple[Team, Project | None]:
+    """Create new accounts and, unless `name` is "accounts", their project."""
+    team = create_team(email_domain)
+    if name == "accounts":
+        return team, None
+    project = create_team_project(team)
+    for add_step in SCENARIO_STEPS[name]:
+        add_step(project, team)
+    return team, project

@@ -1,0 +1,38 @@
+import { execFileSync } from 'node:child_process';
+
+import { defineConfig } from '@playwright/test';
+
+const TABLET = { width: 1280, height: 800 };
+const PHONE = { width: 390, height: 844 };
+
+const SCREENSHOT_VARIANTS = {
+  'tablet-light': { viewport: TABLET, colorScheme: 'light' },
+  'tablet-dark': { viewport: TABLET, colorScheme: 'dark' },
+  'portrait-light': { viewport: { width: 800, height: 1280 }, colorScheme: 'light' },
+  'phone-light': { viewport: PHONE, colorScheme: 'light' },
+  'phone-dark': { viewport: PHONE, colorScheme: 'dark' },
+} as const;
+const selectedVariants = process.env.VARIANTS?.split(',') ?? Object.keys(SCREENSHOT_VARIANTS);
+
+export default defineConfig({
+  outputDir: '../build/e2e',
+  fullyParallel: true,
+  workers: Number(process.env.WORKERS ?? 2),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: process.env.PREVIEW_URL,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+    },
+  },
+  projects: [
+    { name: 'tests', testMatch: '*.test.ts', use: { viewport: TABLET } },
+    ...Object.entries(SCREENSHOT_VARIANTS)
+      .filter(([name]) => selectedVariants.includes(name))
+      .map(([name, use]) => ({ name: `screenshots-${name}`, testMatch: '*.screenshots.ts', use })),
+  ],
+});

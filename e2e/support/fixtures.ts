@@ -1,0 +1,79 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import { seedScenario as seedOnServer } from '../../dev/testing/seedScenario';
+
+export { expect };
+
+export const SERVER_URL = process.env.SERVER_URL;
+export const PASSWORD = 'ringout-demo';
+export const PROJECT_NAME = 'Meridian Tower';
+
+/** Creates new accounts and their project. The scenarios are in dev/server/devtools/demo. */
+export function seedScenario(name) {
+  return seedOnServer(SERVER_URL, name);
+}
+
+export const test = baseTest.extend<{ openDevice: (session?: object) => Promise<Page> }>({
+  /** Opens the app with its own storage, signed in with session if one is given. Fails on a crash. */
+  openDevice: async ({ browser }, use) => {
+    const contexts = [];
+    const crashes = [];
+    await use(async session => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', error => crashes.push(error.stack));
+      page.on('console', message => /^Unexpected error in (?!sync)/.test(message.text()) && crashes.push(message.text()));
+      if (session) {
+        await page.goto('/callback.html');
+        await page.evaluate(secret => localStorage.setItem('keychain', secret), JSON.stringify({ acceptedAt: Date.now(), ...session }));
+      }
+      await page.goto('/');
+      return page;
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    expect(crashes).toEqual([]);
+  },
+});
+
+/** Screens under the current one stay mounted, so text is looked up among visible elements only. */
+export function getText(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true }).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+}
+
+export function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+export async function openProject(page: Page, name = PROJECT_NAME) {
+  await pressButton(page, new RegExp(`^${name}`));
+  await expect(page.getByRole('tab', { name: 'Overview' })).toBeVisible();
+}
+
+export function getSyncBadge(page: Page) {
+  return page.getByRole('button', { name: /^Sync status/ });
+}
+
+export function waitUntilSynced(page: Page) {
+  return expect(getSyncBadge(page)).toHaveText('Synced', { timeout: 60_000 });
+}
+
+export function setOffline(page: Page, isOffline: boolean) {
+  return page.context().setOffline(isOffline);
+}
+
+/** Writes build/screenshots/VARIANT/NAME.png. */
+export async function takeScreenshot(page: Page, name: string) {
+  await page.evaluate(() => document.fonts.ready);
+  await page.waitForTimeout(400); // Sheets fade in.
+  const variant = test.info().project.name.replace('screenshots-', '');
+  await page.screenshot({ path: `build/screenshots/${variant}/${name}.png` });
+}

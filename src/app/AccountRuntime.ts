@@ -1,0 +1,41 @@
+import type { SessionManager } from '@/features/auth';
+import { SyncEngine } from '@/features/sync';
+import { Api } from '@/shared/api/Api';
+import type { Database } from '@/shared/database/Database';
+import { openDatabase } from '@/shared/database/openDatabase';
+import type { Services } from '@/shared/platform/Services';
+
+import migrationBundle from '../../drizzle/migrations';
+
+/** Everything that runs for the signed-in account, with or without a screen. */
+export interface AccountRuntime {
+  accountId: string;
+  api: Api;
+  database: Database;
+  syncEngine: SyncEngine;
+  /** One round of work for background fetch. */
+  runBackgroundWork(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export async function openAccountRuntime(services: Services, sessionManager: SessionManager, accountId: string): Promise<AccountRuntime> {
+  const database = await openDatabase(await services.sqliteDriver.open(`ringout-${accountId}.sqlite`), migrationBundle);
+  const api = new Api({ serverUrl: services.serverUrl, tokenSource: sessionManager.createTokenSource(accountId) });
+  const syncEngine = new SyncEngine({ database, api, services });
+  syncEngine.completions.subscribe(account => sessionManager.updateAccount(account));
+  syncEngine.start();
+
+  return {
+    accountId,
+    api,
+    database,
+    syncEngine,
+    async runBackgroundWork() {
+      await syncEngine.syncNow();
+    },
+    async close() {
+      await syncEngine.stop();
+      await database.close();
+    },
+  };
+}

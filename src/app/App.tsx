@@ -1,0 +1,39 @@
+import { StatusBar, useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { SessionManagerContext } from '@/features/auth';
+import { AppearanceContext } from '@/features/settings';
+import { ServicesContext } from '@/shared/platform/Services';
+import { useObservableValue } from '@/shared/react/useObservableValue';
+import { ColorSchemeContext, ThemeScope, ToastProvider } from '@/shared/ui';
+
+import type { AppRuntime } from './AppRuntime';
+import { ErrorBoundary } from './ErrorBoundary';
+import { SessionGate } from './SessionGate';
+
+export function App({ runtime }: { runtime: AppRuntime }) {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const appearance = useObservableValue(runtime.appearance);
+  const colorScheme = appearance === 'system' ? systemScheme : appearance;
+
+  return (
+    <ServicesContext value={runtime.services}>
+      <SessionManagerContext value={runtime.sessionManager}>
+        <AppearanceContext value={runtime.appearance}>
+          <ColorSchemeContext value={colorScheme}>
+            <SafeAreaProvider>
+              <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+              <ThemeScope>
+                <ErrorBoundary crashReporter={runtime.services.crashReporter}>
+                  <ToastProvider>
+                    <SessionGate runtime={runtime} />
+                  </ToastProvider>
+                </ErrorBoundary>
+              </ThemeScope>
+            </SafeAreaProvider>
+          </ColorSchemeContext>
+        </AppearanceContext>
+      </SessionManagerContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+
+import { appLifecycle } from '@/shared/platform/native/appLifecycle';
+import { backgroundFetch } from '@/shared/platform/native/backgroundFetch';
+import { createCrashReporter } from '@/shared/platform/native/crashReporter';
+import { fileStore } from '@/shared/platform/native/fileStore';
+import { keychain } from '@/shared/platform/native/keychain';
+import { createNetworkMonitor } from '@/shared/platform/native/networkMonitor';
+import { createNotifications } from '@/shared/platform/native/notifications';
+import { signInBrowser } from '@/shared/platform/native/signInBrowser';
+import { sqliteDriver } from '@/shared/platform/native/sqliteDriver';
+import type { Services } from '@/shared/platform/Services';
+
+import { getBuildSettings } from './buildSettings';
+
+export function createNativeServices(): Services {
+  const { serverUrl, sentryDsn } = getBuildSettings();
+  return {
+    appLifecycle,
+    backgroundFetch,
+    crashReporter: createCrashReporter(sentryDsn),
+    fileStore,
+    keychain,
+    keyValueStore: AsyncStorage,
+    networkMonitor: createNetworkMonitor(),
+    notifications: createNotifications(Platform.OS),
+    serverUrl,
+    signInBrowser,
+    sqliteDriver,
+  };
+}

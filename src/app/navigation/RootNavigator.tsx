@@ -1,0 +1,27 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { ProjectsScreen } from '@/features/projects/screens/ProjectsScreen';
+import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
+import type { RootStackParams } from '@/shared/navigation/routes';
+import { useActiveColorScheme, useColors } from '@/shared/ui';
+
+import { ProjectNavigator } from './ProjectNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator() {
+  const { background, card, border, primary } = useColors();
+  const dark = useActiveColorScheme() === 'dark';
+  const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background, card, border, primary } };
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Projects" component={ProjectsScreen} />
+        <Stack.Screen name="Project" component={ProjectNavigator} getId={({ params }) => params.projectId} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

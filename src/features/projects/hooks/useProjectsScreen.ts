@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { useAccount } from '@/features/auth';
+import { useIsOffline, useLastSyncedAt } from '@/features/sync';
+import { useDatabaseQuery } from '@/shared/database/DatabaseContext';
+import { controllers } from '@/shared/database/schema/controllers';
+import { points } from '@/shared/database/schema/points';
+import { projects } from '@/shared/database/schema/projects';
+import { punchItems } from '@/shared/database/schema/punch';
+import { matchesSearch } from '@/shared/domain/text';
+import { useOpenProject, useRootNavigation } from '@/shared/navigation/routes';
+
+import { listProjectSummaries } from '../infrastructure/projectRepository';
+
+export function useProjectsScreen() {
+  const account = useAccount();
+  const navigation = useRootNavigation();
+  const openProject = useOpenProject();
+  const isOffline = useIsOffline();
+  const lastSyncedAt = useLastSyncedAt();
+  const [searchText, setSearchText] = useState('');
+  const [isCreating, setIsCreating] = useState(false);
+  const query = useDatabaseQuery({ queryKey: ['projectSummaries'], tables: [projects, controllers, points, punchItems], read: listProjectSummaries });
+
+  return {
+    account,
+    query,
+    matchingProjects: query.data?.filter(project => matchesSearch(searchText, project.name, project.siteName)) ?? [],
+    isAwaitingFirstSync: !lastSyncedAt && !isOffline,
+    searchText,
+    setSearchText,
+    isCreating,
+    startCreating: () => setIsCreating(true),
+    cancelCreating: () => setIsCreating(false),
+    finishCreating(projectId: string): void {
+      setIsCreating(false);
+      openProject(projectId);
+    },
+    openProject,
+    openSettings: () => navigation.navigate('Settings'),
+  };
+}

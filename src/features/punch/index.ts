@@ -1,0 +1,1 @@
+export { planPointPunchChanges, type PunchPlan } from './application/planPointPunchChanges';

@@ -1,0 +1,5 @@
+import { createRequiredContext } from '@/shared/react/createRequiredContext';
+
+import type { AppearanceSetting } from '../application/AppearanceSetting';
+
+export const [AppearanceContext, useAppearanceSetting] = createRequiredContext<AppearanceSetting>('AppearanceContext');

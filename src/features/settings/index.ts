@@ -1,0 +1,2 @@
+export { AppearanceSetting } from './application/AppearanceSetting';
+export { AppearanceContext } from './hooks/useAppearanceSetting';

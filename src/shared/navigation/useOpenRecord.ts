@@ -1,0 +1,19 @@
+import type { RecordLink } from '@/shared/domain/RecordLink';
+
+import { useOpenProject, type ProjectDestination } from './routes';
+
+function getDestination(link: RecordLink): ProjectDestination {
+  switch (link.type) {
+    case 'point':
+      return { screen: 'PointCheckout', params: { controllerId: link.controllerId, pointId: link.pointId } };
+    case 'controller':
+      return { screen: 'Controllers' };
+    case 'punchItem':
+      return { screen: 'Overview' };
+  }
+}
+
+export function useOpenRecord(): (projectId: string, link: RecordLink) => void {
+  const openProject = useOpenProject();
+  return (projectId, link) => openProject(projectId, getDestination(link));
+}

@@ -271,3 +271,63 @@ CREATE TABLE `reports` (
 	`page_count` integer,
 	`generated_at` text
 );
+--> statement-breakpoint
+CREATE TABLE `notices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`title` text NOT NULL,
+	`body` text NOT NULL,
+	`link` text,
+	`created_at` text NOT NULL,
+	`is_read` integer DEFAULT false NOT NULL,
+	`is_announced` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `pending_changes` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`operation_id` text NOT NULL,
+	`project_id` text NOT NULL,
+	`table_name` text NOT NULL,
+	`record_id` text NOT NULL,
+	`type` text NOT NULL,
+	`is_first` integer NOT NULL,
+	`fields` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `pending_changes_operation` ON `pending_changes` (`operation_id`);--> statement-breakpoint
+CREATE INDEX `pending_changes_record` ON `pending_changes` (`record_id`);--> statement-breakpoint
+CREATE TABLE `server_rows` (
+	`table_name` text NOT NULL,
+	`record_id` text NOT NULL,
+	`project_id` text NOT NULL,
+	`fields` text NOT NULL,
+	PRIMARY KEY(`record_id`, `table_name`)
+);
+--> statement-breakpoint
+CREATE TABLE `sync_operations` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`project_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`record_id` text NOT NULL,
+	`changed_at` text NOT NULL,
+	`prerequisite_ids` text NOT NULL,
+	`state` text DEFAULT 'pending' NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`last_error` text,
+	`summary` text NOT NULL,
+	`link` text,
+	`intended_status` text,
+	`payload_length` integer NOT NULL,
+	`payload` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `sync_operations_id_unique` ON `sync_operations` (`id`);--> statement-breakpoint
+CREATE INDEX `sync_operations_record` ON `sync_operations` (`record_id`);--> statement-breakpoint
+CREATE INDEX `sync_operations_state` ON `sync_operations` (`state`);--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`cursor` text,
+	`clock_offset_ms` integer DEFAULT 0 NOT NULL,
+	`last_synced_at` text
+);

@@ -11,3 +11,4 @@ npx drizzle-kit generate
 npx tailwindcss --config server/styles/tailwind.config.js --input server/styles/ringout.css \
   --output server/static/css/ringout.css
 cp server/checkout/default_templates.json src/shared/api/generated/defaultTemplates.json
+node dev/scripts/bundleMigrations.js

@@ -1,4 +1,0 @@
-declare module '*/drizzle/migrations' {
-  const bundle: import('@/shared/database/openDatabase').MigrationBundle;
-  export default bundle;
-}

@@ -5,7 +5,10 @@ module.exports = {
   presets: ['module:@react-native/babel-preset', ...(isTest ? [] : ['nativewind/babel'])],
   plugins: [
     ['module-resolver', { cwd: __dirname, alias: { '@': './src' } }],
-    ['transform-inline-environment-variables', { include: ['RINGOUT_SERVER_URL', 'RINGOUT_SENTRY_DSN'] }],
+    [
+      'transform-inline-environment-variables',
+      { include: ['RINGOUT_SERVER_URL', 'RINGOUT_SENTRY_DSN'] },
+    ],
     // zod uses `export * as`, which React Native's preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
   ],

@@ -7,4 +7,8 @@ const config = mergeConfig(getDefaultConfig(__dirname), {
   resolver: { blockList: [new RegExp(`^${__dirname}/(server|build)/`)] },
 });
 
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16, disableTypeScriptGeneration: true });
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -26,7 +26,9 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+      executablePath:
+        process.env.CHROMIUM_PATH ??
+        execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
     },
   },
   projects: [

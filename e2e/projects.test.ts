@@ -1,4 +1,13 @@
-import { expect, getField, getText, PASSWORD, pressButton, seedScenario, test, waitUntilSynced } from './support/fixtures';
+import {
+  expect,
+  getField,
+  getText,
+  PASSWORD,
+  pressButton,
+  seedScenario,
+  test,
+  waitUntilSynced,
+} from './support/fixtures';
 
 test('acceptance 1: a lead starts from an empty account', async ({ openDevice }) => {
   const { lead } = await seedScenario('accounts');

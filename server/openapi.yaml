@@ -2100,10 +2100,14 @@ components:
           items:
             type: string
             format: uuid
+        payload:
+          type: object
+          additionalProperties: false
       required:
       - changedAt
       - id
       - kind
+      - payload
       - prerequisiteIds
       - projectId
       - recordId
@@ -2134,10 +2138,14 @@ components:
           items:
             type: string
             format: uuid
+        payload:
+          type: object
+          additionalProperties: false
       required:
       - changedAt
       - id
       - kind
+      - payload
       - prerequisiteIds
       - projectId
       - recordId
@@ -2205,10 +2213,14 @@ components:
           items:
             type: string
             format: uuid
+        payload:
+          type: object
+          additionalProperties: false
       required:
       - changedAt
       - id
       - kind
+      - payload
       - prerequisiteIds
       - projectId
       - recordId

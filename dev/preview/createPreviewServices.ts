@@ -4,7 +4,13 @@ import { fileStore } from './standIns/fileStore';
 import { signInBrowser } from './standIns/signInBrowser';
 import { sqliteDriver } from './standIns/sqliteDriver';
 import { keychain, keyValueStore } from './standIns/storage';
-import { appLifecycle, backgroundFetch, crashReporter, networkMonitor, notifications } from './standIns/system';
+import {
+  appLifecycle,
+  backgroundFetch,
+  crashReporter,
+  networkMonitor,
+  notifications,
+} from './standIns/system';
 
 export function createPreviewServices(serverUrl: string): Services {
   return {

@@ -32,7 +32,9 @@ export function servePreview({ port, serverUrl, prepare }: PreviewOptions): Serv
       response.writeHead(500, { 'Content-Type': 'text/plain; charset=utf-8' }).end(String(error));
       return;
     }
-    const [prefix = '/', directory = ''] = Object.entries(DIRECTORIES_BY_URL_PREFIX).find(([candidate]) => url.startsWith(candidate)) ?? [];
+    const [prefix = '/', directory = ''] =
+      Object.entries(DIRECTORIES_BY_URL_PREFIX).find(([candidate]) => url.startsWith(candidate)) ??
+      [];
     request.url = directory.startsWith('node_modules') ? url.slice(prefix.length - 1) : url;
     serveStatic(directory)(request, response, () => response.writeHead(404).end());
   }).listen(port, '127.0.0.1');

@@ -4,7 +4,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { findFreePort, runCommand, startProcess, type Environment, type ManagedProcess } from './processes';
+import {
+  findFreePort,
+  runCommand,
+  startProcess,
+  type Environment,
+  type ManagedProcess,
+} from './processes';
 
 const STARTUP_TIMEOUT_MS = 120_000;
 
@@ -17,9 +23,24 @@ export function runManagementCommand(command: string, environment: Environment):
   return runCommand(`uv run --project server python server/manage.py ${command}`, environment);
 }
 
-export async function startServer(port: number, environment: Environment, extraArguments: string[] = []): Promise<ManagedProcess> {
-  const uvicornArguments = ['config.asgi:application', '--port', String(port), '--log-level', 'warning', ...extraArguments];
-  const server = startProcess('uv', ['run', '--project', 'server', 'uvicorn', ...uvicornArguments], environment);
+export async function startServer(
+  port: number,
+  environment: Environment,
+  extraArguments: string[] = [],
+): Promise<ManagedProcess> {
+  const uvicornArguments = [
+    'config.asgi:application',
+    '--port',
+    String(port),
+    '--log-level',
+    'warning',
+    ...extraArguments,
+  ];
+  const server = startProcess(
+    'uv',
+    ['run', '--project', 'server', 'uvicorn', ...uvicornArguments],
+    environment,
+  );
   let hasExited = false;
   void server.exit.then(() => (hasExited = true));
 
@@ -35,8 +56,21 @@ export async function startServer(port: number, environment: Environment, extraA
 
 export function startWorker(environment: Environment, stateDirectory: string): ManagedProcess {
   const beatArguments = ['--beat', '--schedule', path.join(stateDirectory, 'celerybeat')];
-  const celeryArguments = ['--quiet', '--app', 'config', 'worker', '--concurrency', '2', '--loglevel', 'warning', ...beatArguments];
-  return startProcess('uv', ['run', '--project', 'server', 'celery', ...celeryArguments], { C_FORCE_ROOT: '1', ...environment });
+  const celeryArguments = [
+    '--quiet',
+    '--app',
+    'config',
+    'worker',
+    '--concurrency',
+    '2',
+    '--loglevel',
+    'warning',
+    ...beatArguments,
+  ];
+  return startProcess('uv', ['run', '--project', 'server', 'celery', ...celeryArguments], {
+    C_FORCE_ROOT: '1',
+    ...environment,
+  });
 }
 
 export interface TestBackend {

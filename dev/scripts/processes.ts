@@ -7,7 +7,10 @@ export type Environment = Record<string, string>;
 
 /** Runs a shell command and returns its output. A failure's message includes its standard error. */
 export async function runCommand(command: string, environment: Environment = {}): Promise<string> {
-  const { stdout } = await promisify(exec)(command, { env: { ...process.env, ...environment }, maxBuffer: 2 ** 28 });
+  const { stdout } = await promisify(exec)(command, {
+    env: { ...process.env, ...environment },
+    maxBuffer: 2 ** 28,
+  });
   return stdout;
 }
 
@@ -18,8 +21,16 @@ export interface ManagedProcess {
 }
 
 /** Starts a command in its own process group, which is killed at the latest when this process exits. */
-export function startProcess(command: string, commandArguments: string[], environment: Environment = {}): ManagedProcess {
-  const child = spawn(command, commandArguments, { env: { ...process.env, ...environment }, stdio: ['ignore', 2, 2], detached: true });
+export function startProcess(
+  command: string,
+  commandArguments: string[],
+  environment: Environment = {},
+): ManagedProcess {
+  const child = spawn(command, commandArguments, {
+    env: { ...process.env, ...environment },
+    stdio: ['ignore', 2, 2],
+    detached: true,
+  });
   const exit = once(child, 'exit').then(([code]) => code as number | null);
 
   function signalGroup(signal: NodeJS.Signals): void {

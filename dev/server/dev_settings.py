@@ -4,7 +4,9 @@ import os
 import warnings
 
 # WhiteNoise serves static files from a synchronous iterator, and containers run Celery as root.
-warnings.filterwarnings("ignore", "StreamingHttpResponse must consume|You.re running the worker|No directory at")
+warnings.filterwarnings(
+    "ignore", "StreamingHttpResponse must consume|You.re running the worker|No directory at"
+)
 
 os.environ.setdefault("SECRET_KEY", "development-only-key-" + "x" * 50)
 os.environ.setdefault("ALLOWED_HOSTS", "localhost,127.0.0.1")

@@ -4,7 +4,6 @@ import type { Database } from '@/shared/database/Database';
 import { openDatabase } from '@/shared/database/openDatabase';
 import type { SqliteConnection } from '@/shared/platform/sqlite';
 
-
 export function openNodeConnection(filePath = ':memory:'): SqliteConnection {
   const sqlite = new BetterSqlite(filePath);
   return {
@@ -19,7 +18,6 @@ export function openNodeConnection(filePath = ':memory:'): SqliteConnection {
     close: async () => void sqlite.close(),
   };
 }
-
 
 /** Opens a migrated database on real SQLite, in memory by default. */
 export function openTestDatabase(connection = openNodeConnection()): Promise<Database> {

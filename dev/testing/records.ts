@@ -14,7 +14,11 @@ export const USER_ID = 'a3d2b7c4-8e19-4f6a-b5d0-1c2e3f4a5b02';
 
 type Tables = typeof SYNCED_TABLES;
 
-export async function getRow<Name extends SyncedTableName>(database: Database, tableName: Name, id: string): Promise<Tables[Name]['$inferSelect']> {
+export async function getRow<Name extends SyncedTableName>(
+  database: Database,
+  tableName: Name,
+  id: string,
+): Promise<Tables[Name]['$inferSelect']> {
   const table = SYNCED_TABLES[tableName as SyncedTableName];
   const [row] = await database.reader.select().from(table).where(eq(table.id, id));
   return row as Tables[Name]['$inferSelect'];
@@ -26,15 +30,32 @@ export async function insertRow<Name extends SyncedTableName>(
   fields: Partial<Tables[Name]['$inferInsert']>,
 ): Promise<Tables[Name]['$inferSelect']> {
   const row = { id: randomUUID(), projectId: PROJECT_ID, ...fields };
-  await database.runTransaction(transaction => replaceRows(transaction, SYNCED_TABLES[tableName], [row]));
+  await database.runTransaction(transaction =>
+    replaceRows(transaction, SYNCED_TABLES[tableName], [row]),
+  );
   return getRow(database, tableName, row.id);
 }
 
-export function createController(database: Database, fields: Partial<Controller> = {}): Promise<Controller> {
-  return insertRow(database, 'controllers', { externalId: 'AHU-1', name: 'AHU-1', deviceInstance: 1001, ...fields });
+export function createController(
+  database: Database,
+  fields: Partial<Controller> = {},
+): Promise<Controller> {
+  return insertRow(database, 'controllers', {
+    externalId: 'AHU-1',
+    name: 'AHU-1',
+    deviceInstance: 1001,
+    ...fields,
+  });
 }
 
 export async function createPoint(database: Database, fields: Partial<Point> = {}): Promise<Point> {
   const controllerId = fields.controllerId ?? (await createController(database)).id;
-  return insertRow(database, 'points', { controllerId, externalId: 'SA-T', name: 'SA-T', objectType: 'AI', objectInstance: 1, ...fields });
+  return insertRow(database, 'points', {
+    controllerId,
+    externalId: 'SA-T',
+    name: 'SA-T',
+    objectType: 'AI',
+    objectInstance: 1,
+    ...fields,
+  });
 }

@@ -1,6 +1,9 @@
 import type { ApiSchemas } from '@/shared/api/Api';
 
-export type Scenario = Record<'lead' | 'technician' | 'technician2' | 'manager', ApiSchemas['Session']> & { projectId: string };
+export type Scenario = Record<
+  'lead' | 'technician' | 'technician2' | 'manager',
+  ApiSchemas['Session']
+> & { projectId: string };
 
 /** Creates new accounts and their project on a test backend. */
 export async function seedScenario(serverUrl: string, name: string): Promise<Scenario> {

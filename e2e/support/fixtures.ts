@@ -23,10 +23,17 @@ export const test = baseTest.extend<{ openDevice: (session?: object) => Promise<
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => crashes.push(error.stack));
-      page.on('console', message => /^Unexpected error in (?!sync)/.test(message.text()) && crashes.push(message.text()));
+      page.on(
+        'console',
+        message =>
+          /^Unexpected error in (?!sync)/.test(message.text()) && crashes.push(message.text()),
+      );
       if (session) {
         await page.goto('/callback.html');
-        await page.evaluate(secret => localStorage.setItem('keychain', secret), JSON.stringify({ acceptedAt: Date.now(), ...session }));
+        await page.evaluate(
+          secret => localStorage.setItem('keychain', secret),
+          JSON.stringify({ acceptedAt: Date.now(), ...session }),
+        );
       }
       await page.goto('/');
       return page;
@@ -38,7 +45,10 @@ export const test = baseTest.extend<{ openDevice: (session?: object) => Promise<
 
 /** Screens under the current one stay mounted, so text is looked up among visible elements only. */
 export function getText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+  return page
+    .getByText(text, { exact: true })
+    .and(page.locator(':not([aria-hidden="true"] *)'))
+    .filter({ visible: true });
 }
 
 export function getField(page: Page, name: string) {

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from common.serializers import CamelCaseSerializer
+from common.serializers import CamelCaseSerializer, EmptyPayloadSerializer
 from documents.models import MAX_TITLE_LENGTH, Document
 from documents.services import delete_document, rename_document
 from projects.changes import MemberChange
@@ -17,10 +17,6 @@ class RenameDocumentSerializer(CamelCaseSerializer):
     title = serializers.CharField(max_length=MAX_TITLE_LENGTH)
 
 
-class DeleteDocumentSerializer(CamelCaseSerializer):
-    pass
-
-
 @register_operation("documents.update", RenameDocumentSerializer)
 def apply_rename(change: MemberChange, operation: Operation) -> None:
     rename_document(
@@ -31,6 +27,6 @@ def apply_rename(change: MemberChange, operation: Operation) -> None:
     )
 
 
-@register_operation("documents.delete", DeleteDocumentSerializer)
+@register_operation("documents.delete", EmptyPayloadSerializer)
 def apply_delete(change: MemberChange, operation: Operation) -> None:
     delete_document(change, document_id=operation.record_id)

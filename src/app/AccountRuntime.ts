@@ -5,7 +5,6 @@ import type { Database } from '@/shared/database/Database';
 import { openDatabase } from '@/shared/database/openDatabase';
 import type { Services } from '@/shared/platform/Services';
 
-
 /** Everything that runs for the signed-in account, with or without a screen. */
 export interface AccountRuntime {
   accountId: string;
@@ -17,9 +16,18 @@ export interface AccountRuntime {
   close(): Promise<void>;
 }
 
-export async function openAccountRuntime(services: Services, sessionManager: SessionManager, accountId: string): Promise<AccountRuntime> {
-  const database = await openDatabase(await services.sqliteDriver.open(`ringout-${accountId}.sqlite`));
-  const api = new Api({ serverUrl: services.serverUrl, tokenSource: sessionManager.createTokenSource(accountId) });
+export async function openAccountRuntime(
+  services: Services,
+  sessionManager: SessionManager,
+  accountId: string,
+): Promise<AccountRuntime> {
+  const database = await openDatabase(
+    await services.sqliteDriver.open(`ringout-${accountId}.sqlite`),
+  );
+  const api = new Api({
+    serverUrl: services.serverUrl,
+    tokenSource: sessionManager.createTokenSource(accountId),
+  });
   const syncEngine = new SyncEngine({ database, api, services });
   syncEngine.completions.subscribe(account => sessionManager.updateAccount(account));
   syncEngine.start();

@@ -50,7 +50,9 @@ export class AppRuntime {
     this.account.setValue(null);
     await previousRuntime?.close();
     if (accountId) {
-      this.account.setValue(await openAccountRuntime(this.services, this.sessionManager, accountId));
+      this.account.setValue(
+        await openAccountRuntime(this.services, this.sessionManager, accountId),
+      );
     }
   }
 }

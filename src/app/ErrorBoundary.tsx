@@ -27,7 +27,12 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
     }
     return (
       <Screen>
-        <StateMessage icon={TriangleAlert} tone="destructive" title="Something went wrong" message="Everything you recorded is still saved on this device.">
+        <StateMessage
+          icon={TriangleAlert}
+          tone="destructive"
+          title="Something went wrong"
+          message="Everything you recorded is still saved on this device."
+        >
           <Button label="Back to projects" onPress={() => this.setState({ hasError: false })} />
         </StateMessage>
       </Screen>

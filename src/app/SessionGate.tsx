@@ -24,7 +24,12 @@ export function SessionGate({ runtime }: { runtime: AppRuntime }) {
   if (openError !== null) {
     return (
       <Screen>
-        <StateMessage icon={DatabaseIcon} tone="destructive" title="Couldn’t open your work" message={getUserMessage(openError)}>
+        <StateMessage
+          icon={DatabaseIcon}
+          tone="destructive"
+          title="Couldn’t open your work"
+          message={getUserMessage(openError)}
+        >
           <Button label="Try again" onPress={() => runtime.followSession()} />
         </StateMessage>
       </Screen>

@@ -1,5 +1,7 @@
 /** Environment variables of the build, inlined by Babel. */
-declare const process: { env: Record<'RINGOUT_SERVER_URL' | 'RINGOUT_SENTRY_DSN', string | undefined> };
+declare const process: {
+  env: Record<'RINGOUT_SERVER_URL' | 'RINGOUT_SENTRY_DSN', string | undefined>;
+};
 
 export function getBuildSettings(): { serverUrl: string; sentryDsn: string | undefined } {
   const serverUrl = process.env.RINGOUT_SERVER_URL;

@@ -47,7 +47,10 @@ export const fileStore: FileStore = {
   },
   async upload(upload) {
     const body = new FormData();
-    body.append('file', new File([await readBlob(upload.path)], upload.fileName, { type: upload.mimeType }));
+    body.append(
+      'file',
+      new File([await readBlob(upload.path)], upload.fileName, { type: upload.mimeType }),
+    );
     return sendMultipartRequest(upload, body);
   },
 };

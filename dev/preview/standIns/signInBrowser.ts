@@ -4,7 +4,10 @@ const REDIRECT_URI = `${location.origin}/callback.html`;
 
 async function createCodeChallenge(verifier: string): Promise<string> {
   const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(verifier));
-  return btoa(String.fromCharCode(...new Uint8Array(digest))).replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
+  return btoa(String.fromCharCode(...new Uint8Array(digest)))
+    .replaceAll('+', '-')
+    .replaceAll('/', '_')
+    .replaceAll('=', '');
 }
 
 /** Resolves with the query that callback.html received, or null if the popup was closed. */
@@ -34,12 +37,19 @@ export const signInBrowser: SignInBrowser = {
       code_challenge: await createCodeChallenge(verifier),
       code_challenge_method: 'S256',
     });
-    const callback = await waitForCallback(window.open(`${authorizationEndpoint}?${query}`, 'sign-in', 'width=480,height=720'));
+    const callback = await waitForCallback(
+      window.open(`${authorizationEndpoint}?${query}`, 'sign-in', 'width=480,height=720'),
+    );
     const code = callback?.get('code');
     if (!code) {
       return null;
     }
-    const body = new URLSearchParams({ ...client, grant_type: 'authorization_code', code, code_verifier: verifier });
+    const body = new URLSearchParams({
+      ...client,
+      grant_type: 'authorization_code',
+      code,
+      code_verifier: verifier,
+    });
     return (await (await fetch(tokenEndpoint, { method: 'POST', body })).json()).access_token;
   },
 };

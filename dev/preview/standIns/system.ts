@@ -1,6 +1,16 @@
-import type { AppLifecycle, BackgroundFetch, CrashReporter, NetworkMonitor, Notifications } from '@/shared/platform/system';
+import type {
+  AppLifecycle,
+  BackgroundFetch,
+  CrashReporter,
+  NetworkMonitor,
+  Notifications,
+} from '@/shared/platform/system';
 
-function listenToEvents(target: EventTarget, eventNames: string[], listener: () => void): () => void {
+function listenToEvents(
+  target: EventTarget,
+  eventNames: string[],
+  listener: () => void,
+): () => void {
   eventNames.forEach(name => target.addEventListener(name, listener));
   return () => eventNames.forEach(name => target.removeEventListener(name, listener));
 }
@@ -12,7 +22,10 @@ export const networkMonitor: NetworkMonitor = {
       const override = localStorage.getItem('preview.network');
       const isConnected = navigator.onLine || override === 'site';
       const hasWifi = isConnected && override !== 'cellular';
-      listener({ isConnected, wifi: hasWifi ? { ipAddress: '127.0.0.1', subnetMask: '255.0.0.0' } : null });
+      listener({
+        isConnected,
+        wifi: hasWifi ? { ipAddress: '127.0.0.1', subnetMask: '255.0.0.0' } : null,
+      });
     }
     queueMicrotask(reportState);
     return listenToEvents(window, ['online', 'offline'], reportState);
@@ -20,7 +33,10 @@ export const networkMonitor: NetworkMonitor = {
 };
 
 export const appLifecycle: AppLifecycle = {
-  subscribe: listener => listenToEvents(document, ['visibilitychange'], () => listener(document.hidden ? 'background' : 'foreground')),
+  subscribe: listener =>
+    listenToEvents(document, ['visibilitychange'], () =>
+      listener(document.hidden ? 'background' : 'foreground'),
+    ),
 };
 
 /** Runs the task when the window receives a "backgroundfetch" event. */

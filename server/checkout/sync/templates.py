@@ -4,7 +4,7 @@ from rest_framework import serializers
 from checkout.models import ChecklistItemTemplate, ChecklistItemType, ChecklistTemplate
 from checkout.services import templates
 from checkout.sync.serializers import PartialSerializer
-from common.serializers import CamelCaseSerializer, OptionalTextField
+from common.serializers import CamelCaseSerializer, EmptyPayloadSerializer, OptionalTextField
 from projects.changes import MemberChange
 from sync.registry import MAX_ROWS_PER_OPERATION, Operation, register_operation, register_table
 
@@ -80,10 +80,6 @@ class UpdateChecklistItemSerializer(PartialSerializer, ChecklistItemFieldsSerial
     pass
 
 
-class DeleteTemplateRecordSerializer(CamelCaseSerializer):
-    pass
-
-
 @register_operation("checklistTemplates.create", CreateChecklistTemplateSerializer)
 def apply_create_template(change: MemberChange, operation: Operation) -> None:
     templates.create_template(change, template_id=operation.record_id, **operation.payload)
@@ -96,7 +92,7 @@ def apply_update_template(change: MemberChange, operation: Operation) -> None:
     )
 
 
-@register_operation("checklistTemplates.delete", DeleteTemplateRecordSerializer)
+@register_operation("checklistTemplates.delete", EmptyPayloadSerializer)
 def apply_delete_template(change: MemberChange, operation: Operation) -> None:
     templates.delete_template(change, template_id=operation.record_id)
 
@@ -113,6 +109,6 @@ def apply_update_item(change: MemberChange, operation: Operation) -> None:
     )
 
 
-@register_operation("checklistItemTemplates.delete", DeleteTemplateRecordSerializer)
+@register_operation("checklistItemTemplates.delete", EmptyPayloadSerializer)
 def apply_delete_item(change: MemberChange, operation: Operation) -> None:
     templates.delete_item(change, item_id=operation.record_id)

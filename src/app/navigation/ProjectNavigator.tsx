@@ -1,9 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import { ProjectProvider } from '@/features/projects';
-import type { ProjectStackParams, ProjectTabParams, RootStackParams } from '@/shared/navigation/routes';
+import type {
+  ProjectStackParams,
+  ProjectTabParams,
+  RootStackParams,
+} from '@/shared/navigation/routes';
 import { CoveredEdgeContext, useIsWide } from '@/shared/ui';
 
 import { PROJECT_SCREENS } from './projectScreens';
@@ -21,11 +28,17 @@ function TabStack({ rootScreen }: { rootScreen: keyof ProjectStackParams }) {
       initialRouteName={rootScreen}
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
-        <CoveredEdgeContext value={isWide ? 'left' : route.name === rootScreen ? 'bottom' : null}>{children}</CoveredEdgeContext>
+        <CoveredEdgeContext value={isWide ? 'left' : route.name === rootScreen ? 'bottom' : null}>
+          {children}
+        </CoveredEdgeContext>
       )}
     >
       {Object.entries(PROJECT_SCREENS).map(([name, component]) => (
-        <Stack.Screen key={name} name={name as keyof ProjectStackParams} component={component as ComponentType} />
+        <Stack.Screen
+          key={name}
+          name={name as keyof ProjectStackParams}
+          component={component as ComponentType}
+        />
       ))}
     </Stack.Navigator>
   );
@@ -35,7 +48,10 @@ export function ProjectNavigator({ route }: NativeStackScreenProps<RootStackPara
   const isWide = useIsWide();
   return (
     <ProjectProvider projectId={route.params.projectId}>
-      <Tabs.Navigator screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }} tabBar={props => <ProjectTabBar {...props} />}>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+        tabBar={props => <ProjectTabBar {...props} />}
+      >
         {PROJECT_TABS.map(({ rootScreen }) => (
           <Tabs.Screen key={rootScreen} name={`${rootScreen}Tab`}>
             {() => <TabStack rootScreen={rootScreen} />}

@@ -23,7 +23,11 @@ function TabButton({ label, icon, isSelected, onPress }: TabButtonProps) {
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      className={mergeClasses('items-center justify-center rounded-xl active:opacity-70', isWide ? 'h-16 w-20' : 'h-14 flex-auto', isWide && isSelected && 'bg-accent')}
+      className={mergeClasses(
+        'items-center justify-center rounded-xl active:opacity-70',
+        isWide ? 'h-16 w-20' : 'h-14 flex-auto',
+        isWide && isSelected && 'bg-accent',
+      )}
     >
       <View className={mergeClasses('rounded-full px-3 py-1', isSelected && 'bg-accent')}>
         <Icon icon={icon} size={22} color={isSelected ? 'accent-foreground' : 'muted-foreground'} />
@@ -31,7 +35,10 @@ function TabButton({ label, icon, isSelected, onPress }: TabButtonProps) {
       <Text
         numberOfLines={1}
         allowFontScaling={false}
-        className={mergeClasses(isWide ? 'text-xs' : 'text-[11px] leading-4', isSelected ? 'font-semibold text-accent-foreground' : 'font-medium text-muted-foreground')}
+        className={mergeClasses(
+          isWide ? 'text-xs' : 'text-[11px] leading-4',
+          isSelected ? 'font-semibold text-accent-foreground' : 'font-medium text-muted-foreground',
+        )}
       >
         {label}
       </Text>
@@ -51,19 +58,37 @@ export function ProjectTabBar({ state, navigation, insets }: BottomTabBarProps) 
         navigation.navigate(route.name);
       }
     }
-    return tab && <TabButton key={route.key} label={tab.label} icon={tab.icon} isSelected={index === state.index} onPress={selectTab} />;
+    return (
+      tab && (
+        <TabButton
+          key={route.key}
+          label={tab.label}
+          icon={tab.icon}
+          isSelected={index === state.index}
+          onPress={selectTab}
+        />
+      )
+    );
   });
 
   if (isWide) {
     return (
-      <View className="border-r border-border bg-card" style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }}>
+      <View
+        className="border-r border-border bg-card"
+        style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }}
+      >
         <ScrollView role="tablist" contentContainerClassName="w-24 grow items-center gap-1 py-4">
           <View className="mb-3">
             <Logo />
           </View>
           {buttons}
           <View className="flex-1" />
-          <TabButton label="Settings" icon={Settings} isSelected={false} onPress={() => navigation.navigate('Settings')} />
+          <TabButton
+            label="Settings"
+            icon={Settings}
+            isSelected={false}
+            onPress={() => navigation.navigate('Settings')}
+          />
         </ScrollView>
       </View>
     );
@@ -75,7 +100,11 @@ export function ProjectTabBar({ state, navigation, insets }: BottomTabBarProps) 
     return null;
   }
   return (
-    <View role="tablist" className="flex-row border-t border-border bg-card px-1 pt-1" style={{ paddingBottom: insets.bottom + 4 }}>
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-card px-1 pt-1"
+      style={{ paddingBottom: insets.bottom + 4 }}
+    >
       {buttons}
     </View>
   );

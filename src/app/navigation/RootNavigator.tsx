@@ -13,13 +13,21 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 export function RootNavigator() {
   const { background, card, border, primary } = useColors();
   const dark = useActiveColorScheme() === 'dark';
-  const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background, card, border, primary } };
+  const theme = {
+    ...DefaultTheme,
+    dark,
+    colors: { ...DefaultTheme.colors, background, card, border, primary },
+  };
 
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Projects" component={ProjectsScreen} />
-        <Stack.Screen name="Project" component={ProjectNavigator} getId={({ params }) => params.projectId} />
+        <Stack.Screen
+          name="Project"
+          component={ProjectNavigator}
+          getId={({ params }) => params.projectId}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

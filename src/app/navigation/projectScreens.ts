@@ -5,7 +5,9 @@ import { DashboardScreen } from '@/features/dashboard/screens/DashboardScreen';
 import { PointCheckoutScreen } from '@/features/points/screens/PointCheckoutScreen';
 import type { ProjectScreenProps, ProjectStackParams } from '@/shared/navigation/routes';
 
-export const PROJECT_SCREENS: { [Name in keyof ProjectStackParams]: ComponentType<ProjectScreenProps<Name>> } = {
+export const PROJECT_SCREENS: {
+  [Name in keyof ProjectStackParams]: ComponentType<ProjectScreenProps<Name>>;
+} = {
   Controllers: ControllersScreen,
   Overview: DashboardScreen,
   PointCheckout: PointCheckoutScreen,

@@ -1,3 +1,8 @@
 export { SessionManager } from './application/SessionManager';
 export type { Account } from './domain/session';
-export { AccountContext, SessionManagerContext, useAccount, useSessionManager } from './hooks/useSession';
+export {
+  AccountContext,
+  SessionManagerContext,
+  useAccount,
+  useSessionManager,
+} from './hooks/useSession';

@@ -4,7 +4,13 @@ export { SyncEngine } from './application/SyncEngine';
 export { SyncBadge } from './components/SyncBadge';
 export { createRecord, deleteRecord, updateRecord } from './domain/operations';
 export type { OperationDraft, OperationPayload, RecordChange } from './domain/operations';
-export { SyncEngineContext, useIsOffline, useLastSyncedAt, useSyncEngine, useUnsentCounts } from './hooks/useSyncStatus';
+export {
+  SyncEngineContext,
+  useIsOffline,
+  useLastSyncedAt,
+  useSyncEngine,
+  useUnsentCounts,
+} from './hooks/useSyncStatus';
 export { addNotice } from './infrastructure/noticeRepository';
 export { listQueueEntries } from './infrastructure/queueRepository';
 export { getServerTime } from './infrastructure/syncStateRepository';

@@ -1,4 +1,10 @@
-import { QueryClient, QueryClientProvider, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  QueryClient,
+  QueryClientProvider,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { getTableName, type Table } from 'drizzle-orm';
 import { useEffect, useState, type ReactNode } from 'react';
 
@@ -26,7 +32,13 @@ function createQueryClient(): QueryClient {
 }
 
 /** Provides one account's database and query client, and refreshes queries by changed table. */
-export function DatabaseProvider({ database, children }: { database: Database; children: ReactNode }) {
+export function DatabaseProvider({
+  database,
+  children,
+}: {
+  database: Database;
+  children: ReactNode;
+}) {
   const [queryClient] = useState(createQueryClient);
 
   useEffect(
@@ -58,7 +70,15 @@ interface DatabaseQueryOptions<Result> {
   read: (reader: Queryable) => Promise<Result>;
 }
 
-export function useDatabaseQuery<Result>({ queryKey, tables, read }: DatabaseQueryOptions<Result>): UseQueryResult<Result> {
+export function useDatabaseQuery<Result>({
+  queryKey,
+  tables,
+  read,
+}: DatabaseQueryOptions<Result>): UseQueryResult<Result> {
   const { reader } = useDatabase();
-  return useQuery({ queryKey, queryFn: () => read(reader), meta: { tableNames: tables.map(getTableName) } });
+  return useQuery({
+    queryKey,
+    queryFn: () => read(reader),
+    meta: { tableNames: tables.map(getTableName) },
+  });
 }

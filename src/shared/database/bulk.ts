@@ -10,7 +10,11 @@ export function isInList(column: SQLiteColumn, values: Iterable<string>): SQL {
 }
 
 /** Inserts whole rows, replacing those with the same key. A missing field takes its column's default. */
-export async function replaceRows(transaction: Queryable, table: SQLiteTable, rows: readonly object[]): Promise<void> {
+export async function replaceRows(
+  transaction: Queryable,
+  table: SQLiteTable,
+  rows: readonly object[],
+): Promise<void> {
   if (rows.length === 0) {
     return;
   }

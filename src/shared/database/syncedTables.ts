@@ -1,6 +1,11 @@
 import type { components } from '@/shared/api/generated/schema';
 
-import { checklistItemTemplates, checklistResponses, checklistTemplates, installReviews } from './schema/checklists';
+import {
+  checklistItemTemplates,
+  checklistResponses,
+  checklistTemplates,
+  installReviews,
+} from './schema/checklists';
 import { controllers } from './schema/controllers';
 import { assistantMessages } from './schema/assistant';
 import { commandRecords } from './schema/commands';

@@ -1,5 +1,8 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 /** Every screen inside a project. Each tab has its own stack of them. */
 export type ProjectStackParams = {
@@ -19,7 +22,10 @@ export type RootStackParams = {
   Settings: undefined;
 };
 
-export type ProjectScreenProps<Name extends keyof ProjectStackParams> = NativeStackScreenProps<ProjectStackParams, Name>;
+export type ProjectScreenProps<Name extends keyof ProjectStackParams> = NativeStackScreenProps<
+  ProjectStackParams,
+  Name
+>;
 
 export function useRootNavigation(): NativeStackNavigationProp<RootStackParams> {
   return useNavigation();
@@ -42,7 +48,13 @@ export function useOpenProject(): (projectId: string, destination?: ProjectDesti
   return (projectId, destination) =>
     navigation.navigate(
       'Project',
-      destination ? { projectId, screen: 'OverviewTab', params: { ...destination, initial: false } as ProjectDestination } : { projectId },
+      destination
+        ? {
+            projectId,
+            screen: 'OverviewTab',
+            params: { ...destination, initial: false } as ProjectDestination,
+          }
+        : { projectId },
       { pop: true },
     );
 }

@@ -5,7 +5,10 @@ import { useOpenProject, type ProjectDestination } from './routes';
 function getDestination(link: RecordLink): ProjectDestination {
   switch (link.type) {
     case 'point':
-      return { screen: 'PointCheckout', params: { controllerId: link.controllerId, pointId: link.pointId } };
+      return {
+        screen: 'PointCheckout',
+        params: { controllerId: link.controllerId, pointId: link.pointId },
+      };
     case 'controller':
       return { screen: 'Controllers' };
     case 'punchItem':

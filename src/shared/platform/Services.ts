@@ -4,7 +4,13 @@ import type { FileStore } from './files';
 import type { SignInBrowser } from './signIn';
 import type { SqliteDriver } from './sqlite';
 import type { Keychain, KeyValueStore } from './storage';
-import type { AppLifecycle, BackgroundFetch, CrashReporter, NetworkMonitor, Notifications } from './system';
+import type {
+  AppLifecycle,
+  BackgroundFetch,
+  CrashReporter,
+  NetworkMonitor,
+  Notifications,
+} from './system';
 
 /** Every device capability. index.js hands in native adapters; the preview and tests hand in stand-ins. */
 export interface Services {

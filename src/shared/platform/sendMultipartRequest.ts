@@ -13,10 +13,12 @@ export function sendMultipartRequest(
     request.open('POST', url);
     request.timeout = UPLOAD_TIMEOUT_MS;
     Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
-    request.upload.onprogress = event => onProgress?.(event.total > 0 ? event.loaded / event.total : 0);
+    request.upload.onprogress = event =>
+      onProgress?.(event.total > 0 ? event.loaded / event.total : 0);
     request.onload = () => resolve({ status: request.status, body: request.responseText });
     request.onerror = () => reject(new Error(`The upload to ${url} failed.`));
-    request.ontimeout = () => reject(new Error(`The upload to ${url} exceeded ${UPLOAD_TIMEOUT_MS} ms.`));
+    request.ontimeout = () =>
+      reject(new Error(`The upload to ${url} exceeded ${UPLOAD_TIMEOUT_MS} ms.`));
     request.send(body);
   });
 }

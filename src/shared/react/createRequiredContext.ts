@@ -1,7 +1,9 @@
 import { createContext, use, type Context } from 'react';
 
 /** Returns a context and a hook that throws when it is called outside providerName. */
-export function createRequiredContext<Value>(providerName: string): [Context<Value | null>, () => Value] {
+export function createRequiredContext<Value>(
+  providerName: string,
+): [Context<Value | null>, () => Value] {
   const RequiredContext = createContext<Value | null>(null);
 
   function useRequiredContext(): Value {

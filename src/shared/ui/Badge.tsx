@@ -17,9 +17,22 @@ export function Badge({ label, tone = 'neutral', icon, size = 'regular' }: Badge
   const { surfaceClass, textClass, color } = TONES[tone];
   const isLarge = size === 'large';
   return (
-    <View className={mergeClasses('flex-row items-center gap-1.5 rounded-full', isLarge ? 'px-3 py-1.5' : 'px-2.5 py-1', surfaceClass)}>
+    <View
+      className={mergeClasses(
+        'flex-row items-center gap-1.5 rounded-full',
+        isLarge ? 'px-3 py-1.5' : 'px-2.5 py-1',
+        surfaceClass,
+      )}
+    >
       {icon && <Icon icon={icon} color={color} size={isLarge ? 16 : 14} />}
-      <Text numberOfLines={1} className={mergeClasses('shrink font-semibold', isLarge ? 'text-[13px] leading-5' : 'text-xs leading-[18px]', textClass)}>
+      <Text
+        numberOfLines={1}
+        className={mergeClasses(
+          'shrink font-semibold',
+          isLarge ? 'text-[13px] leading-5' : 'text-xs leading-[18px]',
+          textClass,
+        )}
+      >
         {label}
       </Text>
     </View>

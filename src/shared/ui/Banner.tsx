@@ -21,11 +21,20 @@ interface BannerProps {
 export function Banner({ tone, icon, title, message, children, className }: BannerProps) {
   const { surfaceClass, textClass, color } = TONES[tone];
   return (
-    <View role="alert" className={mergeClasses('flex-row flex-wrap items-center justify-end gap-x-3 rounded-xl py-1.5 pl-4 pr-1.5', surfaceClass, className)}>
+    <View
+      role="alert"
+      className={mergeClasses(
+        'flex-row flex-wrap items-center justify-end gap-x-3 rounded-xl py-1.5 pl-4 pr-1.5',
+        surfaceClass,
+        className,
+      )}
+    >
       <View className="min-w-52 flex-1 flex-row items-center gap-3 py-1.5 pr-2.5">
         <Icon icon={icon} color={color} />
         <View className="flex-1">
-          {title !== undefined && <Text className={mergeClasses('font-semibold text-[15px]', textClass)}>{title}</Text>}
+          {title !== undefined && (
+            <Text className={mergeClasses('font-semibold text-[15px]', textClass)}>{title}</Text>
+          )}
           <Text className={mergeClasses('text-sm', textClass)}>{message}</Text>
         </View>
       </View>
@@ -35,6 +44,14 @@ export function Banner({ tone, icon, title, message, children, className }: Bann
 }
 
 /** Renders nothing while message is null. */
-export function ErrorBanner({ message, className }: { message: string | null; className?: string }) {
-  return message === null ? null : <Banner tone="destructive" icon={CircleAlert} message={message} className={className} />;
+export function ErrorBanner({
+  message,
+  className,
+}: {
+  message: string | null;
+  className?: string;
+}) {
+  return message === null ? null : (
+    <Banner tone="destructive" icon={CircleAlert} message={message} className={className} />
+  );
 }

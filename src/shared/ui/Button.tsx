@@ -9,7 +9,10 @@ import { useColors, type ColorName } from './theme/theme';
 const VARIANTS = {
   primary: { surfaceClass: 'border-primary-solid bg-primary-solid', color: 'solid-foreground' },
   success: { surfaceClass: 'border-success-solid bg-success-solid', color: 'solid-foreground' },
-  destructive: { surfaceClass: 'border-destructive-solid bg-destructive-solid', color: 'solid-foreground' },
+  destructive: {
+    surfaceClass: 'border-destructive-solid bg-destructive-solid',
+    color: 'solid-foreground',
+  },
   secondary: { surfaceClass: 'border-border bg-card', color: 'foreground' },
   destructiveOutline: { surfaceClass: 'border-destructive bg-card', color: 'destructive' },
   plain: { surfaceClass: 'border-transparent', color: 'primary' },
@@ -30,7 +33,16 @@ export interface ButtonProps extends PressableControlProps {
   isLoading?: boolean;
 }
 
-export function Button({ label, onPress, icon, variant = 'primary', size = 'regular', isDisabled = false, isLoading = false, className }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'primary',
+  size = 'regular',
+  isDisabled = false,
+  isLoading = false,
+  className,
+}: ButtonProps) {
   const { surfaceClass, color } = VARIANTS[variant];
   const colors = useColors();
   return (
@@ -48,9 +60,16 @@ export function Button({ label, onPress, icon, variant = 'primary', size = 'regu
         className,
       )}
     >
-      {isLoading ? <ActivityIndicator color={colors[color]} /> : icon && <Icon icon={icon} color={color} />}
+      {isLoading ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        icon && <Icon icon={icon} color={color} />
+      )}
       <Text
-        className={mergeClasses('shrink text-center font-semibold', size === 'large' ? 'text-lg' : 'text-[15px]')}
+        className={mergeClasses(
+          'shrink text-center font-semibold',
+          size === 'large' ? 'text-lg' : 'text-[15px]',
+        )}
         style={{ color: colors[color] }}
       >
         {label}
@@ -60,7 +79,14 @@ export function Button({ label, onPress, icon, variant = 'primary', size = 'regu
 }
 
 /** A 48 dp square button. Screen readers read its label. */
-export function IconButton({ label, onPress, icon, variant = 'secondary', isDisabled = false, className }: PressableControlProps & { icon: LucideIcon }) {
+export function IconButton({
+  label,
+  onPress,
+  icon,
+  variant = 'secondary',
+  isDisabled = false,
+  className,
+}: PressableControlProps & { icon: LucideIcon }) {
   const { surfaceClass, color } = VARIANTS[variant];
   return (
     <Pressable

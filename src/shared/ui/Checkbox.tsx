@@ -8,7 +8,12 @@ import { Text } from './Text';
 /** The box alone, for rows that are themselves the control. */
 export function CheckMark({ isChecked }: { isChecked: boolean }) {
   return (
-    <View className={mergeClasses('h-6 w-6 items-center justify-center rounded-md border-2', isChecked ? 'border-primary-solid bg-primary-solid' : 'border-input')}>
+    <View
+      className={mergeClasses(
+        'h-6 w-6 items-center justify-center rounded-md border-2',
+        isChecked ? 'border-primary-solid bg-primary-solid' : 'border-input',
+      )}
+    >
       {isChecked && <Icon icon={Check} color="solid-foreground" size={16} />}
     </View>
   );
@@ -22,7 +27,13 @@ interface CheckboxProps {
   isDisabled?: boolean;
 }
 
-export function Checkbox({ label, description, isChecked, onChange, isDisabled = false }: CheckboxProps) {
+export function Checkbox({
+  label,
+  description,
+  isChecked,
+  onChange,
+  isDisabled = false,
+}: CheckboxProps) {
   return (
     <Pressable
       role="checkbox"
@@ -30,7 +41,10 @@ export function Checkbox({ label, description, isChecked, onChange, isDisabled =
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onChange(!isChecked)}
-      className={mergeClasses('min-h-12 flex-row items-center gap-3 py-1 active:opacity-70', isDisabled && 'opacity-60')}
+      className={mergeClasses(
+        'min-h-12 flex-row items-center gap-3 py-1 active:opacity-70',
+        isDisabled && 'opacity-60',
+      )}
     >
       <CheckMark isChecked={isChecked} />
       <View className="shrink">

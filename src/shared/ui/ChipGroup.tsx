@@ -23,9 +23,27 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupP
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Pressable key={option.label} role="radio" aria-checked={isSelected} onPress={() => onChange(option.value)} className="min-h-12 justify-center active:opacity-70">
-            <View className={mergeClasses('rounded-full border px-4 py-2', isSelected ? 'border-primary-solid bg-primary-solid' : 'border-border bg-card')}>
-              <Text className={mergeClasses('font-semibold text-[13px] leading-5', isSelected && 'text-solid-foreground')}>{option.label}</Text>
+          <Pressable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-12 justify-center active:opacity-70"
+          >
+            <View
+              className={mergeClasses(
+                'rounded-full border px-4 py-2',
+                isSelected ? 'border-primary-solid bg-primary-solid' : 'border-border bg-card',
+              )}
+            >
+              <Text
+                className={mergeClasses(
+                  'font-semibold text-[13px] leading-5',
+                  isSelected && 'text-solid-foreground',
+                )}
+              >
+                {option.label}
+              </Text>
             </View>
           </Pressable>
         );

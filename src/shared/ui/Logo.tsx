@@ -5,7 +5,10 @@ import { Icon } from './Icon';
 
 export function Logo({ size = 44 }: { size?: number }) {
   return (
-    <View className="items-center justify-center bg-primary-solid" style={{ width: size, height: size, borderRadius: size * 0.27 }}>
+    <View
+      className="items-center justify-center bg-primary-solid"
+      style={{ width: size, height: size, borderRadius: size * 0.27 }}
+    >
       <Icon icon={CircleCheckBig} color="solid-foreground" size={size * 0.55} />
     </View>
   );

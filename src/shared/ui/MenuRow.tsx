@@ -14,7 +14,12 @@ export interface MenuRowProps {
 
 export function MenuRow({ icon, label, description, onPress }: MenuRowProps) {
   return (
-    <Pressable role="button" aria-label={label} onPress={() => onPress()} className="min-h-14 flex-row items-center gap-3 py-1.5 active:opacity-70">
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      className="min-h-14 flex-row items-center gap-3 py-1.5 active:opacity-70"
+    >
       <View className="h-10 w-10 items-center justify-center rounded-xl bg-muted">
         <Icon icon={icon} />
       </View>

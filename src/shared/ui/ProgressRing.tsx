@@ -25,10 +25,21 @@ export function ProgressRing({ percent, color, size = 104 }: ProgressRingProps) 
       <View aria-hidden className="absolute -rotate-90">
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={colors.muted} />
-          {!!percent && <Circle {...circle} stroke={colors[color]} strokeLinecap="round" strokeDasharray={[(circumference * percent) / 100, circumference]} />}
+          {!!percent && (
+            <Circle
+              {...circle}
+              stroke={colors[color]}
+              strokeLinecap="round"
+              strokeDasharray={[(circumference * percent) / 100, circumference]}
+            />
+          )}
         </Svg>
       </View>
-      <Text allowFontScaling={false} className="font-bold" style={{ fontSize: size * 0.22, lineHeight: size * 0.3 }}>
+      <Text
+        allowFontScaling={false}
+        className="font-bold"
+        style={{ fontSize: size * 0.22, lineHeight: size * 0.3 }}
+      >
         {formatPercent(percent)}
       </Text>
     </View>

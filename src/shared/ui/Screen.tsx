@@ -43,17 +43,32 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, onBack, backLabel = 'Back', status, actions }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  backLabel = 'Back',
+  status,
+  actions,
+}: ScreenHeaderProps) {
   const isWide = useIsWide();
   const subtitleText = subtitle !== undefined && (
-    <Text variant="caption" numberOfLines={isWide ? 1 : 2}>{subtitle}</Text>
+    <Text variant="caption" numberOfLines={isWide ? 1 : 2}>
+      {subtitle}
+    </Text>
   );
   return (
     <View className={isWide ? 'px-6 py-4' : 'px-4 pb-1 pt-3'}>
       <View className="min-h-12 flex-row items-center gap-3">
         {onBack && <IconButton label={backLabel} icon={ArrowLeft} onPress={onBack} />}
         <View className="flex-1">
-          <Text variant="title" numberOfLines={isWide ? 1 : 2} className={mergeClasses(!isWide && 'text-xl leading-6')}>{title}</Text>
+          <Text
+            variant="title"
+            numberOfLines={isWide ? 1 : 2}
+            className={mergeClasses(!isWide && 'text-xl leading-6')}
+          >
+            {title}
+          </Text>
           {isWide && subtitleText}
         </View>
         {isWide && status}
@@ -71,5 +86,15 @@ export function ScreenHeader({ title, subtitle, onBack, backLabel = 'Back', stat
 
 /** The area under the header, with the screen's side margins. */
 export function ScreenBody({ className, children }: { className?: string; children: ReactNode }) {
-  return <View className={mergeClasses('flex-1', useIsWide() ? 'gap-4 px-6 pb-5' : 'gap-3 px-4 pb-3', className)}>{children}</View>;
+  return (
+    <View
+      className={mergeClasses(
+        'flex-1',
+        useIsWide() ? 'gap-4 px-6 pb-5' : 'gap-3 px-4 pb-3',
+        className,
+      )}
+    >
+      {children}
+    </View>
+  );
 }

@@ -20,18 +20,33 @@ interface SelectProps<Value> {
 
 const FILTER_MENU_WIDTH = 220;
 
-export function Select<Value>({ label, options, value, onChange, variant = 'field' }: SelectProps<Value>) {
+export function Select<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  variant = 'field',
+}: SelectProps<Value>) {
   const colors = useColors();
   // The library identifies items by a field, which cannot be null.
-  const items = useMemo(() => options.map((option, index) => ({ ...option, key: String(index) })), [options]);
+  const items = useMemo(
+    () => options.map((option, index) => ({ ...option, key: String(index) })),
+    [options],
+  );
   const selectedIndex = options.findIndex(option => option.value === value);
   const isFilter = variant === 'filter';
   const isHighlighted = isFilter && selectedIndex > 0;
   const textColor = isHighlighted ? 'accent-foreground' : 'foreground';
-  const textStyle: TextStyle = { color: colors[textColor], ...(isFilter ? styles.filterText : styles.fieldText) };
+  const textStyle: TextStyle = {
+    color: colors[textColor],
+    ...(isFilter ? styles.filterText : styles.fieldText),
+  };
 
   return (
-    <View className={isFilter ? 'min-w-32 flex-1' : 'gap-1.5'} style={isFilter && styles.filterContainer}>
+    <View
+      className={isFilter ? 'min-w-32 flex-1' : 'gap-1.5'}
+      style={isFilter && styles.filterContainer}
+    >
       {!isFilter && <Text variant="label">{label}</Text>}
       <Dropdown
         accessibilityLabel={label}
@@ -46,7 +61,10 @@ export function Select<Value>({ label, options, value, onChange, variant = 'fiel
         activeColor={colors.accent}
         style={[
           isFilter ? styles.filter : styles.field,
-          { backgroundColor: isHighlighted ? colors.accent : colors.card, borderColor: isFilter ? colors.border : colors.input },
+          {
+            backgroundColor: isHighlighted ? colors.accent : colors.card,
+            borderColor: isFilter ? colors.border : colors.input,
+          },
         ]}
         containerStyle={[styles.menu, { backgroundColor: colors.card, borderColor: colors.border }]}
         selectedTextStyle={textStyle}

@@ -24,36 +24,82 @@ interface SheetProps {
 }
 
 /** A bottom sheet on phones and a dialog on tablets. It is open while it is mounted. */
-export function Sheet({ title, subtitle, onClose, isDirty = false, errorMessage = null, footer, children }: SheetProps) {
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  isDirty = false,
+  errorMessage = null,
+  footer,
+  children,
+}: SheetProps) {
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = isDirty ? () => setIsConfirmingClose(true) : onClose;
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" supportedOrientations={['portrait', 'landscape']} aria-label={title} onRequestClose={requestClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={requestClose}
+    >
       <ThemeScope>
-        <Pressable accessible={false} focusable={false} onPress={requestClose} className="absolute inset-0 bg-overlay/60" />
+        <Pressable
+          accessible={false}
+          focusable={false}
+          onPress={requestClose}
+          className="absolute inset-0 bg-overlay/60"
+        />
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
-          <View pointerEvents="box-none" className={mergeClasses('flex-1 items-center', isWide ? 'justify-center pb-6' : 'justify-end')} style={{ paddingTop: insets.top + 24 }}>
+          <View
+            pointerEvents="box-none"
+            className={mergeClasses(
+              'flex-1 items-center',
+              isWide ? 'justify-center pb-6' : 'justify-end',
+            )}
+            style={{ paddingTop: insets.top + 24 }}
+          >
             <View
-              className={mergeClasses('w-full shrink border-border bg-card', isWide ? 'max-w-xl rounded-3xl border' : 'rounded-t-3xl border-t')}
+              className={mergeClasses(
+                'w-full shrink border-border bg-card',
+                isWide ? 'max-w-xl rounded-3xl border' : 'rounded-t-3xl border-t',
+              )}
               style={{ paddingBottom: isWide ? 0 : insets.bottom }}
             >
               <View className="flex-row items-start gap-2 pl-6 pr-3 pt-3">
                 <View className="flex-1 pt-2.5">
-                  <Text variant="heading" className="text-xl">{title}</Text>
+                  <Text variant="heading" className="text-xl">
+                    {title}
+                  </Text>
                   {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
                 </View>
                 <IconButton label="Close" icon={X} variant="plain" onPress={requestClose} />
               </View>
-              <ScrollView keyboardShouldPersistTaps="handled" className="grow-0" contentContainerClassName="gap-4 px-6 pb-6 pt-3">
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                className="grow-0"
+                contentContainerClassName="gap-4 px-6 pb-6 pt-3"
+              >
                 {children}
               </ScrollView>
               <ErrorBanner message={errorMessage} className="mx-6 mb-4" />
               {isConfirmingClose ? (
-                <Banner tone="warning" icon={TriangleAlert} message="Discard what you entered?" className="mx-6 mb-6">
-                  <Button label="Keep editing" variant="secondary" onPress={() => setIsConfirmingClose(false)} />
+                <Banner
+                  tone="warning"
+                  icon={TriangleAlert}
+                  message="Discard what you entered?"
+                  className="mx-6 mb-6"
+                >
+                  <Button
+                    label="Keep editing"
+                    variant="secondary"
+                    onPress={() => setIsConfirmingClose(false)}
+                  />
                   <Button label="Discard" variant="destructive" onPress={onClose} />
                 </Banner>
               ) : (
@@ -78,7 +124,16 @@ interface ConfirmSheetProps {
   onClose: () => void;
 }
 
-export function ConfirmSheet({ title, message, confirmLabel, isDestructive = false, isPending, errorMessage, onConfirm, onClose }: ConfirmSheetProps) {
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  isDestructive = false,
+  isPending,
+  errorMessage,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps) {
   return (
     <Sheet
       title={title}
@@ -87,7 +142,13 @@ export function ConfirmSheet({ title, message, confirmLabel, isDestructive = fal
       footer={
         <>
           <Button label="Cancel" variant="secondary" className="flex-1" onPress={onClose} />
-          <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} className="flex-1" isLoading={isPending} onPress={onConfirm} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            className="flex-1"
+            isLoading={isPending}
+            onPress={onConfirm}
+          />
         </>
       }
     >

@@ -21,15 +21,33 @@ interface StateMessageProps {
 }
 
 /** Fills its parent with an empty, no-match, error, offline or denied state. */
-export function StateMessage({ icon, title, message, tone = 'primary', children }: StateMessageProps) {
+export function StateMessage({
+  icon,
+  title,
+  message,
+  tone = 'primary',
+  children,
+}: StateMessageProps) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow items-center justify-center gap-4 p-6">
-      <View className={mergeClasses('h-16 w-16 items-center justify-center rounded-2xl', TONES[tone].surfaceClass)}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow items-center justify-center gap-4 p-6"
+    >
+      <View
+        className={mergeClasses(
+          'h-16 w-16 items-center justify-center rounded-2xl',
+          TONES[tone].surfaceClass,
+        )}
+      >
         <Icon icon={icon} color={TONES[tone].color} size={28} />
       </View>
       <View className="max-w-sm gap-1">
-        <Text variant="heading" className="text-center text-xl">{title}</Text>
-        <Text tone="muted" className="text-center">{message}</Text>
+        <Text variant="heading" className="text-center text-xl">
+          {title}
+        </Text>
+        <Text tone="muted" className="text-center">
+          {message}
+        </Text>
       </View>
       {children && <View className="flex-row flex-wrap justify-center gap-3">{children}</View>}
     </ScrollView>
@@ -57,7 +75,12 @@ export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data
   }
   if (query.isError && !query.isFetching) {
     return (
-      <StateMessage icon={CircleAlert} tone="destructive" title="Couldn’t load this" message="Your work is still saved on this device.">
+      <StateMessage
+        icon={CircleAlert}
+        tone="destructive"
+        title="Couldn’t load this"
+        message="Your work is still saved on this device."
+      >
         <Button label="Try again" onPress={query.refetch} />
       </StateMessage>
     );

@@ -31,7 +31,12 @@ export function Text({ variant = 'body', tone, className, ...props }: TextProps)
     <NativeText
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
       maxFontSizeMultiplier={2}
-      className={mergeClasses('font-normal text-foreground', VARIANT_CLASSES[variant], tone && TONE_CLASSES[tone], className)}
+      className={mergeClasses(
+        'font-normal text-foreground',
+        VARIANT_CLASSES[variant],
+        tone && TONE_CLASSES[tone],
+        className,
+      )}
       {...props}
     />
   );

@@ -21,7 +21,17 @@ interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, errorMessage, suffix, size = 'regular', className, onFocus, onBlur, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  hint,
+  errorMessage,
+  suffix,
+  size = 'regular',
+  className,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -49,7 +59,9 @@ export function TextField({ label, hint, errorMessage, suffix, size = 'regular',
           }}
           className={mergeClasses(
             'min-w-0 flex-1 py-2.5 text-foreground',
-            size === 'large' ? 'min-h-[58px] font-semibold text-[24px]' : 'min-h-12 font-normal text-[16px]',
+            size === 'large'
+              ? 'min-h-[58px] font-semibold text-[24px]'
+              : 'min-h-12 font-normal text-[16px]',
             props.multiline && 'min-h-24',
           )}
           {...props}
@@ -57,7 +69,9 @@ export function TextField({ label, hint, errorMessage, suffix, size = 'regular',
         {!!suffix && <Text tone="muted">{suffix}</Text>}
       </View>
       {errorMessage ? (
-        <Text role="alert" variant="caption" tone="destructive">{errorMessage}</Text>
+        <Text role="alert" variant="caption" tone="destructive">
+          {errorMessage}
+        </Text>
       ) : (
         hint !== undefined && <Text variant="caption">{hint}</Text>
       )}
@@ -71,10 +85,21 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFie
 }
 
 /** A TextField bound to a react-hook-form field, with its validation error. */
-export function FormTextField<Values extends FieldValues, Output>({ control, name, ...props }: FormTextFieldProps<Values, Output>) {
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormTextFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   return (
-    <TextField ref={field.ref} value={field.value} onChangeText={field.onChange} onBlur={field.onBlur} errorMessage={fieldState.error?.message} {...props} />
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      errorMessage={fieldState.error?.message}
+      {...props}
+    />
   );
 }
 
@@ -85,10 +110,21 @@ interface SearchFieldProps extends Pick<TextInputProps, 'onSubmitEditing' | 'cla
   onChange: (value: string) => void;
 }
 
-export function SearchField({ label, value, onChange, onSubmitEditing, className }: SearchFieldProps) {
+export function SearchField({
+  label,
+  value,
+  onChange,
+  onSubmitEditing,
+  className,
+}: SearchFieldProps) {
   const colors = useColors();
   return (
-    <View className={mergeClasses('min-h-12 flex-row items-center gap-2 rounded-xl border border-border bg-card pl-4', className)}>
+    <View
+      className={mergeClasses(
+        'min-h-12 flex-row items-center gap-2 rounded-xl border border-border bg-card pl-4',
+        className,
+      )}
+    >
       <Icon icon={Search} color="muted-foreground" size={18} />
       <TextInput
         aria-label={label}
@@ -102,7 +138,15 @@ export function SearchField({ label, value, onChange, onSubmitEditing, className
         returnKeyType="search"
         className="min-h-[46px] min-w-0 flex-1 font-normal text-[16px] text-foreground"
       />
-      {value !== '' && <IconButton label="Clear search" icon={X} variant="plain" className="-my-px" onPress={() => onChange('')} />}
+      {value !== '' && (
+        <IconButton
+          label="Clear search"
+          icon={X}
+          variant="plain"
+          className="-my-px"
+          onPress={() => onChange('')}
+        />
+      )}
     </View>
   );
 }

@@ -37,9 +37,19 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View pointerEvents="box-none" className="absolute inset-x-4 items-center" style={{ bottom: insets.bottom + BOTTOM_OFFSET }}>
-          <View role="status" pointerEvents="box-none" className="min-h-12 max-w-full flex-row items-center rounded-xl bg-foreground">
-            <Text className="shrink px-4 py-2 font-medium text-sm text-background">{toast.message}</Text>
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-x-4 items-center"
+          style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+        >
+          <View
+            role="status"
+            pointerEvents="box-none"
+            className="min-h-12 max-w-full flex-row items-center rounded-xl bg-foreground"
+          >
+            <Text className="shrink px-4 py-2 font-medium text-sm text-background">
+              {toast.message}
+            </Text>
             {toast.action && (
               <Pressable
                 role="button"
@@ -49,7 +59,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
                 }}
                 className="min-h-12 justify-center px-4 active:opacity-70"
               >
-                <Text className="font-bold text-sm text-background underline">{toast.action.label}</Text>
+                <Text className="font-bold text-sm text-background underline">
+                  {toast.action.label}
+                </Text>
               </Pressable>
             )}
           </View>

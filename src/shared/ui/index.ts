@@ -10,13 +10,25 @@ export { MenuRow, type MenuRowProps } from './MenuRow';
 export { mergeClasses } from './mergeClasses';
 export { ProgressBar } from './ProgressBar';
 export { ProgressRing } from './ProgressRing';
-export { CoveredEdgeContext, Screen, ScreenBody, ScreenHeader, type ScreenHeaderProps } from './Screen';
+export {
+  CoveredEdgeContext,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+  type ScreenHeaderProps,
+} from './Screen';
 export { Select } from './Select';
 export { ConfirmSheet, Sheet } from './Sheet';
 export { LoadingState, QueryBoundary, StateMessage } from './StateMessage';
 export { Text } from './Text';
 export { FormTextField, SearchField, TextField } from './TextField';
-export { ColorSchemeContext, ThemeScope, useActiveColorScheme, useColors, type ColorName } from './theme/theme';
+export {
+  ColorSchemeContext,
+  ThemeScope,
+  useActiveColorScheme,
+  useColors,
+  type ColorName,
+} from './theme/theme';
 export { TONES, type Tone } from './theme/tones';
 export { ToastProvider, useShowToast } from './Toast';
 export { useIsWide } from './useIsWide';

@@ -38,7 +38,11 @@ STATE_TEXTS = {"BI": ["Off", "On"], "BO": ["Off", "On"], "MSV": ["Occupied", "St
 
 
 def add_building(project: Project, team: Team, *, floor_count: int = 6, vav_count: int = 13) -> None:
-    controllers = [_build_controller(project, floor=floor, index=index) for floor in range(1, floor_count + 1) for index in range(vav_count + 1)]
+    controllers = [
+        _build_controller(project, floor=floor, index=index)
+        for floor in range(1, floor_count + 1)
+        for index in range(vav_count + 1)
+    ]
     with open_system_change(project_id=project.id) as change:
         change.save_many(controllers)
         change.save_many([point for controller in controllers for point in _build_points(controller)])

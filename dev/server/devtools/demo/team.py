@@ -21,14 +21,23 @@ Team = dict[str, User]
 
 def create_team(email_domain: str) -> Team:
     return {
-        login: User.objects.create_user(f"{login}@{email_domain}", PASSWORD, display_name=display_name, can_create_projects=role == Role.LEAD)
+        login: User.objects.create_user(
+            f"{login}@{email_domain}",
+            PASSWORD,
+            display_name=display_name,
+            can_create_projects=role == Role.LEAD,
+        )
         for login, (display_name, role) in TEAM_MEMBERS.items()
     }
 
 
 def create_team_project(team: Team) -> Project:
     project = create_project(
-        user=team["lead"], project_id=uuid4(), name="Meridian Tower", site_name="Harbor Point Campus", created_at=timezone.now() - timedelta(days=35)
+        user=team["lead"],
+        project_id=uuid4(),
+        name="Meridian Tower",
+        site_name="Harbor Point Campus",
+        created_at=timezone.now() - timedelta(days=35),
     )
     with open_system_change(project_id=project.id) as change:
         for login, user in team.items():

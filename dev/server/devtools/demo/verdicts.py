@@ -22,10 +22,15 @@ def add_verdicts(project: Project, team: Team) -> None:
         | Q(controller__name="AHU-3", object_type="AI", object_instance__lte=3)
     )
     points = list(
-        Point.objects.filter(is_checked, project=project).order_by("controller__floor", "-controller__device_instance", "object_type", "object_instance")
+        Point.objects.filter(is_checked, project=project).order_by(
+            "controller__floor", "-controller__device_instance", "object_type", "object_instance"
+        )
     )
     handover_index = len(points) * 2 // 5
-    for login, start_index, stop_index in [("technician2", 0, handover_index), ("technician", handover_index, len(points))]:
+    for login, start_index, stop_index in [
+        ("technician2", 0, handover_index),
+        ("technician", handover_index, len(points)),
+    ]:
         with open_member_change(project_id=project.id, user=team[login]) as change:
             for index in range(start_index, stop_index):
                 record_point_check(
@@ -42,7 +47,11 @@ def _choose_verdict(point: Point) -> dict[str, object]:
     reading = FAILED_READINGS.get(point.external_id)
     if reading:
         description = f"Expected: {point.expected_value} {point.units}\nObserved: {reading} {point.units}"
-        defect = {"title": f"{point.name} failed checkout", "description": description, "is_created_on_device": True}
+        defect = {
+            "title": f"{point.name} failed checkout",
+            "description": description,
+            "is_created_on_device": True,
+        }
         return {"check_status": "fail", "observed_value": reading, "defect": defect}
     if point.name == "RA-H":
         return {"check_status": "na", "na_reason": "Sensor deleted from the contract"}

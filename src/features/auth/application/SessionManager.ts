@@ -3,7 +3,13 @@ import { ApiError, ServerUnreachableError } from '@/shared/api/errors';
 import { ObservableValue } from '@/shared/domain/Emitter';
 import type { Services } from '@/shared/platform/Services';
 
-import { isRefreshDue, isSessionExpired, type Account, type SessionState, type StoredSession } from '../domain/session';
+import {
+  isRefreshDue,
+  isSessionExpired,
+  type Account,
+  type SessionState,
+  type StoredSession,
+} from '../domain/session';
 
 type SessionServices = Pick<Services, 'keychain' | 'serverUrl' | 'signInBrowser'>;
 
@@ -47,7 +53,9 @@ export class SessionManager {
     });
     if (signInToken !== null) {
       const headers = { Authorization: `Bearer ${signInToken}` };
-      await this.acceptSession(await this.anonymousApi.send(client => client.POST('/api/session', { headers })));
+      await this.acceptSession(
+        await this.anonymousApi.send(client => client.POST('/api/session', { headers })),
+      );
     }
   }
 
@@ -90,13 +98,19 @@ export class SessionManager {
   private async refreshSession(accountId: string): Promise<string> {
     const { refreshToken } = this.requireSession(accountId);
     try {
-      const response = await this.anonymousApi.send(client => client.POST('/api/session/refresh', { body: { refreshToken } }));
+      const response = await this.anonymousApi.send(client =>
+        client.POST('/api/session/refresh', { body: { refreshToken } }),
+      );
       // The user may have signed out while the request was in flight.
       this.requireSession(accountId);
       await this.acceptSession(response);
       return response.accessToken;
     } catch (error) {
-      if (error instanceof ApiError && error.status === 401 && this.session?.refreshToken === refreshToken) {
+      if (
+        error instanceof ApiError &&
+        error.status === 401 &&
+        this.session?.refreshToken === refreshToken
+      ) {
         await this.endSession('expired');
       }
       throw error;
@@ -111,7 +125,8 @@ export class SessionManager {
     this.session = session;
     await this.services.keychain.writeSecret(JSON.stringify(session));
     const state = this.state.getValue();
-    const isUnchanged = state.status === 'signedIn' && isSameAccount(state.account, session.account);
+    const isUnchanged =
+      state.status === 'signedIn' && isSameAccount(state.account, session.account);
     if (this.session === session && !isUnchanged) {
       this.state.setValue({ status: 'signedIn', account: session.account });
     }

@@ -22,7 +22,10 @@ export function useSignInScreen(): SignInViewModel {
   const [isSigningIn, setIsSigningIn] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  useEffect(() => networkMonitor.subscribe(state => setIsOffline(!state.isConnected)), [networkMonitor]);
+  useEffect(
+    () => networkMonitor.subscribe(state => setIsOffline(!state.isConnected)),
+    [networkMonitor],
+  );
 
   async function signIn(): Promise<void> {
     setIsSigningIn(true);

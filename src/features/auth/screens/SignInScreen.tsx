@@ -21,7 +21,9 @@ export function SignInScreen() {
         </View>
         <Card className="w-full max-w-md gap-4 p-6">
           <View className="gap-1">
-            <Text variant="heading">{isExpired || isOffline ? 'Connect to sign in' : 'Welcome'}</Text>
+            <Text variant="heading">
+              {isExpired || isOffline ? 'Connect to sign in' : 'Welcome'}
+            </Text>
             <Text tone="muted">
               {isExpired
                 ? 'Your session has ended. Your unsent work is safe on this device and syncs when you sign in again.'
@@ -29,10 +31,20 @@ export function SignInScreen() {
             </Text>
           </View>
           {isOffline && (
-            <Banner tone="warning" icon={CloudOff} message="This device is offline. Join a network with internet access." />
+            <Banner
+              tone="warning"
+              icon={CloudOff}
+              message="This device is offline. Join a network with internet access."
+            />
           )}
           <ErrorBanner message={errorMessage} />
-          <Button label="Sign in" icon={LogIn} size="large" isLoading={isSigningIn} onPress={signIn} />
+          <Button
+            label="Sign in"
+            icon={LogIn}
+            size="large"
+            isLoading={isSigningIn}
+            onPress={signIn}
+          />
         </Card>
         <Text variant="caption" className="text-center">
           No account yet? Ask your lead to invite you.

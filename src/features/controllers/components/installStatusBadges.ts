@@ -14,6 +14,9 @@ export const INSTALL_STATUS_BADGES = {
   not_started: { label: 'Not started', tone: 'neutral' },
 } satisfies Record<string, BadgeProps>;
 
-export function getInstallStatusBadge({ installStatus, isReturned }: Pick<Controller, 'installStatus' | 'isReturned'>): BadgeProps {
+export function getInstallStatusBadge({
+  installStatus,
+  isReturned,
+}: Pick<Controller, 'installStatus' | 'isReturned'>): BadgeProps {
   return INSTALL_STATUS_BADGES[isReturned ? 'returned' : installStatus];
 }

@@ -18,7 +18,10 @@ export type ControllerProgress = Controller & PointCounts;
 const NO_POINTS: PointCounts = { pointCount: 0, passCount: 0, failCount: 0, naCount: 0 };
 
 /** Returns the project's controllers by name, each with its point counts. */
-export async function listControllerProgress(reader: Queryable, projectId: string): Promise<ControllerProgress[]> {
+export async function listControllerProgress(
+  reader: Queryable,
+  projectId: string,
+): Promise<ControllerProgress[]> {
   const rows = await reader.select().from(controllers).where(eq(controllers.projectId, projectId));
   const countRows = await reader
     .select({
@@ -31,6 +34,11 @@ export async function listControllerProgress(reader: Queryable, projectId: strin
     .from(points)
     .where(eq(points.projectId, projectId))
     .groupBy(points.controllerId);
-  const countsById = new Map(countRows.map(({ controllerId, ...counts }) => [controllerId, counts]));
-  return sortNaturally(rows, controller => controller.name).map(controller => ({ ...controller, ...(countsById.get(controller.id) ?? NO_POINTS) }));
+  const countsById = new Map(
+    countRows.map(({ controllerId, ...counts }) => [controllerId, counts]),
+  );
+  return sortNaturally(rows, controller => controller.name).map(controller => ({
+    ...controller,
+    ...(countsById.get(controller.id) ?? NO_POINTS),
+  }));
 }

@@ -16,7 +16,11 @@ export function ControllersScreen({ navigation }: ProjectScreenProps<'Controller
           <FlashList
             data={controllers}
             renderItem={({ item }) => (
-              <Pressable role="button" className="min-h-14 flex-row items-center justify-between" onPress={() => navigation.navigate('PointCheckout', { controllerId: item.id })}>
+              <Pressable
+                role="button"
+                className="min-h-14 flex-row items-center justify-between"
+                onPress={() => navigation.navigate('PointCheckout', { controllerId: item.id })}
+              >
                 <Text variant="strong">{item.name}</Text>
                 <Badge {...getInstallStatusBadge(item)} />
               </Pressable>

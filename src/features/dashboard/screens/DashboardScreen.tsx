@@ -6,7 +6,9 @@ export function DashboardScreen() {
   const { project } = useProject();
   return (
     <ProjectScreen title={project.name}>
-      <QueryBoundary query={useControllerProgress()}>{controllers => <Text>{controllers.length} controllers</Text>}</QueryBoundary>
+      <QueryBoundary query={useControllerProgress()}>
+        {controllers => <Text>{controllers.length} controllers</Text>}
+      </QueryBoundary>
     </ProjectScreen>
   );
 }

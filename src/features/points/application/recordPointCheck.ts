@@ -16,7 +16,10 @@ interface PointCheckInput {
 }
 
 /** Records a verdict with its automatic punch change, and returns that change. */
-export async function recordPointCheck(database: Database, { point, verdict, userId }: PointCheckInput): Promise<PunchPlan> {
+export async function recordPointCheck(
+  database: Database,
+  { point, verdict, userId }: PointCheckInput,
+): Promise<PunchPlan> {
   if (verdict.checkStatus === 'na' && !verdict.naReason) {
     throw new UserFacingError('N/A needs a reason.');
   }
@@ -36,13 +39,26 @@ export async function recordPointCheck(database: Database, { point, verdict, use
         kind: 'pointChecks.create',
         projectId,
         recordId: id,
-        payload: { ...request, defect: checkStatus === 'fail' ? { ...defect, isCreatedOnDevice: punchPlan.action === 'create' } : undefined },
+        payload: {
+          ...request,
+          defect:
+            checkStatus === 'fail'
+              ? { ...defect, isCreatedOnDevice: punchPlan.action === 'create' }
+              : undefined,
+        },
         summary: `${CHECK_STATUS_LABELS[checkStatus]} on ${point.name}`,
         link: { type: 'point', controllerId, pointId: point.id },
         intendedStatus: checkStatus,
         changes: [
           createRecord('pointChecks', check),
-          updateRecord('points', point.id, { checkStatus, observedValue, liveValue, naReason, ...author, statusOperationId: id }),
+          updateRecord('points', point.id, {
+            checkStatus,
+            observedValue,
+            liveValue,
+            naReason,
+            ...author,
+            statusOperationId: id,
+          }),
           ...punchPlan.changes,
         ],
       },

@@ -12,7 +12,12 @@ export interface Verdict {
   steps?: StrokeStep[] | null;
 }
 
-export const CHECK_STATUS_LABELS: Record<CheckStatus, string> = { unchecked: 'Unchecked', pass: 'Pass', fail: 'Fail', na: 'N/A' };
+export const CHECK_STATUS_LABELS: Record<CheckStatus, string> = {
+  unchecked: 'Unchecked',
+  pass: 'Pass',
+  fail: 'Fail',
+  na: 'N/A',
+};
 
 /** Appends the unit to a number; "On" and "55 °F" stay as they are. */
 export function formatPointValue(value: string, units: string | null): string {
@@ -20,7 +25,10 @@ export function formatPointValue(value: string, units: string | null): string {
 }
 
 /** Returns the text of the punch item that a Fail creates. */
-export function describeDefect(point: Point, verdict: Verdict): { title: string; description: string } {
+export function describeDefect(
+  point: Point,
+  verdict: Verdict,
+): { title: string; description: string } {
   const lines = [
     `${point.description ?? point.name} (${formatObjectIdentifier(point)})`,
     point.expectedValue && `Expected: ${formatPointValue(point.expectedValue, point.units)}`,
@@ -28,11 +36,16 @@ export function describeDefect(point: Point, verdict: Verdict): { title: string;
     verdict.liveValue && `Controller read: ${formatPointValue(verdict.liveValue, point.units)}`,
     verdict.note,
   ];
-  return { title: `${truncateText(point.name, 120)} failed checkout`, description: lines.filter(Boolean).join('\n') };
+  return {
+    title: `${truncateText(point.name, 120)} failed checkout`,
+    description: lines.filter(Boolean).join('\n'),
+  };
 }
 
 /** Returns the first unchecked point after currentId, wrapping around. */
 export function findNextUncheckedPoint(points: Point[], currentId?: string): Point | undefined {
   const currentIndex = points.findIndex(point => point.id === currentId);
-  return [...points.slice(currentIndex + 1), ...points.slice(0, Math.max(currentIndex, 0))].find(point => point.checkStatus === 'unchecked');
+  return [...points.slice(currentIndex + 1), ...points.slice(0, Math.max(currentIndex, 0))].find(
+    point => point.checkStatus === 'unchecked',
+  );
 }

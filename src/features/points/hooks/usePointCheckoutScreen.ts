@@ -16,13 +16,21 @@ export function usePointCheckoutScreen(controllerId: string, initialPointId: str
   const userId = useAccount().id;
   const { can } = useProject();
   const [selectedId, selectPoint] = useState(initialPointId);
-  const query = useDatabaseQuery({ queryKey: ['controllerPoints', controllerId], tables: [controllers, points], read: reader => findControllerPoints(reader, controllerId) });
+  const query = useDatabaseQuery({
+    queryKey: ['controllerPoints', controllerId],
+    tables: [controllers, points],
+    read: reader => findControllerPoints(reader, controllerId),
+  });
   const allPoints = query.data?.points ?? [];
-  const point = allPoints.find(({ id }) => id === selectedId) ?? findNextUncheckedPoint(allPoints) ?? allPoints[0];
+  const point =
+    allPoints.find(({ id }) => id === selectedId) ??
+    findNextUncheckedPoint(allPoints) ??
+    allPoints[0];
 
   const recording = useAction(
     (input: { point: Point; verdict: Verdict }) => recordPointCheck(database, { ...input, userId }),
-    (_punchPlan, input) => selectPoint(findNextUncheckedPoint(allPoints, input.point.id)?.id ?? input.point.id),
+    (_punchPlan, input) =>
+      selectPoint(findNextUncheckedPoint(allPoints, input.point.id)?.id ?? input.point.id),
   );
 
   return { query, point, selectPoint, recording, canRecord: can('recordCheckout') };

@@ -11,12 +11,25 @@ export interface ControllerPoints {
   points: Point[];
 }
 
-export async function findControllerPoints(reader: Queryable, controllerId: string): Promise<ControllerPoints | null> {
-  const [controller] = await reader.select().from(controllers).where(eq(controllers.id, controllerId));
+export async function findControllerPoints(
+  reader: Queryable,
+  controllerId: string,
+): Promise<ControllerPoints | null> {
+  const [controller] = await reader
+    .select()
+    .from(controllers)
+    .where(eq(controllers.id, controllerId));
   if (!controller) {
     return null;
   }
-  const rows = await reader.select().from(points).where(eq(points.controllerId, controllerId)).orderBy(points.objectType, points.objectInstance);
+  const rows = await reader
+    .select()
+    .from(points)
+    .where(eq(points.controllerId, controllerId))
+    .orderBy(points.objectType, points.objectInstance);
   const isWired = (point: Point): boolean => isPhysicalPoint(point.objectType);
-  return { controller, points: [...rows.filter(isWired), ...rows.filter(point => !isWired(point))] };
+  return {
+    controller,
+    points: [...rows.filter(isWired), ...rows.filter(point => !isWired(point))],
+  };
 }

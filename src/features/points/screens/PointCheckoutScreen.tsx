@@ -12,7 +12,10 @@ import { CHECK_STATUS_LABELS, type Verdict } from '../domain/verdict';
 import { usePointCheckoutScreen } from '../hooks/usePointCheckoutScreen';
 
 export function PointCheckoutScreen({ navigation, route }: ProjectScreenProps<'PointCheckout'>) {
-  const { query, point, selectPoint, recording, canRecord } = usePointCheckoutScreen(route.params.controllerId, route.params.pointId);
+  const { query, point, selectPoint, recording, canRecord } = usePointCheckoutScreen(
+    route.params.controllerId,
+    route.params.pointId,
+  );
   const isWide = useIsWide('twoPanes');
   const [reading, setReading] = useState('');
 
@@ -24,7 +27,10 @@ export function PointCheckoutScreen({ navigation, route }: ProjectScreenProps<'P
   }
 
   return (
-    <ProjectScreen title={`${query.data?.controller.name ?? ''} · Point checkout`} onBack={navigation.goBack}>
+    <ProjectScreen
+      title={`${query.data?.controller.name ?? ''} · Point checkout`}
+      onBack={navigation.goBack}
+    >
       <QueryBoundary query={query}>
         {data => (
           <View className="flex-1 flex-row gap-4">
@@ -33,7 +39,11 @@ export function PointCheckoutScreen({ navigation, route }: ProjectScreenProps<'P
                 <FlashList
                   data={data?.points}
                   renderItem={({ item }) => (
-                    <Pressable role="button" className="min-h-12 justify-center" onPress={() => selectPoint(item.id)}>
+                    <Pressable
+                      role="button"
+                      className="min-h-12 justify-center"
+                      onPress={() => selectPoint(item.id)}
+                    >
                       <Text>{`${item.name}, ${CHECK_STATUS_LABELS[item.checkStatus]}`}</Text>
                     </Pressable>
                   )}
@@ -42,12 +52,32 @@ export function PointCheckoutScreen({ navigation, route }: ProjectScreenProps<'P
             )}
             <Card className="flex-1 gap-4">
               <Text variant="title">{point?.description ?? point?.name}</Text>
-              <TextField label="What does your instrument read?" size="large" suffix={point?.units} value={reading} onChangeText={setReading} />
+              <TextField
+                label="What does your instrument read?"
+                size="large"
+                suffix={point?.units}
+                value={reading}
+                onChangeText={setReading}
+              />
               <ErrorBanner message={recording.errorMessage} />
               {canRecord && (
                 <View className="mt-auto flex-row gap-3">
-                  <Button label="Fail" icon={X} variant="destructiveOutline" size="large" className="flex-1" onPress={() => record('fail')} />
-                  <Button label="Pass" icon={Check} variant="success" size="large" className="flex-1" onPress={() => record('pass')} />
+                  <Button
+                    label="Fail"
+                    icon={X}
+                    variant="destructiveOutline"
+                    size="large"
+                    className="flex-1"
+                    onPress={() => record('fail')}
+                  />
+                  <Button
+                    label="Pass"
+                    icon={Check}
+                    variant="success"
+                    size="large"
+                    className="flex-1"
+                    onPress={() => record('pass')}
+                  />
                 </View>
               )}
             </Card>

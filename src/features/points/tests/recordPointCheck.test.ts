@@ -24,7 +24,11 @@ function listPunchItems() {
 it('stores the verdict and reading on the point', async () => {
   await recordVerdict({ checkStatus: 'pass', observedValue: '55' });
 
-  expect(await getRow(database, 'points', pointId)).toMatchObject({ checkStatus: 'pass', observedValue: '55', checkedById: USER_ID });
+  expect(await getRow(database, 'points', pointId)).toMatchObject({
+    checkStatus: 'pass',
+    observedValue: '55',
+    checkedById: USER_ID,
+  });
 });
 
 it('refuses N/A without a reason', async () => {

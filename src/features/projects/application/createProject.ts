@@ -8,7 +8,11 @@ import { deriveMemberId } from '@/shared/domain/recordIds';
 import type { ProjectFormValues } from '../domain/projectForm';
 
 /** Creates a project with account as its lead, and returns its ID. */
-export async function createProject(database: Database, account: Account, values: ProjectFormValues): Promise<string> {
+export async function createProject(
+  database: Database,
+  account: Account,
+  values: ProjectFormValues,
+): Promise<string> {
   const projectId = uuidV4();
   await commitOperations(database, [
     {

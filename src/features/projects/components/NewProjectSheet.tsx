@@ -17,8 +17,14 @@ interface NewProjectSheetProps {
 export function NewProjectSheet({ onCreated, onClose }: NewProjectSheetProps) {
   const database = useDatabase();
   const account = useAccount();
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(projectFormSchema), defaultValues: { name: '', siteName: '' } });
-  const creation = useAction((values: ProjectFormValues) => createProject(database, account, values), onCreated);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(projectFormSchema),
+    defaultValues: { name: '', siteName: '' },
+  });
+  const creation = useAction(
+    (values: ProjectFormValues) => createProject(database, account, values),
+    onCreated,
+  );
   const submit = handleSubmit(creation.run);
 
   return (
@@ -28,10 +34,31 @@ export function NewProjectSheet({ onCreated, onClose }: NewProjectSheetProps) {
       isDirty={formState.isDirty}
       errorMessage={creation.errorMessage}
       onClose={onClose}
-      footer={<Button label="Create project" className="flex-1" isLoading={creation.isPending} onPress={submit} />}
+      footer={
+        <Button
+          label="Create project"
+          className="flex-1"
+          isLoading={creation.isPending}
+          onPress={submit}
+        />
+      }
     >
-      <FormTextField control={control} name="name" label="Project name" autoFocus autoCapitalize="words" />
-      <FormTextField control={control} name="siteName" label="Site" hint="Optional" autoCapitalize="words" returnKeyType="done" onSubmitEditing={() => submit()} />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Project name"
+        autoFocus
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="siteName"
+        label="Site"
+        hint="Optional"
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={() => submit()}
+      />
     </Sheet>
   );
 }

@@ -11,7 +11,15 @@ import { Badge, Card, Icon, ProgressBar, Text, type ColorName } from '@/shared/u
 
 import type { ProjectSummary } from '../infrastructure/projectRepository';
 
-function ProgressFigure({ label, percent, color }: { label: string; percent: number | null; color: ColorName }) {
+function ProgressFigure({
+  label,
+  percent,
+  color,
+}: {
+  label: string;
+  percent: number | null;
+  color: ColorName;
+}) {
   return (
     <View className="flex-1 gap-1">
       <Text variant="overline">{label}</Text>
@@ -21,17 +29,27 @@ function ProgressFigure({ label, percent, color }: { label: string; percent: num
   );
 }
 
-export function ProjectCard({ project, onPress }: { project: ProjectSummary; onPress: () => void }) {
+export function ProjectCard({
+  project,
+  onPress,
+}: {
+  project: ProjectSummary;
+  onPress: () => void;
+}) {
   const hasOpenItems = project.openPunchCount > 0;
   return (
     <Pressable role="button" onPress={onPress} className="active:opacity-70">
       <Card className="gap-4">
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
-            <Text variant="heading" numberOfLines={1}>{project.name}</Text>
+            <Text variant="heading" numberOfLines={1}>
+              {project.name}
+            </Text>
             <View className="flex-row items-center gap-1.5">
               <Icon icon={MapPin} color="muted-foreground" size={14} />
-              <Text variant="caption" numberOfLines={1} className="flex-1">{project.siteName || 'No site given'}</Text>
+              <Text variant="caption" numberOfLines={1} className="flex-1">
+                {project.siteName || 'No site given'}
+              </Text>
             </View>
           </View>
           <Icon icon={ChevronRight} color="muted-foreground" />
@@ -41,7 +59,11 @@ export function ProjectCard({ project, onPress }: { project: ProjectSummary; onP
           <ProgressFigure label="Points checked" percent={project.pointPercent} color="success" />
         </View>
         <View className="flex-row flex-wrap gap-2">
-          <Badge tone={hasOpenItems ? 'warning' : 'neutral'} icon={hasOpenItems ? ClipboardList : CircleCheck} label={formatCount(project.openPunchCount, 'open punch item')} />
+          <Badge
+            tone={hasOpenItems ? 'warning' : 'neutral'}
+            icon={hasOpenItems ? ClipboardList : CircleCheck}
+            label={formatCount(project.openPunchCount, 'open punch item')}
+          />
           {project.status === 'closed' && <Badge icon={Lock} label="Closed" />}
         </View>
       </Card>

@@ -11,7 +11,13 @@ import { isActionOfferedInApp } from '../domain/permissions';
 import { ProjectContext, type ProjectAccess } from '../hooks/useProject';
 import { findProjectAccess } from '../infrastructure/projectRepository';
 
-export function ProjectProvider({ projectId, children }: { projectId: string; children: ReactNode }) {
+export function ProjectProvider({
+  projectId,
+  children,
+}: {
+  projectId: string;
+  children: ReactNode;
+}) {
   const navigation = useRootNavigation();
   const userId = useAccount().id;
   const query = useDatabaseQuery({
@@ -21,7 +27,10 @@ export function ProjectProvider({ projectId, children }: { projectId: string; ch
   });
   const { project, role } = query.data ?? {};
   const access = useMemo<ProjectAccess | null>(
-    () => (project && role ? { project, role, can: action => isActionOfferedInApp(action, role, project.status) } : null),
+    () =>
+      project && role
+        ? { project, role, can: action => isActionOfferedInApp(action, role, project.status) }
+        : null,
     [project, role],
   );
 
@@ -35,8 +44,16 @@ export function ProjectProvider({ projectId, children }: { projectId: string; ch
           <StateMessage
             icon={Lock}
             tone="neutral"
-            title={project ? 'This project is still downloading' : 'You no longer have access to this project'}
-            message={project ? 'It opens as soon as it has synced.' : 'Ask your lead to add you again. Any unsent work is listed in Settings.'}
+            title={
+              project
+                ? 'This project is still downloading'
+                : 'You no longer have access to this project'
+            }
+            message={
+              project
+                ? 'It opens as soon as it has synced.'
+                : 'Ask your lead to add you again. Any unsent work is listed in Settings.'
+            }
           >
             <Button label="Back to projects" onPress={navigation.popToTop} />
           </StateMessage>

@@ -28,7 +28,13 @@ export function ProjectScreen({ status, className, children, ...headerProps }: P
         }
       />
       <ScreenBody className={className}>
-        {project.status === 'closed' && <Banner tone="neutral" icon={Lock} message="This project is closed, so it is read-only." />}
+        {project.status === 'closed' && (
+          <Banner
+            tone="neutral"
+            icon={Lock}
+            message="This project is closed, so it is read-only."
+          />
+        )}
         <NoticeBanner />
         {children}
       </ScreenBody>

@@ -30,9 +30,19 @@ export type ProjectAction = keyof typeof ROLES_BY_ACTION;
 
 const CLOSED_PROJECT_ACTIONS: ProjectAction[] = ['changeProjectStatus', 'generateReport'];
 // A manager's other actions are in the portal.
-const MANAGER_APP_ACTIONS: ProjectAction[] = ['closePunchItem', 'commentOnPunchItem', 'generateReport', 'reopenPunchItem', 'reviewInstall'];
+const MANAGER_APP_ACTIONS: ProjectAction[] = [
+  'closePunchItem',
+  'commentOnPunchItem',
+  'generateReport',
+  'reopenPunchItem',
+  'reviewInstall',
+];
 
-export function isActionAllowed(action: ProjectAction, role: Role, projectStatus: Project['status']): boolean {
+export function isActionAllowed(
+  action: ProjectAction,
+  role: Role,
+  projectStatus: Project['status'],
+): boolean {
   if (projectStatus === 'closed' && !CLOSED_PROJECT_ACTIONS.includes(action)) {
     return false;
   }
@@ -40,6 +50,13 @@ export function isActionAllowed(action: ProjectAction, role: Role, projectStatus
   return roles.includes(role);
 }
 
-export function isActionOfferedInApp(action: ProjectAction, role: Role, projectStatus: Project['status']): boolean {
-  return isActionAllowed(action, role, projectStatus) && (role !== 'manager' || MANAGER_APP_ACTIONS.includes(action));
+export function isActionOfferedInApp(
+  action: ProjectAction,
+  role: Role,
+  projectStatus: Project['status'],
+): boolean {
+  return (
+    isActionAllowed(action, role, projectStatus) &&
+    (role !== 'manager' || MANAGER_APP_ACTIONS.includes(action))
+  );
 }

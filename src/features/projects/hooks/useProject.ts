@@ -1,7 +1,12 @@
 import { useMemo } from 'react';
 
 import { useDatabaseQuery } from '@/shared/database/DatabaseContext';
-import { projectMembers, type Project, type ProjectMember, type Role } from '@/shared/database/schema/projects';
+import {
+  projectMembers,
+  type Project,
+  type ProjectMember,
+  type Role,
+} from '@/shared/database/schema/projects';
 import { createRequiredContext } from '@/shared/react/createRequiredContext';
 
 import type { ProjectAction } from '../domain/permissions';
@@ -24,11 +29,16 @@ interface Members {
 
 export function useMembers(): Members {
   const projectId = useProject().project.id;
-  const { data } = useDatabaseQuery({ queryKey: ['members', projectId], tables: [projectMembers], read: reader => listMembers(reader, projectId) });
+  const { data } = useDatabaseQuery({
+    queryKey: ['members', projectId],
+    tables: [projectMembers],
+    read: reader => listMembers(reader, projectId),
+  });
   return useMemo(
     () => ({
       members: data?.filter(member => !member.isRemoved) ?? [],
-      getMemberName: userId => data?.find(member => member.userId === userId)?.displayName ?? 'Team member',
+      getMemberName: userId =>
+        data?.find(member => member.userId === userId)?.displayName ?? 'Team member',
     }),
     [data],
   );

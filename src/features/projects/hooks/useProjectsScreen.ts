@@ -20,12 +20,18 @@ export function useProjectsScreen() {
   const lastSyncedAt = useLastSyncedAt();
   const [searchText, setSearchText] = useState('');
   const [isCreating, setIsCreating] = useState(false);
-  const query = useDatabaseQuery({ queryKey: ['projectSummaries'], tables: [projects, controllers, points, punchItems], read: listProjectSummaries });
+  const query = useDatabaseQuery({
+    queryKey: ['projectSummaries'],
+    tables: [projects, controllers, points, punchItems],
+    read: listProjectSummaries,
+  });
 
   return {
     account,
     query,
-    matchingProjects: query.data?.filter(project => matchesSearch(searchText, project.name, project.siteName)) ?? [],
+    matchingProjects:
+      query.data?.filter(project => matchesSearch(searchText, project.name, project.siteName)) ??
+      [],
     isAwaitingFirstSync: !lastSyncedAt && !isOffline,
     searchText,
     setSearchText,

@@ -6,7 +6,18 @@ import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
 
 import { NoticeBanner, SyncBadge } from '@/features/sync';
-import { Button, IconButton, LoadingState, QueryBoundary, Screen, ScreenBody, ScreenHeader, SearchField, StateMessage, useIsWide } from '@/shared/ui';
+import {
+  Button,
+  IconButton,
+  LoadingState,
+  QueryBoundary,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+  SearchField,
+  StateMessage,
+  useIsWide,
+} from '@/shared/ui';
 
 import { NewProjectSheet } from '../components/NewProjectSheet';
 import { ProjectCard } from '../components/ProjectCard';
@@ -19,10 +30,16 @@ function NoProjects({ viewModel }: { viewModel: ViewModel }) {
     return <LoadingState label="Getting your projects…" />;
   }
   if (!viewModel.account.canCreateProjects) {
-    return <StateMessage icon={Building} title="No projects yet" message="Ask your lead to add you" />;
+    return (
+      <StateMessage icon={Building} title="No projects yet" message="Ask your lead to add you" />
+    );
   }
   return (
-    <StateMessage icon={Building} title="No projects yet" message="Create a project, or start from your engineering tool’s point list.">
+    <StateMessage
+      icon={Building}
+      title="No projects yet"
+      message="Create a project, or start from your engineering tool’s point list."
+    >
       <Button label="Create" icon={Plus} onPress={viewModel.startCreating} />
     </StateMessage>
   );
@@ -32,9 +49,18 @@ function ProjectList({ viewModel }: { viewModel: ViewModel }) {
   const isWide = useIsWide();
   return (
     <>
-      <SearchField label="Search projects" value={viewModel.searchText} onChange={viewModel.setSearchText} />
+      <SearchField
+        label="Search projects"
+        value={viewModel.searchText}
+        onChange={viewModel.setSearchText}
+      />
       {viewModel.matchingProjects.length === 0 ? (
-        <StateMessage icon={SearchX} tone="neutral" title="No matching projects" message="Try another project or site name." />
+        <StateMessage
+          icon={SearchX}
+          tone="neutral"
+          title="No matching projects"
+          message="Try another project or site name."
+        />
       ) : (
         <View className="-m-2 flex-1">
           <FlashList
@@ -67,17 +93,32 @@ export function ProjectsScreen() {
         actions={
           <>
             <IconButton label="Settings" icon={Settings} onPress={viewModel.openSettings} />
-            {viewModel.account.canCreateProjects && <NewProjectButton label="New project" icon={Plus} variant="primary" onPress={viewModel.startCreating} />}
+            {viewModel.account.canCreateProjects && (
+              <NewProjectButton
+                label="New project"
+                icon={Plus}
+                variant="primary"
+                onPress={viewModel.startCreating}
+              />
+            )}
           </>
         }
       />
       <ScreenBody>
         <NoticeBanner />
         <QueryBoundary query={viewModel.query}>
-          {projects => (projects.length === 0 ? <NoProjects viewModel={viewModel} /> : <ProjectList viewModel={viewModel} />)}
+          {projects =>
+            projects.length === 0 ? (
+              <NoProjects viewModel={viewModel} />
+            ) : (
+              <ProjectList viewModel={viewModel} />
+            )
+          }
         </QueryBoundary>
       </ScreenBody>
-      {viewModel.isCreating && <NewProjectSheet onCreated={viewModel.finishCreating} onClose={viewModel.cancelCreating} />}
+      {viewModel.isCreating && (
+        <NewProjectSheet onCreated={viewModel.finishCreating} onClose={viewModel.cancelCreating} />
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,11 @@ import { createRecord, updateRecord, type RecordChange } from '@/features/sync';
 import type { Queryable } from '@/shared/database/Database';
 import type { Point, PointCheck } from '@/shared/database/schema/points';
 
-import { deriveAutomaticPunchId, deriveStatusChangeId, getAutomaticPunchAction } from '../domain/automaticPunch';
+import {
+  deriveAutomaticPunchId,
+  deriveStatusChangeId,
+  getAutomaticPunchAction,
+} from '../domain/automaticPunch';
 import { findOpenPointItem } from '../infrastructure/automaticPunchRepository';
 
 export interface PunchPlan {

@@ -3,7 +3,10 @@ import { v5 as uuidV5 } from 'uuid';
 
 import type { CheckStatus } from '@/shared/database/schema/points';
 
-export function getAutomaticPunchAction(checkStatus: CheckStatus, hasOpenAutomaticItem: boolean): 'create' | 'resolve' | 'none' {
+export function getAutomaticPunchAction(
+  checkStatus: CheckStatus,
+  hasOpenAutomaticItem: boolean,
+): 'create' | 'resolve' | 'none' {
   if (checkStatus === 'fail' && !hasOpenAutomaticItem) {
     return 'create';
   }

@@ -2,4 +2,5 @@ import { createRequiredContext } from '@/shared/react/createRequiredContext';
 
 import type { AppearanceSetting } from '../application/AppearanceSetting';
 
-export const [AppearanceContext, useAppearanceSetting] = createRequiredContext<AppearanceSetting>('AppearanceContext');
+export const [AppearanceContext, useAppearanceSetting] =
+  createRequiredContext<AppearanceSetting>('AppearanceContext');

@@ -46,7 +46,9 @@ export class SyncEngine {
           this.syncIfQueued().catch(error => services.crashReporter.reportError(error, 'sync'));
         }
       }),
-      services.networkMonitor.subscribe(({ isConnected }) => (isConnected ? this.syncNow() : this.isOffline.setValue(true))),
+      services.networkMonitor.subscribe(({ isConnected }) =>
+        isConnected ? this.syncNow() : this.isOffline.setValue(true),
+      ),
       services.appLifecycle.subscribe(state => state === 'foreground' && this.syncNow()),
     ];
     void this.syncNow();
@@ -93,7 +95,10 @@ export class SyncEngine {
     this.isSyncing.setValue(false);
 
     if (this.isStarted) {
-      const delayMs = this.failureCount > 0 ? calculateRetryDelayMs(this.failureCount, Math.random()) : SYNC_INTERVAL_MS;
+      const delayMs =
+        this.failureCount > 0
+          ? calculateRetryDelayMs(this.failureCount, Math.random())
+          : SYNC_INTERVAL_MS;
       this.timer = setTimeout(() => this.syncNow(), delayMs);
     }
   }

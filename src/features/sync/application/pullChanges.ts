@@ -4,7 +4,11 @@ import { SYNCED_TABLES, type SyncedTableName } from '@/shared/database/syncedTab
 import { groupBy } from '@/shared/domain/collections';
 
 import { deleteOperations, listAcknowledgedIds } from '../infrastructure/queueRepository';
-import { applyServerRows, deleteProjectRows, removePendingChanges } from '../infrastructure/recordRepository';
+import {
+  applyServerRows,
+  deleteProjectRows,
+  removePendingChanges,
+} from '../infrastructure/recordRepository';
 import { getSyncState, updateSyncState } from '../infrastructure/syncStateRepository';
 
 type PullResponse = ApiSchemas['PullResponse'];
@@ -14,7 +18,9 @@ export async function pullChanges(database: Database, api: Api): Promise<PullRes
   for (;;) {
     const { cursor } = await getSyncState(database.reader);
     const requestTime = Date.now();
-    const page = await api.send(client => client.GET('/api/sync', { params: { query: { since: cursor ?? undefined } } }));
+    const page = await api.send(client =>
+      client.GET('/api/sync', { params: { query: { since: cursor ?? undefined } } }),
+    );
     const clockOffsetMs = Math.round(Date.parse(page.serverTime) - (requestTime + Date.now()) / 2);
 
     await database.runTransaction(async transaction => {

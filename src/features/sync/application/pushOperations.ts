@@ -5,7 +5,12 @@ import type { Database, Queryable } from '@/shared/database/Database';
 import { describeConflict } from '../domain/conflictNotice';
 import { MAX_BATCH_OPERATION_COUNT, selectBatch, type QueueEntry } from '../domain/queue';
 import { addNotice, findMemberName } from '../infrastructure/noticeRepository';
-import { listQueueEntries, listWireOperations, recordFailedAttempt, updateOperations } from '../infrastructure/queueRepository';
+import {
+  listQueueEntries,
+  listWireOperations,
+  recordFailedAttempt,
+  updateOperations,
+} from '../infrastructure/queueRepository';
 
 type OperationResult = ApiSchemas['OperationResult'];
 
@@ -22,7 +27,9 @@ export async function pushOperations(database: Database, api: Api): Promise<void
     const ids = batch.map(entry => entry.id);
     const operations = await listWireOperations(database.reader, ids);
     try {
-      const { results } = await api.send(client => client.POST('/api/sync', { body: { operations } }));
+      const { results } = await api.send(client =>
+        client.POST('/api/sync', { body: { operations } }),
+      );
       await database.runTransaction(transaction => storeResults(transaction, batch, results));
     } catch (error) {
       if (!(error instanceof ApiError) || error.isRetryable) {
@@ -41,16 +48,32 @@ export async function pushOperations(database: Database, api: Api): Promise<void
 }
 
 /** Counts an attempt only if the server is reachable and the session valid. Returns the error to raise. */
-async function countAttempt({ database, api, ids, error }: { database: Database; api: Api; ids: string[]; error: unknown }): Promise<unknown> {
+async function countAttempt({
+  database,
+  api,
+  ids,
+  error,
+}: {
+  database: Database;
+  api: Api;
+  ids: string[];
+  error: unknown;
+}): Promise<unknown> {
   const isSlow = error instanceof ServerUnreachableError && (await api.isServerReachable());
   const failure = isSlow ? new ApiError(408, TIMEOUT_MESSAGE) : error;
   if (failure instanceof ApiError && failure.status !== 401) {
-    await database.runTransaction(transaction => recordFailedAttempt(transaction, ids, failure.message));
+    await database.runTransaction(transaction =>
+      recordFailedAttempt(transaction, ids, failure.message),
+    );
   }
   return failure;
 }
 
-async function storeResults(transaction: Queryable, batch: QueueEntry[], results: OperationResult[]): Promise<void> {
+async function storeResults(
+  transaction: Queryable,
+  batch: QueueEntry[],
+  results: OperationResult[],
+): Promise<void> {
   const resultsById = new Map(results.map(result => [result.id, result]));
   const acknowledgedIds: string[] = [];
   for (const entry of batch) {
@@ -76,5 +99,10 @@ async function addConflictNotice(
   { serverStatus, changedById }: ApiSchemas['StatusConflict'],
 ): Promise<void> {
   const changedByName = changedById && (await findMemberName(transaction, projectId, changedById));
-  await addNotice(transaction, { id, projectId, link, ...describeConflict({ summary, serverStatus, changedByName }) });
+  await addNotice(transaction, {
+    id,
+    projectId,
+    link,
+    ...describeConflict({ summary, serverStatus, changedByName }),
+  });
 }

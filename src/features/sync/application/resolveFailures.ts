@@ -1,7 +1,11 @@
 import type { Database } from '@/shared/database/Database';
 
 import { includeDependents } from '../domain/queue';
-import { deleteOperations, listQueueEntries, updateOperations } from '../infrastructure/queueRepository';
+import {
+  deleteOperations,
+  listQueueEntries,
+  updateOperations,
+} from '../infrastructure/queueRepository';
 import { removePendingChanges } from '../infrastructure/recordRepository';
 
 /** Queues the operations and their dependents again, with new attempts. */

@@ -12,8 +12,14 @@ import { listUnreadNotices, updateNotices } from '../infrastructure/noticeReposi
 export function NoticeBanner() {
   const database = useDatabase();
   const openRecord = useOpenRecord();
-  const { data: unreadNotices = [] } = useDatabaseQuery({ queryKey: ['sync', 'notices'], tables: [notices], read: listUnreadNotices });
-  const markRead = useAction((id: string) => database.runTransaction(transaction => updateNotices(transaction, [id], { isRead: true })));
+  const { data: unreadNotices = [] } = useDatabaseQuery({
+    queryKey: ['sync', 'notices'],
+    tables: [notices],
+    read: listUnreadNotices,
+  });
+  const markRead = useAction((id: string) =>
+    database.runTransaction(transaction => updateNotices(transaction, [id], { isRead: true })),
+  );
   const [notice] = unreadNotices;
   if (!notice) {
     return null;
@@ -22,7 +28,12 @@ export function NoticeBanner() {
   const remainingText = unreadNotices.length > 1 ? ` (${unreadNotices.length - 1} more)` : '';
 
   return (
-    <Banner tone="primary" icon={Bell} title={notice.title} message={markRead.errorMessage ?? notice.body + remainingText}>
+    <Banner
+      tone="primary"
+      icon={Bell}
+      title={notice.title}
+      message={markRead.errorMessage ?? notice.body + remainingText}
+    >
       {link && (
         <Button
           label="Open"

@@ -14,13 +14,21 @@ import { useIsOffline, useSyncEngine, useUnsentCounts } from '../hooks/useSyncSt
 function describeStatus(pendingCount: number, hasError: boolean, isOffline: boolean): BadgeProps {
   const offlineLabel = isOffline && 'Offline';
   if (hasError) {
-    return { tone: 'destructive', icon: CloudAlert, label: joinDetails(offlineLabel, 'Sync error') };
+    return {
+      tone: 'destructive',
+      icon: CloudAlert,
+      label: joinDetails(offlineLabel, 'Sync error'),
+    };
   }
   if (pendingCount > 0) {
     const label = joinDetails(offlineLabel, `${formatNumber(pendingCount)} pending`);
     return { tone: 'warning', icon: isOffline ? CloudOff : CloudUpload, label };
   }
-  return { tone: 'neutral', icon: isOffline ? CloudOff : CloudCheck, label: joinDetails(offlineLabel, 'Synced') };
+  return {
+    tone: 'neutral',
+    icon: isOffline ? CloudOff : CloudCheck,
+    label: joinDetails(offlineLabel, 'Synced'),
+  };
 }
 
 /** Shows the queue's state, and opens Settings. */
@@ -32,7 +40,11 @@ export function SyncBadge() {
   if (!counts) {
     return null;
   }
-  const status = describeStatus(counts.pendingCount, counts.failedCount > 0 || errorMessage !== null, isOffline);
+  const status = describeStatus(
+    counts.pendingCount,
+    counts.failedCount > 0 || errorMessage !== null,
+    isOffline,
+  );
 
   return (
     <Pressable

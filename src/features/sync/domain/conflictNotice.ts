@@ -19,7 +19,10 @@ interface Conflict {
   changedByName: string | null;
 }
 
-export function describeConflict({ summary, serverStatus, changedByName }: Conflict): { title: string; body: string } {
+export function describeConflict({ summary, serverStatus, changedByName }: Conflict): {
+  title: string;
+  body: string;
+} {
   const statusLabel = STATUS_LABELS[serverStatus] ?? 'another status';
   return {
     title: `${changedByName ?? 'Someone else'} recorded ${statusLabel} first`,

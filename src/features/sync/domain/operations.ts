@@ -4,7 +4,10 @@ import type { RecordLink } from '@/shared/domain/RecordLink';
 
 export type WireOperation = ApiSchemas['OperationRequest'];
 export type OperationKind = WireOperation['kind'];
-export type OperationPayload<Kind extends OperationKind> = Extract<WireOperation, { kind: Kind }>['payload'];
+export type OperationPayload<Kind extends OperationKind> = Extract<
+  WireOperation,
+  { kind: Kind }
+>['payload'];
 
 export type RowFields = Record<string, unknown>;
 
@@ -37,11 +40,18 @@ export type OperationDraft = {
 type NewRow<Name extends SyncedTableName> = (typeof SYNCED_TABLES)[Name]['$inferInsert'];
 
 /** On an existing ID, this sets only the given fields. */
-export function createRecord<Name extends SyncedTableName>(tableName: Name, row: NewRow<Name>): RecordChange {
+export function createRecord<Name extends SyncedTableName>(
+  tableName: Name,
+  row: NewRow<Name>,
+): RecordChange {
   return { type: 'create', tableName, recordId: row.id, fields: row };
 }
 
-export function updateRecord<Name extends SyncedTableName>(tableName: Name, recordId: string, fields: Partial<NewRow<Name>>): RecordChange {
+export function updateRecord<Name extends SyncedTableName>(
+  tableName: Name,
+  recordId: string,
+  fields: Partial<NewRow<Name>>,
+): RecordChange {
   return { type: 'update', tableName, recordId, fields };
 }
 
@@ -49,7 +59,10 @@ export function deleteRecord(tableName: SyncedTableName, recordId: string): Reco
   return { type: 'delete', tableName, recordId, fields: {} };
 }
 
-export function applyChange(row: RowFields | undefined, change: Pick<RecordChange, 'type' | 'fields'>): RowFields | undefined {
+export function applyChange(
+  row: RowFields | undefined,
+  change: Pick<RecordChange, 'type' | 'fields'>,
+): RowFields | undefined {
   if (change.type === 'delete' || (change.type === 'update' && !row)) {
     return undefined;
   }

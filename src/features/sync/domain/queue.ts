@@ -9,7 +9,10 @@ const MAX_BATCH_PAYLOAD_LENGTH = 400_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /** Returns rootIds and the ID of every later entry that depends on one of them, directly or not. */
-export function includeDependents(entries: readonly QueueEntry[], rootIds: Iterable<string>): Set<string> {
+export function includeDependents(
+  entries: readonly QueueEntry[],
+  rootIds: Iterable<string>,
+): Set<string> {
   const ids = new Set(rootIds);
   for (const entry of entries) {
     if (entry.prerequisiteIds.some(id => ids.has(id))) {
@@ -21,7 +24,10 @@ export function includeDependents(entries: readonly QueueEntry[], rootIds: Itera
 
 /** Returns the failed entries' IDs, and those of the entries that wait behind them. */
 export function findBlockedIds(entries: readonly QueueEntry[]): Set<string> {
-  return includeDependents(entries, entries.filter(entry => entry.state === 'failed').map(entry => entry.id));
+  return includeDependents(
+    entries,
+    entries.filter(entry => entry.state === 'failed').map(entry => entry.id),
+  );
 }
 
 /** Returns the oldest entries that can be sent. Each failed attempt halves the batch, for slow links. */
@@ -34,7 +40,8 @@ export function selectBatch(entries: readonly QueueEntry[], maxCount: number): Q
   let payloadLength = 0;
   for (const entry of sendableEntries) {
     payloadLength += entry.payloadLength;
-    const isFull = batch.length >= maxCount / divisor || payloadLength > MAX_BATCH_PAYLOAD_LENGTH / divisor;
+    const isFull =
+      batch.length >= maxCount / divisor || payloadLength > MAX_BATCH_PAYLOAD_LENGTH / divisor;
     if (batch.length > 0 && isFull) {
       break;
     }

@@ -7,7 +7,8 @@ import type { SyncEngine } from '../application/SyncEngine';
 import { countUnsentOperations, type UnsentCounts } from '../infrastructure/queueRepository';
 import { getSyncState } from '../infrastructure/syncStateRepository';
 
-export const [SyncEngineContext, useSyncEngine] = createRequiredContext<SyncEngine>('SyncEngineContext');
+export const [SyncEngineContext, useSyncEngine] =
+  createRequiredContext<SyncEngine>('SyncEngineContext');
 
 /** True while the server cannot be reached, which includes site Wi-Fi without internet. */
 export function useIsOffline(): boolean {
@@ -16,7 +17,11 @@ export function useIsOffline(): boolean {
 
 /** Undefined while loading. */
 export function useUnsentCounts(): UnsentCounts | undefined {
-  return useDatabaseQuery({ queryKey: ['sync', 'unsentCounts'], tables: [syncOperations], read: countUnsentOperations }).data;
+  return useDatabaseQuery({
+    queryKey: ['sync', 'unsentCounts'],
+    tables: [syncOperations],
+    read: countUnsentOperations,
+  }).data;
 }
 
 /** Null if this device has never completed a sync, and undefined while loading. */

@@ -9,11 +9,18 @@ export type NewNotice = Pick<Notice, 'id' | 'projectId' | 'title' | 'body' | 'li
 
 /** Stores a notice, which shows until it is read. A repeated id is ignored. */
 export async function addNotice(transaction: Queryable, notice: NewNotice): Promise<void> {
-  await transaction.insert(notices).values({ ...notice, createdAt: new Date().toISOString() }).onConflictDoNothing();
+  await transaction
+    .insert(notices)
+    .values({ ...notice, createdAt: new Date().toISOString() })
+    .onConflictDoNothing();
 }
 
 export function listUnreadNotices(reader: Queryable): Promise<Notice[]> {
-  return reader.select().from(notices).where(eq(notices.isRead, false)).orderBy(desc(notices.createdAt));
+  return reader
+    .select()
+    .from(notices)
+    .where(eq(notices.isRead, false))
+    .orderBy(desc(notices.createdAt));
 }
 
 export async function updateNotices(
@@ -24,7 +31,11 @@ export async function updateNotices(
   await transaction.update(notices).set(fields).where(isInList(notices.id, ids));
 }
 
-export async function findMemberName(reader: Queryable, projectId: string, userId: string): Promise<string | null> {
+export async function findMemberName(
+  reader: Queryable,
+  projectId: string,
+  userId: string,
+): Promise<string | null> {
   const [member] = await reader
     .select({ displayName: projectMembers.displayName })
     .from(projectMembers)

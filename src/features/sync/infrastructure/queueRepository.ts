@@ -17,7 +17,11 @@ export interface UnsentCounts {
 
 /** Returns pending and failed operations, oldest first. */
 export function listQueueEntries(reader: Queryable): Promise<QueueEntry[]> {
-  return reader.select(ENTRY_COLUMNS).from(syncOperations).where(IS_UNSENT).orderBy(syncOperations.sequence);
+  return reader
+    .select(ENTRY_COLUMNS)
+    .from(syncOperations)
+    .where(IS_UNSENT)
+    .orderBy(syncOperations.sequence);
 }
 
 export async function countUnsentOperations(reader: Queryable): Promise<UnsentCounts> {
@@ -31,7 +35,10 @@ export async function countUnsentOperations(reader: Queryable): Promise<UnsentCo
   return counts ?? { pendingCount: 0, failedCount: 0 };
 }
 
-export async function listWireOperations(reader: Queryable, ids: string[]): Promise<WireOperation[]> {
+export async function listWireOperations(
+  reader: Queryable,
+  ids: string[],
+): Promise<WireOperation[]> {
   const { id, kind, projectId, recordId, changedAt, prerequisiteIds } = ENTRY_COLUMNS;
   const operations = await reader
     .select({ id, kind, projectId, recordId, changedAt, prerequisiteIds, payload })
@@ -43,11 +50,17 @@ export async function listWireOperations(reader: Queryable, ids: string[]): Prom
 }
 
 export async function listAcknowledgedIds(reader: Queryable): Promise<string[]> {
-  const rows = await reader.select({ id: syncOperations.id }).from(syncOperations).where(eq(syncOperations.state, 'acknowledged'));
+  const rows = await reader
+    .select({ id: syncOperations.id })
+    .from(syncOperations)
+    .where(eq(syncOperations.state, 'acknowledged'));
   return rows.map(row => row.id);
 }
 
-export async function findLatestUnsentId(reader: Queryable, recordId: string): Promise<string | undefined> {
+export async function findLatestUnsentId(
+  reader: Queryable,
+  recordId: string,
+): Promise<string | undefined> {
   const [operation] = await reader
     .select({ id: syncOperations.id, state: syncOperations.state })
     .from(syncOperations)
@@ -57,7 +70,10 @@ export async function findLatestUnsentId(reader: Queryable, recordId: string): P
   return operation && ['pending', 'failed'].includes(operation.state) ? operation.id : undefined;
 }
 
-export async function findLatestChangedAt(reader: Queryable, recordId: string): Promise<string | null> {
+export async function findLatestChangedAt(
+  reader: Queryable,
+  recordId: string,
+): Promise<string | null> {
   const [row] = await reader
     .select({ changedAt: max(syncOperations.changedAt) })
     .from(syncOperations)
@@ -65,7 +81,10 @@ export async function findLatestChangedAt(reader: Queryable, recordId: string): 
   return row?.changedAt ?? null;
 }
 
-export async function insertOperation(transaction: Queryable, operation: typeof syncOperations.$inferInsert): Promise<void> {
+export async function insertOperation(
+  transaction: Queryable,
+  operation: typeof syncOperations.$inferInsert,
+): Promise<void> {
   await transaction.insert(syncOperations).values(operation);
 }
 
@@ -78,14 +97,25 @@ export async function updateOperations(
 }
 
 /** Counts one failed attempt, and fails the operations that have used their last. */
-export async function recordFailedAttempt(transaction: Queryable, ids: string[], lastError: string): Promise<void> {
+export async function recordFailedAttempt(
+  transaction: Queryable,
+  ids: string[],
+  lastError: string,
+): Promise<void> {
   const attempts = sql`${syncOperations.attempts} + 1`;
   await transaction
     .update(syncOperations)
-    .set({ attempts, lastError, state: sql`iif(${attempts} >= ${MAX_ATTEMPTS}, 'failed', 'pending')` })
+    .set({
+      attempts,
+      lastError,
+      state: sql`iif(${attempts} >= ${MAX_ATTEMPTS}, 'failed', 'pending')`,
+    })
     .where(isInList(syncOperations.id, ids));
 }
 
-export async function deleteOperations(transaction: Queryable, ids: Iterable<string>): Promise<void> {
+export async function deleteOperations(
+  transaction: Queryable,
+  ids: Iterable<string>,
+): Promise<void> {
   await transaction.delete(syncOperations).where(isInList(syncOperations.id, ids));
 }

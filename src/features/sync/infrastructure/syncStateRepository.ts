@@ -8,8 +8,14 @@ export async function getSyncState(reader: Queryable): Promise<SyncState> {
   return state ?? { cursor: null, clockOffsetMs: 0, lastSyncedAt: null };
 }
 
-export async function updateSyncState(transaction: Queryable, fields: Partial<SyncState>): Promise<void> {
-  await transaction.insert(syncState).values({ id: 1, ...fields }).onConflictDoUpdate({ target: syncState.id, set: fields });
+export async function updateSyncState(
+  transaction: Queryable,
+  fields: Partial<SyncState>,
+): Promise<void> {
+  await transaction
+    .insert(syncState)
+    .values({ id: 1, ...fields })
+    .onConflictDoUpdate({ target: syncState.id, set: fields });
 }
 
 /** Returns the current time as an ISO string, corrected by the measured offset from server time. */

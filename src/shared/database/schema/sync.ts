@@ -15,7 +15,9 @@ export const syncOperations = sqliteTable(
     changedAt: text().notNull(),
     prerequisiteIds: text({ mode: 'json' }).$type<string[]>().notNull(),
     /** An acknowledged operation stays until a pull has delivered its result. */
-    state: text({ enum: ['pending', 'failed', 'acknowledged'] }).notNull().default('pending'),
+    state: text({ enum: ['pending', 'failed', 'acknowledged'] })
+      .notNull()
+      .default('pending'),
     attempts: integer().notNull().default(0),
     lastError: text(),
     summary: text().notNull(),

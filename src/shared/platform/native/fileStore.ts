@@ -17,10 +17,15 @@ async function removeIfExists(absolutePath: string): Promise<void> {
 }
 
 /** Lets write fill a temporary file, and moves it to path only if write returns true. */
-async function writeAtomically(path: string, write: (temporaryPath: string) => Promise<boolean>): Promise<void> {
+async function writeAtomically(
+  path: string,
+  write: (temporaryPath: string) => Promise<boolean>,
+): Promise<void> {
   const absolutePath = resolvePath(path);
   const temporaryPath = `${absolutePath}.partial`;
-  await FileSystem.mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')), { NSURLIsExcludedFromBackupKey: true });
+  await FileSystem.mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')), {
+    NSURLIsExcludedFromBackupKey: true,
+  });
   await removeIfExists(temporaryPath);
   try {
     if (await write(temporaryPath)) {
@@ -50,7 +55,9 @@ export const fileStore: FileStore = {
   copyFromUri: (sourceUri, path) =>
     writeAtomically(path, async temporaryPath => {
       // react-native-fs takes a decoded path for files, and the URI itself for content://.
-      const source = sourceUri.startsWith('file://') ? decodeURIComponent(sourceUri.slice('file://'.length)) : sourceUri;
+      const source = sourceUri.startsWith('file://')
+        ? decodeURIComponent(sourceUri.slice('file://'.length))
+        : sourceUri;
       await FileSystem.copyFile(source, temporaryPath);
       return true;
     }),
@@ -61,7 +68,8 @@ export const fileStore: FileStore = {
       return true;
     }),
   remove: path => removeIfExists(resolvePath(path)),
-  getByteCount: async path => ((await FileSystem.exists(resolvePath(path))) ? measureByteCount(resolvePath(path)) : 0),
+  getByteCount: async path =>
+    (await FileSystem.exists(resolvePath(path))) ? measureByteCount(resolvePath(path)) : 0,
   async download({ url, headers, path, onProgress }) {
     let status = 0;
     await writeAtomically(path, async temporaryPath => {
@@ -72,7 +80,8 @@ export const fileStore: FileStore = {
         progressInterval: 200,
         // iOS sends progress events only if begin is also set.
         begin: () => onProgress?.(0),
-        progress: ({ bytesWritten, contentLength }) => onProgress?.(contentLength > 0 ? bytesWritten / contentLength : 0),
+        progress: ({ bytesWritten, contentLength }) =>
+          onProgress?.(contentLength > 0 ? bytesWritten / contentLength : 0),
       });
       status = (await promise).statusCode;
       return status === 200;
@@ -81,7 +90,11 @@ export const fileStore: FileStore = {
   },
   upload(upload) {
     const body = new FormData();
-    body.append('file', { uri: `file://${resolvePath(upload.path)}`, name: upload.fileName, type: upload.mimeType });
+    body.append('file', {
+      uri: `file://${resolvePath(upload.path)}`,
+      name: upload.fileName,
+      type: upload.mimeType,
+    });
     return sendMultipartRequest(upload, body);
   },
 };

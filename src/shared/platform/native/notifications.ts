@@ -15,7 +15,10 @@ export function createNotifications(platform: string): Notifications {
       if (authorizationStatus === AuthorizationStatus.DENIED) {
         return;
       }
-      const channelId = await notifee.createChannel({ id: 'notices', name: 'Conflicts and assignments' });
+      const channelId = await notifee.createChannel({
+        id: 'notices',
+        name: 'Conflicts and assignments',
+      });
       await notifee.displayNotification({
         id,
         title: formatText(title),

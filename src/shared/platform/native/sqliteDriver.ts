@@ -6,7 +6,8 @@ export const sqliteDriver: SqliteDriver = {
   async open(fileName) {
     const connection = open({ name: fileName });
     return {
-      execute: async (statement, parameters) => (await connection.executeRaw(statement, parameters)).rawRows,
+      execute: async (statement, parameters) =>
+        (await connection.executeRaw(statement, parameters)).rawRows,
       close: async () => connection.close(),
     };
   },

@@ -9,7 +9,8 @@ import palette from './palette.json';
 export type ColorScheme = keyof typeof palette;
 export type ColorName = keyof typeof palette.light;
 
-export const [ColorSchemeContext, useActiveColorScheme] = createRequiredContext<ColorScheme>('ColorSchemeContext');
+export const [ColorSchemeContext, useActiveColorScheme] =
+  createRequiredContext<ColorScheme>('ColorSchemeContext');
 
 /** For props that take a colour instead of a class name. */
 export function useColors(): Record<ColorName, string> {

@@ -19,7 +19,9 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         # If it exists or cannot be created, check_backing_services reports whether it is usable.
         with suppress(psycopg.Error), connect_to_maintenance_database() as maintenance:
-            maintenance.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(settings.DATABASES["default"]["NAME"])))
+            maintenance.execute(
+                sql.SQL("CREATE DATABASE {}").format(sql.Identifier(settings.DATABASES["default"]["NAME"]))
+            )
         try:
             check_backing_services()
         except ImproperlyConfigured as error:
@@ -27,5 +29,7 @@ class Command(BaseCommand):
         call_command("migrate", verbosity=0)
 
         client = Client.objects.get(id="ringout-app")
-        client.set_redirect_uris(sorted({*client.get_redirect_uris(), f"{settings.PREVIEW_URL}/callback.html"}))
+        client.set_redirect_uris(
+            sorted({*client.get_redirect_uris(), f"{settings.PREVIEW_URL}/callback.html"})
+        )
         client.save()

@@ -1,11 +1,15 @@
 """Geometry of the planned-against-actual chart, in a 100 by 100 SVG view box."""
 
+import math
+from collections import Counter
 from dataclasses import dataclass
 from datetime import date, timedelta
 
 from portal.schedule import DailyCounts
 
 DATE_LABEL_COUNT = 5
+# A mistyped due date or a wrong device clock is drawn at this distance from today.
+MAX_DISTANCE = timedelta(days=3 * 365)
 
 
 @dataclass(frozen=True)
@@ -29,12 +33,13 @@ def build_progress_chart(
     *, planned: Series, installs: Series, points: Series, today: date
 ) -> ProgressChart | None:
     """Return None if nothing is planned or completed."""
+    planned, installs, points = (_clamp_days(series, today=today) for series in (planned, installs, points))
     days = [*planned.daily_counts, *installs.daily_counts, *points.daily_counts]
     if not days:
         return None
     first_day = min(*days, today) - timedelta(days=1)
     # The span is a whole number of label intervals, so that labels are evenly spaced.
-    label_interval = -(-(max(*days, today) - first_day).days // (DATE_LABEL_COUNT - 1))
+    label_interval = math.ceil((max(*days, today) - first_day).days / (DATE_LABEL_COUNT - 1))
     day_count = label_interval * (DATE_LABEL_COUNT - 1)
 
     def format_x(day: date) -> str:
@@ -58,3 +63,10 @@ def build_progress_chart(
         today_x=format_x(today),
         date_labels=date_labels,
     )
+
+
+def _clamp_days(series: Series, *, today: date) -> Series:
+    daily_counts: Counter[date] = Counter()
+    for day, count in series.daily_counts.items():
+        daily_counts[min(max(day, today - MAX_DISTANCE), today + MAX_DISTANCE)] += count
+    return Series(daily_counts, series.total_count)

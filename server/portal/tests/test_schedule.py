@@ -63,6 +63,14 @@ def test_chart_lines_are_cumulative_and_actuals_end_today():
     assert chart.install_line == "0.00,100 25.00,75.00 50.00,75.00"
 
 
+def test_chart_spans_at_most_three_years_each_way():
+    series = Series({date.min: 1, date.max: 1}, 2)
+
+    chart = build_progress_chart(planned=series, installs=series, points=series, today=TODAY)
+
+    assert (chart.date_labels[0].year, chart.date_labels[-1].year) == (2024, 2030)
+
+
 def test_no_chart_without_a_plan_or_progress():
     series = Series({}, 4)
 

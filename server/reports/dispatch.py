@@ -2,6 +2,7 @@
 
 import logging
 from datetime import timedelta
+from itertools import islice
 from uuid import UUID
 
 from celery import current_app
@@ -17,6 +18,8 @@ logger = logging.getLogger(__name__)
 
 GENERATE_REPORT_TASK_NAME = "reports.generate"
 REDISPATCH_INTERVAL = timedelta(seconds=60)
+# A bulk approval must not put hundreds of jobs ahead of a report that a user is waiting for.
+MAX_DISPATCHES_PER_RUN = 10
 PHOTO_UPLOAD_TIMEOUT = timedelta(hours=24)
 
 
@@ -36,14 +39,17 @@ def dispatch_report(report_id: UUID) -> None:
 def dispatch_queued_reports() -> None:
     """Dispatch each queued report that was never sent, or whose message or worker may have been lost."""
     is_due = Q(dispatched_at=None) | Q(dispatched_at__lt=timezone.now() - REDISPATCH_INTERVAL)
-    for report in Report.objects.filter(is_due, state=ReportState.QUEUED).order_by("created_at"):
+    due_reports = Report.objects.filter(is_due, state=ReportState.QUEUED).order_by("created_at")
+    unblocked_reports = (report for report in due_reports if not _must_wait_for_photos(report))
+    for report in islice(unblocked_reports, MAX_DISPATCHES_PER_RUN):
         if report.is_waiting_for_photos:
-            if timezone.now() < report.created_at + PHOTO_UPLOAD_TIMEOUT and has_pending_install_photos(
-                report
-            ):
-                continue
             _end_photo_wait(report)
         dispatch_report(report.id)
+
+
+def _must_wait_for_photos(report: Report) -> bool:
+    is_timed_out = timezone.now() >= report.created_at + PHOTO_UPLOAD_TIMEOUT
+    return report.is_waiting_for_photos and not is_timed_out and has_pending_install_photos(report)
 
 
 def _end_photo_wait(report: Report) -> None:

@@ -12,7 +12,12 @@ from checkout.models import Point
 from checkout.tests.factories import PointFactory
 from reports import generation
 from reports.content.points import build_point_sections
-from reports.dispatch import REDISPATCH_INTERVAL, dispatch_queued_reports, dispatch_report
+from reports.dispatch import (
+    MAX_DISPATCHES_PER_RUN,
+    REDISPATCH_INTERVAL,
+    dispatch_queued_reports,
+    dispatch_report,
+)
 from reports.generation import generate_report, lock_report
 from reports.tests.factories import ReportFactory
 from reports.tests.pdf import generate_text, open_report_pdf, read_pages
@@ -59,6 +64,14 @@ def test_undispatched_report_is_dispatched_once(project, send_task):
     dispatch_queued_reports()
 
     assert send_task.call_count == 1
+
+
+def test_backlog_is_dispatched_in_batches(project, send_task):
+    ReportFactory.create_batch(MAX_DISPATCHES_PER_RUN + 1, project=project)
+
+    dispatch_queued_reports()
+
+    assert send_task.call_count == MAX_DISPATCHES_PER_RUN
 
 
 def test_report_of_a_killed_worker_is_dispatched_again(project, send_task):

@@ -1,5 +1,6 @@
 import type { Services } from '@/shared/platform/Services';
 
+import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { fileStore } from './standIns/fileStore';
 import { signInBrowser } from './standIns/signInBrowser';
 import { sqliteDriver } from './standIns/sqliteDriver';
@@ -17,6 +18,7 @@ export function createPreviewServices(serverUrl: string): Services {
     appLifecycle,
     backgroundFetch,
     crashReporter,
+    DatePicker: BrowserDatePicker,
     fileStore,
     keychain,
     keyValueStore,

@@ -6,6 +6,7 @@ import { backgroundFetch } from '@/shared/platform/native/backgroundFetch';
 import { createCrashReporter } from '@/shared/platform/native/crashReporter';
 import { fileStore } from '@/shared/platform/native/fileStore';
 import { keychain } from '@/shared/platform/native/keychain';
+import { NativeDatePicker } from '@/shared/platform/native/NativeDatePicker';
 import { createNetworkMonitor } from '@/shared/platform/native/networkMonitor';
 import { createNotifications } from '@/shared/platform/native/notifications';
 import { signInBrowser } from '@/shared/platform/native/signInBrowser';
@@ -20,6 +21,7 @@ export function createNativeServices(): Services {
     appLifecycle,
     backgroundFetch,
     crashReporter: createCrashReporter(sentryDsn),
+    DatePicker: NativeDatePicker,
     fileStore,
     keychain,
     keyValueStore: AsyncStorage,

@@ -1,5 +1,6 @@
 import { createRequiredContext } from '@/shared/react/createRequiredContext';
 
+import type { DatePicker } from './datePicker';
 import type { FileStore } from './files';
 import type { SignInBrowser } from './signIn';
 import type { SqliteDriver } from './sqlite';
@@ -17,6 +18,7 @@ export interface Services {
   appLifecycle: AppLifecycle;
   backgroundFetch: BackgroundFetch;
   crashReporter: CrashReporter;
+  DatePicker: DatePicker;
   fileStore: FileStore;
   keychain: Keychain;
   keyValueStore: KeyValueStore;

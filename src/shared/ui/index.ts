@@ -4,6 +4,7 @@ export { Button, IconButton } from './Button';
 export { Card, Panel } from './Card';
 export { Checkbox, CheckMark } from './Checkbox';
 export { ChipGroup, type Option } from './ChipGroup';
+export { DateField } from './DateField';
 export { Icon } from './Icon';
 export { Logo } from './Logo';
 export { MenuRow, type MenuRowProps } from './MenuRow';

@@ -1,6 +1,7 @@
 import type { Services } from '@/shared/platform/Services';
 
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
+import { filePicker, share } from './standIns/fileSharing';
 import { fileStore } from './standIns/fileStore';
 import { signInBrowser } from './standIns/signInBrowser';
 import { sqliteDriver } from './standIns/sqliteDriver';
@@ -19,12 +20,14 @@ export function createPreviewServices(serverUrl: string): Services {
     backgroundFetch,
     crashReporter,
     DatePicker: BrowserDatePicker,
+    filePicker,
     fileStore,
     keychain,
     keyValueStore,
     networkMonitor,
     notifications,
     serverUrl,
+    share,
     signInBrowser,
     sqliteDriver,
   };

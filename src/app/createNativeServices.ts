@@ -4,12 +4,14 @@ import { Platform } from 'react-native';
 import { appLifecycle } from '@/shared/platform/native/appLifecycle';
 import { backgroundFetch } from '@/shared/platform/native/backgroundFetch';
 import { createCrashReporter } from '@/shared/platform/native/crashReporter';
+import { filePicker } from '@/shared/platform/native/filePicker';
 import { fileStore } from '@/shared/platform/native/fileStore';
 import { keychain } from '@/shared/platform/native/keychain';
 import { NativeDatePicker } from '@/shared/platform/native/NativeDatePicker';
 import { createNetworkMonitor } from '@/shared/platform/native/networkMonitor';
 import { createNotifications } from '@/shared/platform/native/notifications';
 import { signInBrowser } from '@/shared/platform/native/signInBrowser';
+import { share } from '@/shared/platform/native/share';
 import { sqliteDriver } from '@/shared/platform/native/sqliteDriver';
 import type { Services } from '@/shared/platform/Services';
 
@@ -22,6 +24,7 @@ export function createNativeServices(): Services {
     backgroundFetch,
     crashReporter: createCrashReporter(sentryDsn),
     DatePicker: NativeDatePicker,
+    filePicker,
     fileStore,
     keychain,
     keyValueStore: AsyncStorage,
@@ -29,6 +32,7 @@ export function createNativeServices(): Services {
     notifications: createNotifications(Platform.OS),
     serverUrl,
     signInBrowser,
+    share,
     sqliteDriver,
   };
 }

@@ -2,6 +2,7 @@ import { createRequiredContext } from '@/shared/react/createRequiredContext';
 
 import type { DatePicker } from './datePicker';
 import type { FileStore } from './files';
+import type { FilePicker, Share } from './fileSharing';
 import type { SignInBrowser } from './signIn';
 import type { SqliteDriver } from './sqlite';
 import type { Keychain, KeyValueStore } from './storage';
@@ -19,6 +20,7 @@ export interface Services {
   backgroundFetch: BackgroundFetch;
   crashReporter: CrashReporter;
   DatePicker: DatePicker;
+  filePicker: FilePicker;
   fileStore: FileStore;
   keychain: Keychain;
   keyValueStore: KeyValueStore;
@@ -26,6 +28,7 @@ export interface Services {
   notifications: Notifications;
   /** The server's origin, without a trailing slash. */
   serverUrl: string;
+  share: Share;
   signInBrowser: SignInBrowser;
   sqliteDriver: SqliteDriver;
 }

@@ -19,7 +19,7 @@ async function writeBlob(path: string, blob: Blob): Promise<void> {
 async function listPathsUnder(path: string): Promise<string[]> {
   const requests = await (await cachePromise).keys();
   const paths = requests.map(request => decodeURIComponent(new URL(request.url).pathname.slice(1)));
-  return paths.filter(candidate => candidate === path || candidate.startsWith(`${path}/`));
+  return paths.filter(candidate => candidate === path || candidate.startsWith(path && `${path}/`));
 }
 
 export const fileStore: FileStore = {

@@ -15,3 +15,4 @@ export { addNotice } from './infrastructure/noticeRepository';
 export { listQueueEntries } from './infrastructure/queueRepository';
 export { getServerTime } from './infrastructure/syncStateRepository';
 export { NoticeBanner } from './components/NoticeBanner';
+export { findBlockedIds, includeDependents, type QueueEntry } from './domain/queue';

@@ -27,7 +27,7 @@ export interface FileStore {
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Removes a file or directory, if it exists. */
   remove(path: string): Promise<void>;
-  /** Returns the size of a file or of everything in a directory; 0 if it does not exist. */
+  /** Returns the size of a file or directory ('' is the whole store), or 0 if it does not exist. */
   getByteCount(path: string): Promise<number>;
   /** The file exists afterwards only if the status is 200 and the body was complete. */
   download(transfer: FileTransfer): Promise<{ status: number }>;

@@ -2,6 +2,7 @@ import type { Services } from '@/shared/platform/Services';
 
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { filePicker, share } from './standIns/fileSharing';
+import { createPreviewUdp, keepAwake } from './standIns/bacnet';
 import { fileStore } from './standIns/fileStore';
 import { signInBrowser } from './standIns/signInBrowser';
 import { sqliteDriver } from './standIns/sqliteDriver';
@@ -22,6 +23,7 @@ export function createPreviewServices(serverUrl: string): Services {
     DatePicker: BrowserDatePicker,
     filePicker,
     fileStore,
+    keepAwake,
     keychain,
     keyValueStore,
     networkMonitor,
@@ -30,5 +32,6 @@ export function createPreviewServices(serverUrl: string): Services {
     share,
     signInBrowser,
     sqliteDriver,
+    udp: createPreviewUdp(),
   };
 }

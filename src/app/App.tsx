@@ -2,6 +2,7 @@ import { StatusBar, useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SessionManagerContext } from '@/features/auth';
+import { BacnetProvider } from '@/features/bacnet';
 import { AppearanceContext } from '@/features/settings';
 import { ServicesContext } from '@/shared/platform/Services';
 import { useObservableValue } from '@/shared/react/useObservableValue';
@@ -24,11 +25,13 @@ export function App({ runtime }: { runtime: AppRuntime }) {
             <SafeAreaProvider>
               <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
               <ThemeScope>
-                <ErrorBoundary crashReporter={runtime.services.crashReporter}>
-                  <ToastProvider>
-                    <SessionGate runtime={runtime} />
-                  </ToastProvider>
-                </ErrorBoundary>
+                <BacnetProvider runtime={runtime.bacnet}>
+                  <ErrorBoundary crashReporter={runtime.services.crashReporter}>
+                    <ToastProvider>
+                      <SessionGate runtime={runtime} />
+                    </ToastProvider>
+                  </ErrorBoundary>
+                </BacnetProvider>
               </ThemeScope>
             </SafeAreaProvider>
           </ColorSchemeContext>

@@ -1,4 +1,5 @@
 import { SessionManager } from '@/features/auth';
+import { BacnetRuntime } from '@/features/bacnet';
 import { AppearanceSetting } from '@/features/settings';
 import { ObservableValue } from '@/shared/domain/Emitter';
 import type { Services } from '@/shared/platform/Services';
@@ -9,6 +10,7 @@ import { openAccountRuntime, type AccountRuntime } from './AccountRuntime';
 export class AppRuntime {
   readonly sessionManager: SessionManager;
   readonly appearance: AppearanceSetting;
+  readonly bacnet: BacnetRuntime;
   readonly account = new ObservableValue<AccountRuntime | null>(null);
   /** Set if the signed-in account's database could not be opened. */
   readonly openError = new ObservableValue<unknown>(null);
@@ -17,13 +19,17 @@ export class AppRuntime {
 
   constructor(readonly services: Services) {
     this.appearance = new AppearanceSetting(services.keyValueStore);
+    this.bacnet = new BacnetRuntime(services);
+    this.bacnet.start();
     this.sessionManager = new SessionManager(services);
     this.sessionManager.state.subscribe(() => this.followSession());
     this.lastTransition = this.sessionManager.restore();
     services.backgroundFetch
       .schedule(async () => {
+        const releases = this.bacnet.commands.resumeReleases();
         await this.followSession();
         await this.account.getValue()?.runBackgroundWork();
+        await releases;
       })
       .catch(error => services.crashReporter.reportError(error, 'backgroundFetch'));
   }

@@ -6,6 +6,7 @@ import { backgroundFetch } from '@/shared/platform/native/backgroundFetch';
 import { createCrashReporter } from '@/shared/platform/native/crashReporter';
 import { filePicker } from '@/shared/platform/native/filePicker';
 import { fileStore } from '@/shared/platform/native/fileStore';
+import { keepAwake } from '@/shared/platform/native/keepAwake';
 import { keychain } from '@/shared/platform/native/keychain';
 import { NativeDatePicker } from '@/shared/platform/native/NativeDatePicker';
 import { createNetworkMonitor } from '@/shared/platform/native/networkMonitor';
@@ -13,6 +14,7 @@ import { createNotifications } from '@/shared/platform/native/notifications';
 import { signInBrowser } from '@/shared/platform/native/signInBrowser';
 import { share } from '@/shared/platform/native/share';
 import { sqliteDriver } from '@/shared/platform/native/sqliteDriver';
+import { udp } from '@/shared/platform/native/udp';
 import type { Services } from '@/shared/platform/Services';
 
 import { getBuildSettings } from './buildSettings';
@@ -26,6 +28,7 @@ export function createNativeServices(): Services {
     DatePicker: NativeDatePicker,
     filePicker,
     fileStore,
+    keepAwake,
     keychain,
     keyValueStore: AsyncStorage,
     networkMonitor: createNetworkMonitor(),
@@ -34,5 +37,6 @@ export function createNativeServices(): Services {
     signInBrowser,
     share,
     sqliteDriver,
+    udp,
   };
 }

@@ -11,8 +11,8 @@ import type { DatagramListener, Endpoint, Udp, UdpSocket } from '@/shared/platfo
 
 import { FakeDevice, type FakeDeviceOptions } from './FakeDevice';
 
-export const FAKE_BROADCAST_HOST = '192.168.1.255';
-const SUBNET_PREFIX = '192.168.1.';
+export const FAKE_BROADCAST_HOST = '192.0.2.255';
+const SUBNET_PREFIX = '192.0.2.';
 const BACNET_PORT = 47808;
 
 /** Returns the delay of each copy of an APDU in milliseconds: [] drops it, and [0, 50] duplicates it. */

@@ -7,7 +7,7 @@ export function createStandardDevice(
   return {
     instance: 1001,
     name: 'AHU-1',
-    address: { host: '192.168.1.101', port: 47808, route: null },
+    address: { host: '192.0.2.11', port: 47808, route: null },
     objects: [
       { objectType: 'AI', objectInstance: 1, name: 'ZN-T', value: 72.5, units: '°F' },
       { objectType: 'AI', objectInstance: 2, name: 'SA-T', value: 55, units: '°F' },

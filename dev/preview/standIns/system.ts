@@ -24,7 +24,7 @@ export const networkMonitor: NetworkMonitor = {
       const hasWifi = isConnected && override !== 'cellular';
       listener({
         isConnected,
-        wifi: hasWifi ? { ipAddress: '127.0.0.1', subnetMask: '255.0.0.0' } : null,
+        wifi: hasWifi ? { ipAddress: '192.0.2.50', subnetMask: '255.255.255.0' } : null,
       });
     }
     queueMicrotask(reportState);

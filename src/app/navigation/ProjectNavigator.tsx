@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import { useOpenProjectTracking } from '@/features/bacnet';
 import { ProjectProvider } from '@/features/projects';
 import type {
   ProjectStackParams,
@@ -46,6 +47,7 @@ function TabStack({ rootScreen }: { rootScreen: keyof ProjectStackParams }) {
 
 export function ProjectNavigator({ route }: NativeStackScreenProps<RootStackParams, 'Project'>) {
   const isWide = useIsWide();
+  useOpenProjectTracking(route.params.projectId);
   return (
     <ProjectProvider projectId={route.params.projectId}>
       <Tabs.Navigator

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useCommandRecordQueue } from '@/features/bacnet';
 import { ProjectsScreen } from '@/features/projects/screens/ProjectsScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 import type { RootStackParams } from '@/shared/navigation/routes';
@@ -11,6 +12,7 @@ import { ProjectNavigator } from './ProjectNavigator';
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator() {
+  useCommandRecordQueue();
   const { background, card, border, primary } = useColors();
   const dark = useActiveColorScheme() === 'dark';
   const theme = {

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { LiveControllerScreen } from '@/features/bacnet/screens/LiveControllerScreen';
 import { ControllersScreen } from '@/features/controllers/screens/ControllersScreen';
 import { DashboardScreen } from '@/features/dashboard/screens/DashboardScreen';
 import { PointCheckoutScreen } from '@/features/points/screens/PointCheckoutScreen';
@@ -9,6 +10,7 @@ export const PROJECT_SCREENS: {
   [Name in keyof ProjectStackParams]: ComponentType<ProjectScreenProps<Name>>;
 } = {
   Controllers: ControllersScreen,
+  LiveController: LiveControllerScreen,
   Overview: DashboardScreen,
   PointCheckout: PointCheckoutScreen,
 };

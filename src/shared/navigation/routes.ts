@@ -7,6 +7,7 @@ import type {
 /** Every screen inside a project. Each tab has its own stack of them. */
 export type ProjectStackParams = {
   Controllers: undefined;
+  LiveController: { controllerId: string };
   Overview: undefined;
   PointCheckout: { controllerId: string; pointId?: string };
 };

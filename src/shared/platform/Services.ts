@@ -3,6 +3,7 @@ import { createRequiredContext } from '@/shared/react/createRequiredContext';
 import type { DatePicker } from './datePicker';
 import type { FileStore } from './files';
 import type { FilePicker, Share } from './fileSharing';
+import type { KeepAwake } from './keepAwake';
 import type { SignInBrowser } from './signIn';
 import type { SqliteDriver } from './sqlite';
 import type { Keychain, KeyValueStore } from './storage';
@@ -13,6 +14,7 @@ import type {
   NetworkMonitor,
   Notifications,
 } from './system';
+import type { Udp } from './udp';
 
 /** Every device capability. index.js hands in native adapters; the preview and tests hand in stand-ins. */
 export interface Services {
@@ -22,6 +24,7 @@ export interface Services {
   DatePicker: DatePicker;
   filePicker: FilePicker;
   fileStore: FileStore;
+  keepAwake: KeepAwake;
   keychain: Keychain;
   keyValueStore: KeyValueStore;
   networkMonitor: NetworkMonitor;
@@ -31,6 +34,7 @@ export interface Services {
   share: Share;
   signInBrowser: SignInBrowser;
   sqliteDriver: SqliteDriver;
+  udp: Udp;
 }
 
 export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

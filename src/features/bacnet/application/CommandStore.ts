@@ -1,13 +1,12 @@
 import type { CommandRecord } from '@/shared/database/schema/commands';
+import { Emitter } from '@/shared/domain/Emitter';
+import type { KeyValueStore } from '@/shared/platform/storage';
 
 import { type ActiveCommand, getCommandKey } from '../domain/commands';
 
 const STORAGE_KEY = 'bacnet.commands.v1';
 
-export interface CommandStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-}
+export type CommandStorage = Pick<KeyValueStore, 'getItem' | 'setItem'>;
 
 /** Tells the user that a release left someone else's value in place. */
 export interface OverwriteNotice {
@@ -23,20 +22,16 @@ export interface CommandSnapshot {
 }
 
 /** Commands of every account on this device, in one stored value so that each change is atomic. */
-export class CommandStore {
+export class CommandStore extends Emitter {
   private snapshot: CommandSnapshot = { commands: [], unqueuedRecords: [], notices: [] };
-  private readonly listeners = new Set<() => void>();
   private loading: Promise<void> | null = null;
   private lastSave: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly storage: CommandStorage) {}
+  constructor(private readonly storage: CommandStorage) {
+    super();
+  }
 
   readonly getSnapshot = (): CommandSnapshot => this.snapshot;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   /** Reads the stored value once. It must succeed before any change, which would overwrite it. */
   load(): Promise<void> {
@@ -84,6 +79,10 @@ export class CommandStore {
     }));
   }
 
+  removeNotice(notice: OverwriteNotice): Promise<void> {
+    return this.update(({ notices }) => ({ notices: notices.filter(other => other !== notice) }));
+  }
+
   private async readStoredSnapshot(): Promise<void> {
     const text = await this.storage.getItem(STORAGE_KEY);
     if (text !== null) {
@@ -101,6 +100,6 @@ export class CommandStore {
 
   private publish(snapshot: CommandSnapshot): void {
     this.snapshot = snapshot;
-    this.listeners.forEach(listener => listener());
+    this.emit();
   }
 }

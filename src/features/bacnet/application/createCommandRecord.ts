@@ -1,14 +1,11 @@
 import type { CommandRecord } from '@/shared/database/schema/commands';
+import { truncateText } from '@/shared/domain/text';
 
 import type { ActiveCommand } from '../domain/commands';
 import { formatValue } from '../domain/readings';
 
 const MAX_POINT_NAME_LENGTH = 255;
 const MAX_VALUE_TEXT_LENGTH = 120;
-
-function truncateText(text: string, maxLength: number): string {
-  return [...text].slice(0, maxLength).join('');
-}
 
 export function createCommandRecord(
   { target, slot, value, userId }: ActiveCommand,

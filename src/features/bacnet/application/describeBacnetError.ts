@@ -1,4 +1,4 @@
-import { getUserMessage } from '@/shared/domain/UserFacingError';
+import { getUserMessage, UserFacingError } from '@/shared/domain/UserFacingError';
 
 import { BacnetError } from '../domain/codec/BacnetError';
 
@@ -19,5 +19,14 @@ export function describeBacnetError(error: unknown): string {
       return 'The BBMD didn’t accept this device. Check its address in Project settings.';
     default:
       return `The controller refused the request (${error.message}).`;
+  }
+}
+
+/** Turns the expected failures of a device or network into text for the user. */
+export async function withUserFacingErrors<Result>(run: () => Promise<Result>): Promise<Result> {
+  try {
+    return await run();
+  } catch (error) {
+    throw error instanceof BacnetError ? new UserFacingError(describeBacnetError(error)) : error;
   }
 }

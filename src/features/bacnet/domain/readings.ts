@@ -72,6 +72,12 @@ export function isReadingStale(reading: Reading, now: number): boolean {
   return now - reading.readAt > STALE_AFTER_MS;
 }
 
+/** Returns whether the last poll got no answer at all. */
+export function isDeviceSilent(readings: (Reading | null)[]): boolean {
+  const { message } = new BacnetError({ kind: 'timeout' });
+  return readings.length > 0 && readings.every(reading => reading?.error === message);
+}
+
 export function formatReadingAge(reading: Reading, now: number): string {
   const seconds = Math.max(0, Math.floor((now - reading.readAt) / 1000));
   return seconds < 60 ? `${seconds} s ago` : `${Math.floor(seconds / 60)} min ago`;

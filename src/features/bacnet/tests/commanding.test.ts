@@ -118,7 +118,7 @@ it.each([
 it('refuses while two devices share the instance', async () => {
   const { app, fakeNetwork } = createCommandSite();
   fakeNetwork.addDevice(
-    createStandardDevice({ address: { host: '192.168.1.77', port: 47808, route: null } }),
+    createStandardDevice({ address: { host: '192.0.2.77', port: 47808, route: null } }),
   );
   await runUntilSettled(app.client.findDevice(1001, BROADCAST_SCOPE));
 

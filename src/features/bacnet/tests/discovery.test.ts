@@ -32,14 +32,14 @@ it('returns no devices after 5 seconds of silence', async () => {
 });
 
 it('keeps the network number and MAC of a device behind a router', async () => {
-  const address = { host: '192.168.1.10', port: PORT, route: { network: 2001, mac: [12] } };
+  const address = { host: '192.0.2.10', port: PORT, route: { network: 2001, mac: [12] } };
   const { client } = createSite({ address });
 
   expect(await runUntilSettled(client.discover(BROADCAST_SCOPE))).toMatchObject([{ address }]);
 });
 
 it('hears broadcast I-Am on the project’s port', async () => {
-  const { network } = createSite({ address: { host: '192.168.1.101', port: 47809, route: null } });
+  const { network } = createSite({ address: { host: '192.0.2.11', port: 47809, route: null } });
   const scope = { ...BROADCAST_SCOPE, broadcast: { host: FAKE_BROADCAST_HOST, port: 47809 } };
 
   expect(await runUntilSettled(new UdpBacnetClient(network, 47809).discover(scope))).toHaveLength(
@@ -91,7 +91,7 @@ it('repeats Who-Is by range when a burst of I-Am is dropped', async () => {
     network.addDevice(
       createStandardDevice({
         instance,
-        address: { host: '192.168.1.10', port: PORT, route: { network: 2, mac: [index] } },
+        address: { host: '192.0.2.10', port: PORT, route: { network: 2, mac: [index] } },
       }),
     ),
   );
@@ -109,7 +109,7 @@ it('repeats Who-Is by range when a burst of I-Am is dropped', async () => {
 it('returns both devices that share an instance', async () => {
   const { client, network } = createSite();
   network.addDevice(
-    createStandardDevice({ address: { host: '192.168.1.77', port: PORT, route: null } }),
+    createStandardDevice({ address: { host: '192.0.2.77', port: PORT, route: null } }),
   );
 
   expect(await runUntilSettled(client.findDevice(1001, BROADCAST_SCOPE))).toHaveLength(2);
@@ -118,11 +118,11 @@ it('returns both devices that share an instance', async () => {
 it('forgets the old address of a device that has moved', async () => {
   const { client, fakeDevice } = createSite();
   await runUntilSettled(client.findDevice(1001, BROADCAST_SCOPE));
-  fakeDevice.options.address = { host: '192.168.1.77', port: PORT, route: null };
+  fakeDevice.options.address = { host: '192.0.2.77', port: PORT, route: null };
 
   await runUntilSettled(client.findDevice(1001, BROADCAST_SCOPE));
 
-  expect(client.listKnownDevices(1001)).toMatchObject([{ address: { host: '192.168.1.77' } }]);
+  expect(client.listKnownDevices(1001)).toMatchObject([{ address: { host: '192.0.2.77' } }]);
 });
 
 describe('through a BBMD', () => {

@@ -222,8 +222,8 @@ describe('transactions', () => {
   });
 
   it.each([
-    ['another object', '192.168.1.101', 2],
-    ['another peer', '192.168.1.102', 1],
+    ['another object', '192.0.2.11', 2],
+    ['another peer', '192.0.2.102', 1],
   ])('ignores a reply with the same invoke ID from %s', async (_, host, objectInstance) => {
     const { client, device, network } = createSite();
     const staleSite = createSite();

@@ -126,7 +126,7 @@ describe('release', () => {
   it('follows a controller to its new address', async () => {
     const { app, fakeDevice, valve } = await createHeldSite();
     app.network.broadcastHost = FAKE_BROADCAST_HOST;
-    fakeDevice.options.address = { host: '192.168.1.77', port: 47808, route: null };
+    fakeDevice.options.address = { host: '192.0.2.77', port: 47808, route: null };
 
     await runUntilSettled(app.manager.releaseAll());
 

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+
+import { ChipGroup, Text, TextField } from '@/shared/ui';
+
+import { getValueError } from '../domain/commands';
+import type { CommandablePoint } from '../domain/liveRows';
+import { listStates } from '../domain/readings';
+import type { PointCommands } from '../hooks/usePointCommands';
+import { ConfirmCommandSheet } from './ConfirmCommandSheet';
+
+const PERCENT_PRESETS = ['0', '25', '50', '75', '100'].map(value => ({
+  value,
+  label: `${value} %`,
+}));
+/** The decimal pad of iOS has no minus sign. */
+const NUMBER_KEYBOARD = Platform.select({
+  ios: 'numbers-and-punctuation',
+  default: 'numeric',
+} as const);
+
+interface CommandSheetProps {
+  commands: PointCommands;
+  point: CommandablePoint;
+  onClose: () => void;
+}
+
+/** Asks for a value, confirms it and commands the point. */
+export function CommandSheet({ commands, point, onClose }: CommandSheetProps) {
+  const [text, setText] = useState('');
+  const states = listStates(point).map(({ value, label }) => ({ value: String(value), label }));
+  const value = /^[-+]?(\d+\.?\d*|\.\d+)$/.test(text.trim()) ? Number(text) : NaN;
+  const valueError = getValueError(value, point);
+  // The confirmation names the number exactly as it will be written, never rounded.
+  const valueText =
+    states.find(state => state.value === text)?.label ?? `${value} ${point.units ?? ''}`.trim();
+
+  return (
+    <ConfirmCommandSheet
+      commands={commands}
+      point={point}
+      valueText={valueError ? null : valueText}
+      onConfirm={slot => commands.command(point, value, slot)}
+      onClose={onClose}
+    >
+      {states.length > 0 ? (
+        <View>
+          <Text variant="label">Test value</Text>
+          <ChipGroup label="Test value" options={states} value={text} onChange={setText} />
+        </View>
+      ) : (
+        <View className="gap-1">
+          <TextField
+            label="Test value"
+            size="large"
+            keyboardType={NUMBER_KEYBOARD}
+            suffix={point.units}
+            value={text}
+            onChangeText={setText}
+            errorMessage={/^[-+.]?$/.test(text) ? null : valueError}
+          />
+          {point.units === '%' && (
+            <ChipGroup
+              label="Common values"
+              options={PERCENT_PRESETS}
+              value={text}
+              onChange={setText}
+            />
+          )}
+        </View>
+      )}
+    </ConfirmCommandSheet>
+  );
+}

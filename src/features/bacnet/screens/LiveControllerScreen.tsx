@@ -1,0 +1,136 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { ProjectScreen } from '@/features/projects';
+import type { Controller } from '@/shared/database/schema/controllers';
+import { joinDetails } from '@/shared/domain/text';
+import type { ProjectScreenProps } from '@/shared/navigation/routes';
+import { Card, ChipGroup, ErrorBanner, QueryBoundary, StateMessage, useIsWide } from '@/shared/ui';
+
+import { AddressSheet } from '../components/AddressSheet';
+import { DeviceList } from '../components/DeviceList';
+import { HeldCommandBanner } from '../components/HeldCommandBanner';
+import { LinkBadge } from '../components/LinkBadge';
+import { LinkStateMessage } from '../components/LinkStateMessage';
+import { LivePointList } from '../components/LivePointList';
+import { formatAddress } from '../domain/addresses';
+import { isDeviceSilent } from '../domain/readings';
+import { useLiveControllerScreen, useProjectControllers } from '../hooks/useLiveControllerScreen';
+
+export function LiveControllerScreen({ route, navigation }: ProjectScreenProps<'LiveController'>) {
+  const query = useProjectControllers();
+  const controller = query.data?.find(({ id }) => id === route.params.controllerId);
+  if (query.data && controller) {
+    return (
+      <LiveController
+        key={controller.id}
+        controllers={query.data}
+        initialInstance={controller.deviceInstance}
+        onBack={navigation.goBack}
+      />
+    );
+  }
+  return (
+    <ProjectScreen title="Live controller" onBack={navigation.goBack}>
+      <QueryBoundary query={query}>
+        {() => (
+          <StateMessage
+            icon={SearchX}
+            title="Controller not found"
+            message="It has been removed from the project. Go back and choose another."
+          />
+        )}
+      </QueryBoundary>
+    </ProjectScreen>
+  );
+}
+
+interface LiveControllerProps {
+  controllers: Controller[];
+  initialInstance: number;
+  onBack: () => void;
+}
+
+function LiveController({ controllers, initialInstance, onBack }: LiveControllerProps) {
+  const model = useLiveControllerScreen(controllers, initialInstance);
+  const { controller, instance, link, discovery, deviceRows } = model;
+  const hasTwoPanes = useIsWide('twoPanes');
+  const [pane, setPane] = useState<'points' | 'devices'>('points');
+  const [isEnteringAddress, setIsEnteringAddress] = useState(false);
+  const deviceName = controller?.name ?? `Device ${instance}`;
+  const hasDevices = deviceRows.length > 0;
+  const showsDevices = hasDevices && (hasTwoPanes || pane === 'devices');
+
+  return (
+    <ProjectScreen
+      title={`${deviceName} · Live`}
+      subtitle={joinDetails(
+        controller ? `Device ${instance}` : 'Not in the project, so read-only',
+        link.connection && formatAddress(link.connection.device.address),
+      )}
+      onBack={onBack}
+      status={
+        <LinkBadge
+          status={link.status}
+          isSilent={isDeviceSilent(model.allRows.map(row => row.reading))}
+        />
+      }
+    >
+      <HeldCommandBanner commands={model.commands} />
+      <ErrorBanner message={model.toggleProtection.errorMessage} />
+      {!hasTwoPanes && hasDevices && (
+        <ChipGroup
+          label="Show"
+          options={
+            [
+              { value: 'points', label: 'Points' },
+              { value: 'devices', label: `Devices (${deviceRows.length})` },
+            ] as const
+          }
+          value={pane}
+          onChange={setPane}
+        />
+      )}
+      <View className="flex-1 flex-row gap-4">
+        {showsDevices && (
+          <DeviceList
+            rows={deviceRows}
+            selectedInstance={instance}
+            isSearching={discovery.status === 'searching'}
+            className={hasTwoPanes ? 'w-72' : 'flex-1'}
+            onSelect={selectedInstance => {
+              model.selectInstance(selectedInstance);
+              setPane('points');
+            }}
+            onSearch={discovery.retry}
+            onEnterAddress={() => setIsEnteringAddress(true)}
+          />
+        )}
+        {(hasTwoPanes || !showsDevices) && (
+          <Card className="flex-1 overflow-hidden p-0">
+            {link.status === 'linked' ? (
+              <QueryBoundary query={model.pointsQuery}>
+                {() => <LivePointList model={model} />}
+              </QueryBoundary>
+            ) : (
+              <LinkStateMessage
+                link={link}
+                deviceName={deviceName}
+                otherDeviceCount={deviceRows.length}
+                onEnterAddress={() => setIsEnteringAddress(true)}
+              />
+            )}
+          </Card>
+        )}
+      </View>
+      {isEnteringAddress && (
+        <AddressSheet
+          defaultPort={discovery.port}
+          onSubmit={discovery.addAddress}
+          onClose={() => setIsEnteringAddress(false)}
+        />
+      )}
+    </ProjectScreen>
+  );
+}

@@ -1,0 +1,4 @@
+export interface KeepAwake {
+  /** While enabled, the screen does not turn itself off. */
+  setEnabled(isEnabled: boolean): void;
+}

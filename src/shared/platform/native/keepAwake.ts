@@ -1,0 +1,7 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+
+import type { KeepAwake } from '../keepAwake';
+
+export const keepAwake: KeepAwake = {
+  setEnabled: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake()),
+};

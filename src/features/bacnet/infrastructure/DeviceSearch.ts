@@ -77,7 +77,7 @@ export class DeviceSearch {
     const deadline = Date.now() + this.context.timeoutMs;
     for (let step = 0; this.devices.size === 0 && Date.now() < deadline; step++) {
       await this.sendWhoIs([instance, instance], this.scope.endpoints);
-      if (step > 0) {
+      if (step === 1) {
         this.probeSilentEndpoints();
       }
       await waitFor(Math.min(this.stepMs, deadline - Date.now()), this.firstAnswer.signal);

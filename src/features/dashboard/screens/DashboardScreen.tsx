@@ -2,6 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { HeldCommandsCard } from '@/features/bacnet';
 import { ProjectScreen } from '@/features/projects';
 import { useRootNavigation, type ProjectScreenProps } from '@/shared/navigation/routes';
 import { IconButton, QueryBoundary, useIsWide } from '@/shared/ui';
@@ -39,6 +40,7 @@ export function DashboardScreen({ navigation }: ProjectScreenProps<'Overview'>) 
             showsVerticalScrollIndicator={false}
             contentContainerClassName={`grow ${gapClass}`}
           >
+            <HeldCommandsCard />
             <SummaryCards totals={totals} punchSummary={punchSummary} />
             {controllers.length === 0 ? (
               <NoControllersCard />

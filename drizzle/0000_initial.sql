@@ -103,6 +103,14 @@ CREATE TABLE `controllers` (
 );
 --> statement-breakpoint
 CREATE INDEX `controllers_project` ON `controllers` (`project_id`,`device_instance`);--> statement-breakpoint
+CREATE TABLE `document_copies` (
+	`document_id` text PRIMARY KEY NOT NULL,
+	`is_marked` integer DEFAULT false NOT NULL,
+	`has_file` integer DEFAULT false NOT NULL,
+	`has_text` integer DEFAULT false NOT NULL,
+	`opened_at` text
+);
+--> statement-breakpoint
 CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,

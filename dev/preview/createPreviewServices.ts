@@ -4,6 +4,7 @@ import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { filePicker, share } from './standIns/fileSharing';
 import { createPreviewUdp, keepAwake } from './standIns/bacnet';
 import { fileStore } from './standIns/fileStore';
+import { PdfView } from './standIns/PdfView';
 import { signInBrowser } from './standIns/signInBrowser';
 import { sqliteDriver } from './standIns/sqliteDriver';
 import { keychain, keyValueStore } from './standIns/storage';
@@ -28,6 +29,7 @@ export function createPreviewServices(serverUrl: string): Services {
     keyValueStore,
     networkMonitor,
     notifications,
+    PdfView,
     serverUrl,
     share,
     signInBrowser,

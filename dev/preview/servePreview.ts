@@ -8,6 +8,7 @@ const DIRECTORIES_BY_URL_PREFIX: Record<string, string> = {
   '/bundle.js': PREVIEW_OUTPUT_DIRECTORY,
   '/styles.css': PREVIEW_OUTPUT_DIRECTORY,
   '/fonts/': 'assets',
+  '/pdfjs/': 'node_modules/pdfjs-dist',
   '/sqlite/': 'node_modules/@sqlite.org/sqlite-wasm/dist',
   '/': 'dev/preview/public',
 };

@@ -1,4 +1,5 @@
 import type { SessionManager } from '@/features/auth';
+import { DocumentCache } from '@/features/documents';
 import { SyncEngine } from '@/features/sync';
 import { Api } from '@/shared/api/Api';
 import type { Database } from '@/shared/database/Database';
@@ -10,6 +11,7 @@ export interface AccountRuntime {
   accountId: string;
   api: Api;
   database: Database;
+  documentCache: DocumentCache;
   syncEngine: SyncEngine;
   /** One round of work for background fetch. */
   runBackgroundWork(): Promise<void>;
@@ -30,18 +32,22 @@ export async function openAccountRuntime(
   });
   const syncEngine = new SyncEngine({ database, api, services });
   syncEngine.completions.subscribe(account => sessionManager.updateAccount(account));
+  const documentCache = new DocumentCache({ accountId, api, database, services });
+  syncEngine.completions.subscribe(() => documentCache.refresh());
   syncEngine.start();
 
   return {
     accountId,
     api,
     database,
+    documentCache,
     syncEngine,
     async runBackgroundWork() {
       await syncEngine.syncNow();
     },
     async close() {
       await syncEngine.stop();
+      documentCache.stop();
       await database.close();
     },
   };

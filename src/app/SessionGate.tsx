@@ -2,6 +2,7 @@ import DatabaseIcon from 'lucide-react-native/icons/database';
 
 import { AccountContext } from '@/features/auth';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
+import { DocumentCacheContext } from '@/features/documents';
 import { SyncEngineContext } from '@/features/sync';
 import { ApiContext } from '@/shared/api/ApiContext';
 import { DatabaseProvider } from '@/shared/database/DatabaseContext';
@@ -47,7 +48,9 @@ export function SessionGate({ runtime }: { runtime: AppRuntime }) {
       <DatabaseProvider database={accountRuntime.database}>
         <ApiContext value={accountRuntime.api}>
           <SyncEngineContext value={accountRuntime.syncEngine}>
-            <RootNavigator />
+            <DocumentCacheContext value={accountRuntime.documentCache}>
+              <RootNavigator />
+            </DocumentCacheContext>
           </SyncEngineContext>
         </ApiContext>
       </DatabaseProvider>

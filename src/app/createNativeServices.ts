@@ -11,6 +11,7 @@ import { keychain } from '@/shared/platform/native/keychain';
 import { NativeDatePicker } from '@/shared/platform/native/NativeDatePicker';
 import { createNetworkMonitor } from '@/shared/platform/native/networkMonitor';
 import { createNotifications } from '@/shared/platform/native/notifications';
+import { PdfView } from '@/shared/platform/native/PdfView';
 import { signInBrowser } from '@/shared/platform/native/signInBrowser';
 import { share } from '@/shared/platform/native/share';
 import { sqliteDriver } from '@/shared/platform/native/sqliteDriver';
@@ -33,6 +34,7 @@ export function createNativeServices(): Services {
     keyValueStore: AsyncStorage,
     networkMonitor: createNetworkMonitor(),
     notifications: createNotifications(Platform.OS),
+    PdfView,
     serverUrl,
     signInBrowser,
     share,

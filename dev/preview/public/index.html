@@ -10,6 +10,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <script src="/loadPdfJs.js"></script>
     <script src="/bundle.js"></script>
   </body>
 </html>

@@ -67,10 +67,10 @@ def _build_flowable(block: Block) -> Flowable:
 
 
 CONTROLLER_MANUAL = Manual(
-    "Halden FC-200 Installation Guide",
+    "Halden NX-400 Installation Guide",
     [
         [
-            "The FC-200 is a programmable BACnet controller for air handlers, fan coils and VAV terminals.",
+            "The NX-400 is a programmable BACnet controller for air handlers and rooftop units.",
             "# Safety",
             "Isolate the equipment before you open the enclosure. Follow local electrical codes.",
             "# In the box",
@@ -121,6 +121,27 @@ CONTROLLER_MANUAL = Manual(
     ],
 )
 
+TERMINAL_DATASHEET = Manual(
+    "Halden VX-120 VAV Controller Datasheet",
+    [
+        [
+            "The VX-120 combines a BACnet controller, a damper actuator and an airflow sensor.",
+            "# Technical data",
+            [
+                ("Item", "Value"),
+                ("Power supply", "18 to 30 VAC"),
+                ("Airflow sensor range", "0 to 2 in. w.c."),
+                ("Default baud rate", "76800"),
+            ],
+        ],
+        [
+            "# Airflow tubing",
+            "Connect the red tube to the HIGH port and the green tube to the LOW port.",
+            "If the airflow reads zero with the damper open, the tubes are swapped or kinked.",
+        ],
+    ],
+)
+
 ACTUATOR_DATASHEET = Manual(
     "Halden DA-10 Damper Actuator Datasheet",
     [
@@ -160,4 +181,4 @@ CONTROLS_SPECIFICATION = Manual(
     ],
 )
 
-SAMPLE_MANUALS = [CONTROLLER_MANUAL, ACTUATOR_DATASHEET, CONTROLS_SPECIFICATION]
+SAMPLE_MANUALS = [CONTROLLER_MANUAL, TERMINAL_DATASHEET, ACTUATOR_DATASHEET, CONTROLS_SPECIFICATION]

@@ -1,16 +1,22 @@
 import type { ComponentType } from 'react';
 
 import { LiveControllerScreen } from '@/features/bacnet/screens/LiveControllerScreen';
+import { AssistantScreen } from '@/features/assistant/screens/AssistantScreen';
 import { ControllersScreen } from '@/features/controllers/screens/ControllersScreen';
 import { DashboardScreen } from '@/features/dashboard/screens/DashboardScreen';
+import { DocumentsScreen } from '@/features/documents/screens/DocumentsScreen';
+import { DocumentViewerScreen } from '@/features/documents/screens/DocumentViewerScreen';
 import { PointCheckoutScreen } from '@/features/points/screens/PointCheckoutScreen';
 import type { ProjectScreenProps, ProjectStackParams } from '@/shared/navigation/routes';
 
 export const PROJECT_SCREENS: {
   [Name in keyof ProjectStackParams]: ComponentType<ProjectScreenProps<Name>>;
 } = {
+  Assistant: AssistantScreen,
   Controllers: ControllersScreen,
   LiveController: LiveControllerScreen,
+  Documents: DocumentsScreen,
+  DocumentViewer: DocumentViewerScreen,
   Overview: DashboardScreen,
   PointCheckout: PointCheckoutScreen,
 };

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Cpu from 'lucide-react-native/icons/cpu';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 
 import type { ProjectStackParams } from '@/shared/navigation/routes';
 
@@ -13,4 +15,6 @@ interface ProjectTab {
 export const PROJECT_TABS: ProjectTab[] = [
   { rootScreen: 'Overview', label: 'Overview', icon: LayoutDashboard },
   { rootScreen: 'Controllers', label: 'Controllers', icon: Cpu },
+  { rootScreen: 'Documents', label: 'Documents', icon: BookOpen },
+  { rootScreen: 'Assistant', label: 'Assistant', icon: MessageSquareText },
 ];

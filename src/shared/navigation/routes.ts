@@ -6,8 +6,11 @@ import type {
 
 /** Every screen inside a project. Each tab has its own stack of them. */
 export type ProjectStackParams = {
+  Assistant: { controllerId: string } | undefined;
   Controllers: undefined;
   LiveController: { controllerId: string };
+  Documents: undefined;
+  DocumentViewer: { documentId: string; page: number };
   Overview: undefined;
   PointCheckout: { controllerId: string; pointId?: string };
 };

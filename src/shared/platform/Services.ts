@@ -1,9 +1,12 @@
+import type { ComponentType } from 'react';
+
 import { createRequiredContext } from '@/shared/react/createRequiredContext';
 
 import type { DatePicker } from './datePicker';
 import type { FileStore } from './files';
 import type { FilePicker, Share } from './fileSharing';
 import type { KeepAwake } from './keepAwake';
+import type { PdfViewProps } from './pdf';
 import type { SignInBrowser } from './signIn';
 import type { SqliteDriver } from './sqlite';
 import type { Keychain, KeyValueStore } from './storage';
@@ -29,6 +32,7 @@ export interface Services {
   keyValueStore: KeyValueStore;
   networkMonitor: NetworkMonitor;
   notifications: Notifications;
+  PdfView: ComponentType<PdfViewProps>;
   /** The server's origin, without a trailing slash. */
   serverUrl: string;
   share: Share;

@@ -3,6 +3,7 @@ from collections.abc import Callable
 from django.db import transaction
 
 from devtools.demo.building import add_building, add_small_building
+from devtools.demo.documents import add_documents, add_unindexable_documents
 from devtools.demo.team import Team, create_team, create_team_project
 from devtools.demo.verdicts import add_verdicts
 from projects.models import Project
@@ -11,9 +12,12 @@ from projects.models import Project
 SCENARIO_STEPS: dict[str, list[Callable[[Project, Team], None]]] = {
     "empty": [],
     "small": [add_small_building],
+    "documents": [add_small_building, add_documents],
+    "unindexable-documents": [add_unindexable_documents],
     "demo": [
         add_building,
         add_verdicts,
+        add_documents,
     ],
 }
 

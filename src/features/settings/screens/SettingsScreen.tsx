@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 
+import { DocumentCacheCard } from '@/features/documents';
 import { useRootNavigation } from '@/shared/navigation/routes';
 import { Screen, ScreenBody, ScreenHeader, useIsWide } from '@/shared/ui';
 
@@ -20,6 +21,7 @@ export function SettingsScreen() {
         >
           <View className={hasTwoPanes ? 'flex-1 gap-4' : 'gap-4'}>
             <SyncCard />
+            <DocumentCacheCard />
           </View>
           <View className={hasTwoPanes ? 'w-[420px] gap-4' : 'gap-4'}>
             <AccountCard />

@@ -1,0 +1,3 @@
+CREATE VIRTUAL TABLE `document_pages` USING fts5(
+  `text`, `document_id` UNINDEXED, `page` UNINDEXED, tokenize = 'porter unicode61'
+);

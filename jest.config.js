@@ -16,5 +16,8 @@ module.exports = {
   testMatch: ['**/tests/**/*.test.ts?(x)'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  // Native gesture and animation modules fail at import without their libraries' Jest setup.
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
   testTimeout: 30_000,
 };

@@ -131,6 +131,20 @@ CREATE TABLE `invitations` (
 	`expires_at` text
 );
 --> statement-breakpoint
+CREATE TABLE `photo_files` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`owner_id` text NOT NULL,
+	`owner_name` text DEFAULT '' NOT NULL,
+	`upload_state` text NOT NULL,
+	`draft_marks` text DEFAULT '[]' NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`last_error` text,
+	`taken_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `photo_files_owner` ON `photo_files` (`owner_id`);--> statement-breakpoint
+CREATE INDEX `photo_files_state` ON `photo_files` (`upload_state`);--> statement-breakpoint
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,

@@ -5,6 +5,7 @@ import { filePicker, share } from './standIns/fileSharing';
 import { createPreviewUdp, keepAwake } from './standIns/bacnet';
 import { fileStore } from './standIns/fileStore';
 import { PdfView } from './standIns/PdfView';
+import { photoPicker } from './standIns/photoPicker';
 import { signInBrowser } from './standIns/signInBrowser';
 import { sqliteDriver } from './standIns/sqliteDriver';
 import { keychain, keyValueStore } from './standIns/storage';
@@ -30,6 +31,7 @@ export function createPreviewServices(serverUrl: string): Services {
     networkMonitor,
     notifications,
     PdfView,
+    photoPicker,
     serverUrl,
     share,
     signInBrowser,

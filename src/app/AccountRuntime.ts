@@ -1,5 +1,6 @@
 import type { SessionManager } from '@/features/auth';
 import { DocumentCache } from '@/features/documents';
+import { PhotoUploader } from '@/features/photos';
 import { SyncEngine } from '@/features/sync';
 import { Api } from '@/shared/api/Api';
 import type { Database } from '@/shared/database/Database';
@@ -34,6 +35,8 @@ export async function openAccountRuntime(
   syncEngine.completions.subscribe(account => sessionManager.updateAccount(account));
   const documentCache = new DocumentCache({ accountId, api, database, services });
   syncEngine.completions.subscribe(() => documentCache.refresh());
+  const photoUploader = new PhotoUploader({ database, api, services });
+  syncEngine.completions.subscribe(() => photoUploader.uploadPendingPhotos());
   syncEngine.start();
 
   return {
@@ -44,8 +47,10 @@ export async function openAccountRuntime(
     syncEngine,
     async runBackgroundWork() {
       await syncEngine.syncNow();
+      await photoUploader.uploadPendingPhotos();
     },
     async close() {
+      photoUploader.stop();
       await syncEngine.stop();
       documentCache.stop();
       await database.close();

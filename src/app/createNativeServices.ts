@@ -12,6 +12,7 @@ import { NativeDatePicker } from '@/shared/platform/native/NativeDatePicker';
 import { createNetworkMonitor } from '@/shared/platform/native/networkMonitor';
 import { createNotifications } from '@/shared/platform/native/notifications';
 import { PdfView } from '@/shared/platform/native/PdfView';
+import { photoPicker } from '@/shared/platform/native/photoPicker';
 import { signInBrowser } from '@/shared/platform/native/signInBrowser';
 import { share } from '@/shared/platform/native/share';
 import { sqliteDriver } from '@/shared/platform/native/sqliteDriver';
@@ -35,6 +36,7 @@ export function createNativeServices(): Services {
     networkMonitor: createNetworkMonitor(),
     notifications: createNotifications(Platform.OS),
     PdfView,
+    photoPicker,
     serverUrl,
     signInBrowser,
     share,

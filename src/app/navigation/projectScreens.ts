@@ -7,6 +7,8 @@ import { DashboardScreen } from '@/features/dashboard/screens/DashboardScreen';
 import { DocumentsScreen } from '@/features/documents/screens/DocumentsScreen';
 import { DocumentViewerScreen } from '@/features/documents/screens/DocumentViewerScreen';
 import { PointCheckoutScreen } from '@/features/points/screens/PointCheckoutScreen';
+import { ProjectSettingsScreen } from '@/features/projects/screens/ProjectSettingsScreen';
+import { TeamScreen } from '@/features/team/screens/TeamScreen';
 import type { ProjectScreenProps, ProjectStackParams } from '@/shared/navigation/routes';
 
 export const PROJECT_SCREENS: {
@@ -19,4 +21,6 @@ export const PROJECT_SCREENS: {
   DocumentViewer: DocumentViewerScreen,
   Overview: DashboardScreen,
   PointCheckout: PointCheckoutScreen,
+  ProjectSettings: ProjectSettingsScreen,
+  Team: TeamScreen,
 };

@@ -4,6 +4,7 @@ export { SyncEngine } from './application/SyncEngine';
 export { SyncBadge } from './components/SyncBadge';
 export { createRecord, deleteRecord, updateRecord } from './domain/operations';
 export type { OperationDraft, OperationPayload, RecordChange } from './domain/operations';
+export { calculateRetryDelayMs, MAX_ATTEMPTS } from './domain/queue';
 export {
   SyncEngineContext,
   useIsOffline,
@@ -16,3 +17,8 @@ export { listQueueEntries } from './infrastructure/queueRepository';
 export { getServerTime } from './infrastructure/syncStateRepository';
 export { NoticeBanner } from './components/NoticeBanner';
 export { findBlockedIds, includeDependents, type QueueEntry } from './domain/queue';
+export {
+  listOrphanedFiles,
+  listUnsentUploads,
+  UNSENT_WORK_TABLES,
+} from './infrastructure/uploadRepository';

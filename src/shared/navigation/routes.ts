@@ -13,6 +13,8 @@ export type ProjectStackParams = {
   DocumentViewer: { documentId: string; page: number };
   Overview: undefined;
   PointCheckout: { controllerId: string; pointId?: string };
+  ProjectSettings: undefined;
+  Team: undefined;
 };
 
 export type ProjectTabParams = Record<

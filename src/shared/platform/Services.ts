@@ -7,6 +7,7 @@ import type { FileStore } from './files';
 import type { FilePicker, Share } from './fileSharing';
 import type { KeepAwake } from './keepAwake';
 import type { PdfViewProps } from './pdf';
+import type { PhotoPicker } from './photoPicker';
 import type { SignInBrowser } from './signIn';
 import type { SqliteDriver } from './sqlite';
 import type { Keychain, KeyValueStore } from './storage';
@@ -33,6 +34,7 @@ export interface Services {
   networkMonitor: NetworkMonitor;
   notifications: Notifications;
   PdfView: ComponentType<PdfViewProps>;
+  photoPicker: PhotoPicker;
   /** The server's origin, without a trailing slash. */
   serverUrl: string;
   share: Share;

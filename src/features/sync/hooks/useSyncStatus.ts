@@ -1,11 +1,12 @@
 import { useDatabaseQuery } from '@/shared/database/DatabaseContext';
-import { syncOperations, syncState } from '@/shared/database/schema/sync';
+import { syncState } from '@/shared/database/schema/sync';
 import { createRequiredContext } from '@/shared/react/createRequiredContext';
 import { useObservableValue } from '@/shared/react/useObservableValue';
 
 import type { SyncEngine } from '../application/SyncEngine';
-import { countUnsentOperations, type UnsentCounts } from '../infrastructure/queueRepository';
+import type { UnsentCounts } from '../infrastructure/queueRepository';
 import { getSyncState } from '../infrastructure/syncStateRepository';
+import { countUnsentWork, UNSENT_WORK_TABLES } from '../infrastructure/uploadRepository';
 
 export const [SyncEngineContext, useSyncEngine] =
   createRequiredContext<SyncEngine>('SyncEngineContext');
@@ -19,8 +20,8 @@ export function useIsOffline(): boolean {
 export function useUnsentCounts(): UnsentCounts | undefined {
   return useDatabaseQuery({
     queryKey: ['sync', 'unsentCounts'],
-    tables: [syncOperations],
-    read: countUnsentOperations,
+    tables: UNSENT_WORK_TABLES,
+    read: countUnsentWork,
   }).data;
 }
 

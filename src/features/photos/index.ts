@@ -1,0 +1,8 @@
+export { attachDraftPhotos, discardDraftPhotos } from './application/editPhotos';
+export { readPhotoBytes } from './application/loadPhoto';
+export { PhotoUploader } from './application/PhotoUploader';
+export { PhotoStrip } from './components/PhotoStrip';
+export { PhotoThumbnail } from './components/PhotoThumbnail';
+export { getMarkPolyline, getStrokeWidth } from './domain/marks';
+export type { PhotoOwner } from './domain/photos';
+export { usePhotoCount } from './hooks/usePhotoStrip';

@@ -34,3 +34,29 @@ export async function addPhoto(page: Page, scope: Page | Locator = page) {
   await expect(getPhotoTiles(scope)).toHaveCount(tileCount + 1);
   await expect(scope.getByLabel('Adding photo')).toHaveCount(0);
 }
+
+/** Drags across the mark editor's photo. Positions are fractions of its size. */
+export async function drawMark(page: Page, start: [number, number], end: [number, number]) {
+  await page.getByLabel('Drawing area').hover();
+  const box = (await page.getByLabel('Drawing area').boundingBox()) ?? {
+    x: 0,
+    y: 0,
+    width: 0,
+    height: 0,
+  };
+  await page.mouse.move(box.x + start[0] * box.width, box.y + start[1] * box.height);
+  await page.mouse.down();
+  await page.mouse.move(box.x + end[0] * box.width, box.y + end[1] * box.height, { steps: 4 });
+  await page.mouse.up();
+}
+
+/** Makes the server refuse uploads, until page.unrouteAll(). */
+export function refuseUploads(page: Page, detail: string) {
+  return page.route('**/api/photos', route =>
+    route.fulfill({
+      status: 413,
+      json: { detail },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    }),
+  );
+}

@@ -1,15 +1,30 @@
 import Settings from 'lucide-react-native/icons/settings';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 
 import { useProject } from '@/features/projects';
-import { useRootNavigation } from '@/shared/navigation/routes';
+import { useProjectNavigation, useRootNavigation } from '@/shared/navigation/routes';
 import { MenuRow, Sheet, type MenuRowProps } from '@/shared/ui';
 
 export function ProjectMenu({ onClose }: { onClose: () => void }) {
   const { project } = useProject();
+  const navigation = useProjectNavigation();
   const rootNavigation = useRootNavigation();
 
   const rows: (MenuRowProps | false)[] = [
+    {
+      icon: Users,
+      label: 'Team',
+      description: 'Members, roles and invitations',
+      onPress: () => navigation.navigate('Team'),
+    },
+    {
+      icon: SlidersHorizontal,
+      label: 'Project settings',
+      description: 'Name, site, BACnet network and status',
+      onPress: () => navigation.navigate('ProjectSettings'),
+    },
     {
       icon: Settings,
       label: 'Settings',

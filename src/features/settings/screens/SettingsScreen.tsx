@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
 import { DocumentCacheCard } from '@/features/documents';
+import { PhotoUploadsCard } from '@/features/photos';
 import { useRootNavigation } from '@/shared/navigation/routes';
 import { Screen, ScreenBody, ScreenHeader, useIsWide } from '@/shared/ui';
 
@@ -21,6 +22,7 @@ export function SettingsScreen() {
         >
           <View className={hasTwoPanes ? 'flex-1 gap-4' : 'gap-4'}>
             <SyncCard />
+            <PhotoUploadsCard />
             <DocumentCacheCard />
           </View>
           <View className={hasTwoPanes ? 'w-[420px] gap-4' : 'gap-4'}>

@@ -11,5 +11,8 @@ check_backing_services()
 
 # Consumers import models, so Django must be set up first.
 from portal.routing import websocket_urlpatterns as portal_urlpatterns  # noqa: E402
+from sync.routing import websocket_urlpatterns as sync_urlpatterns  # noqa: E402
 
-application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(portal_urlpatterns)})
+application = ProtocolTypeRouter(
+    {"http": http_application, "websocket": URLRouter([*sync_urlpatterns, *portal_urlpatterns])}
+)

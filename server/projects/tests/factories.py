@@ -5,7 +5,8 @@ from django.utils import timezone
 
 from accounts.tests.factories import UserFactory
 from projects.changes import open_system_change
-from projects.services import create_project, set_member_role
+from projects.models import ProjectMember
+from projects.services import create_project, remove_member, set_member_role
 
 
 def create_test_project(lead, name="Tower A"):
@@ -19,6 +20,11 @@ def add_member(project, role):
     with open_system_change(project_id=project.id) as change:
         set_member_role(change, user=user, role=role)
     return user
+
+
+def remove_user(project, user):
+    with open_system_change(project_id=project.id) as change:
+        remove_member(change, member=ProjectMember.objects.get(project=project, user=user))
 
 
 class ProjectRecordFactory(factory.django.DjangoModelFactory):

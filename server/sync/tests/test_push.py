@@ -5,10 +5,8 @@ import pytest
 from accounts.tests.factories import create_api_client
 from checkout.models import PointCheck
 from checkout.tests.factories import PointFactory
-from projects.changes import open_system_change
 from projects.models import Project, ProjectMember
-from projects.services import remove_member
-from projects.tests.factories import create_test_project
+from projects.tests.factories import create_test_project, remove_user
 from sync.tests.requests import build_operation, build_verdict, push_operations
 
 
@@ -74,8 +72,7 @@ def test_resend_returns_first_outcome_without_applying_again(point, technician):
 def test_removed_member_receives_receipt_of_earlier_operation(project, point, technician):
     verdict = build_verdict(point, "pass")
     push_operations(technician, verdict)
-    with open_system_change(project_id=project.id) as change:
-        remove_member(change, member=ProjectMember.objects.get(user=technician))
+    remove_user(project, technician)
 
     [result] = push_operations(technician, verdict)
 

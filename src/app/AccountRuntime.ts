@@ -1,7 +1,7 @@
 import type { SessionManager } from '@/features/auth';
 import { DocumentCache } from '@/features/documents';
 import { PhotoUploader } from '@/features/photos';
-import { SyncEngine } from '@/features/sync';
+import { startLiveUpdates, startNoticeAnnouncements, SyncEngine } from '@/features/sync';
 import { Api } from '@/shared/api/Api';
 import type { Database } from '@/shared/database/Database';
 import { openDatabase } from '@/shared/database/openDatabase';
@@ -38,6 +38,8 @@ export async function openAccountRuntime(
   const photoUploader = new PhotoUploader({ database, api, services });
   syncEngine.completions.subscribe(() => photoUploader.uploadPendingPhotos());
   syncEngine.start();
+  const stopLiveUpdates = startLiveUpdates(api, syncEngine);
+  const stopNoticeAnnouncements = startNoticeAnnouncements(database, services);
 
   return {
     accountId,
@@ -50,6 +52,8 @@ export async function openAccountRuntime(
       await photoUploader.uploadPendingPhotos();
     },
     async close() {
+      stopLiveUpdates();
+      stopNoticeAnnouncements();
       photoUploader.stop();
       await syncEngine.stop();
       documentCache.stop();

@@ -1,5 +1,7 @@
 export { commitOperations, enqueueOperations } from './application/enqueueOperations';
 export { discardOperation, retryOperations } from './application/resolveFailures';
+export { startLiveUpdates } from './application/startLiveUpdates';
+export { startNoticeAnnouncements } from './application/startNoticeAnnouncements';
 export { SyncEngine } from './application/SyncEngine';
 export { SyncBadge } from './components/SyncBadge';
 export { createRecord, deleteRecord, updateRecord } from './domain/operations';

@@ -1,0 +1,16 @@
+import { buildFloorRows } from '../domain/floorGrid';
+
+function listFloorLabels(floors, columnCount) {
+  return buildFloorRows(
+    floors.map(floor => ({ floor })),
+    columnCount,
+  ).map(row => row.floorLabel);
+}
+
+it('puts the top floor first and controllers without a floor last', () => {
+  expect(listFloorLabels(['L2', null, 'L10', 'L1'], 4)).toEqual(['L10', 'L2', 'L1', 'No floor']);
+});
+
+it('labels only the first row of a floor that wraps', () => {
+  expect(listFloorLabels(['L1', 'L1', 'L1'], 2)).toEqual(['L1', null]);
+});

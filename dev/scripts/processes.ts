@@ -56,17 +56,31 @@ export function startProcess(
 /** Runs a script's main function. Exits with its code, or with 1 and the error's message. */
 export function runScript(main: () => Promise<number>): void {
   // Exiting, rather than dying of the signal, runs the exit handlers that kill child processes.
-  process.on('SIGINT', () => process.exit(130)).on('SIGTERM', () => process.exit(143));
+  process
+    .on('SIGINT', () => process.exit(130))
+    .on('SIGTERM', () => process.exit(143))
+    .on('SIGHUP', () => process.exit(129));
   main().then(process.exit, (error: Error) => {
     console.error(error.message);
     process.exit(1);
   });
 }
 
-export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
+/** Binds port on loopback, releases it and returns its number. Port 0 picks any free one. */
+async function probePort(port: number): Promise<number> {
+  const server = createServer().listen(port, '127.0.0.1');
   await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
+  const address = server.address() as AddressInfo;
   await once(server.close(), 'close');
-  return port;
+  return address.port;
+}
+
+export function findFreePort(): Promise<number> {
+  return probePort(0);
+}
+
+export async function requireFreePort(port: number, variableName: string): Promise<void> {
+  await probePort(port).catch(() => {
+    throw new Error(`Port ${port} is in use. Stop what uses it, or set ${variableName}.`);
+  });
 }

@@ -2,6 +2,7 @@ import type { SessionManager } from '@/features/auth';
 import { DocumentCache } from '@/features/documents';
 import { PhotoUploader } from '@/features/photos';
 import { startLiveUpdates, startNoticeAnnouncements, SyncEngine } from '@/features/sync';
+import { addAssignmentNotices } from '@/features/punch';
 import { Api } from '@/shared/api/Api';
 import type { Database } from '@/shared/database/Database';
 import { openDatabase } from '@/shared/database/openDatabase';
@@ -37,6 +38,11 @@ export async function openAccountRuntime(
   syncEngine.completions.subscribe(() => documentCache.refresh());
   const photoUploader = new PhotoUploader({ database, api, services });
   syncEngine.completions.subscribe(() => photoUploader.uploadPendingPhotos());
+  syncEngine.completions.subscribe(() =>
+    addAssignmentNotices(database, accountId).catch(error =>
+      services.crashReporter.reportError(error, 'punch'),
+    ),
+  );
   syncEngine.start();
   const stopLiveUpdates = startLiveUpdates(api, syncEngine);
   const stopNoticeAnnouncements = startNoticeAnnouncements(database, services);

@@ -9,6 +9,8 @@ import { DocumentViewerScreen } from '@/features/documents/screens/DocumentViewe
 import { PointCheckoutScreen } from '@/features/points/screens/PointCheckoutScreen';
 import { ProjectSettingsScreen } from '@/features/projects/screens/ProjectSettingsScreen';
 import { TeamScreen } from '@/features/team/screens/TeamScreen';
+import { PunchItemScreen } from '@/features/punch/screens/PunchItemScreen';
+import { PunchListScreen } from '@/features/punch/screens/PunchListScreen';
 import type { ProjectScreenProps, ProjectStackParams } from '@/shared/navigation/routes';
 
 export const PROJECT_SCREENS: {
@@ -23,4 +25,6 @@ export const PROJECT_SCREENS: {
   PointCheckout: PointCheckoutScreen,
   ProjectSettings: ProjectSettingsScreen,
   Team: TeamScreen,
+  PunchItem: PunchItemScreen,
+  PunchList: PunchListScreen,
 };

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Cpu from 'lucide-react-native/icons/cpu';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -17,4 +18,5 @@ export const PROJECT_TABS: ProjectTab[] = [
   { rootScreen: 'Controllers', label: 'Controllers', icon: Cpu },
   { rootScreen: 'Documents', label: 'Documents', icon: BookOpen },
   { rootScreen: 'Assistant', label: 'Assistant', icon: MessageSquareText },
+  { rootScreen: 'PunchList', label: 'Punch list', icon: ClipboardList },
 ];

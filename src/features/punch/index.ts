@@ -1,1 +1,6 @@
+export { addAssignmentNotices } from './application/assignmentNotices';
+export { createPunchItem } from './application/editPunchItems';
 export { planPointPunchChanges, type PunchPlan } from './application/planPointPunchChanges';
+export { prepareChecklistFix, prepareChecklistProblem } from './application/trackChecklistAnswer';
+export { ControllerPunchItems } from './components/ControllerPunchItems';
+export { PunchFormSheet } from './components/PunchFormSheet';

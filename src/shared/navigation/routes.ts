@@ -15,6 +15,8 @@ export type ProjectStackParams = {
   PointCheckout: { controllerId: string; pointId?: string };
   ProjectSettings: undefined;
   Team: undefined;
+  PunchItem: { punchItemId: string };
+  PunchList: undefined;
 };
 
 export type ProjectTabParams = Record<

@@ -12,7 +12,7 @@ function getDestination(link: RecordLink): ProjectDestination {
     case 'controller':
       return { screen: 'Controllers' };
     case 'punchItem':
-      return { screen: 'Overview' };
+      return { screen: 'PunchItem', params: { punchItemId: link.punchItemId } };
   }
 }
 

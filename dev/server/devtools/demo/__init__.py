@@ -5,6 +5,7 @@ from django.db import transaction
 from devtools.demo.building import add_building, add_small_building
 from devtools.demo.documents import add_documents, add_unindexable_documents
 from devtools.demo.photos import add_punch_photos
+from devtools.demo.punch import add_punch_items
 from devtools.demo.team import Team, create_team, create_team_project
 from devtools.demo.verdicts import add_verdicts
 from projects.models import Project
@@ -20,6 +21,7 @@ SCENARIO_STEPS: dict[str, list[Callable[[Project, Team], None]]] = {
         add_verdicts,
         add_punch_photos,
         add_documents,
+        add_punch_items,
     ],
 }
 

@@ -1,13 +1,10 @@
-import { createRecord, updateRecord, type RecordChange } from '@/features/sync';
+import { createRecord, type RecordChange } from '@/features/sync';
 import type { Queryable } from '@/shared/database/Database';
 import type { Point, PointCheck } from '@/shared/database/schema/points';
 
-import {
-  deriveAutomaticPunchId,
-  deriveStatusChangeId,
-  getAutomaticPunchAction,
-} from '../domain/automaticPunch';
+import { deriveAutomaticPunchId, getAutomaticPunchAction } from '../domain/automaticPunch';
 import { findOpenPointItem } from '../infrastructure/automaticPunchRepository';
+import { planStatusChange } from './planStatusChange';
 
 export interface PunchPlan {
   action: 'create' | 'resolve' | 'none';
@@ -42,19 +39,13 @@ export async function planPointPunchChanges(
     return { action, punchItemId: id, changes: [item] };
   }
   if (action === 'resolve' && openItem) {
-    const changes = [
-      updateRecord('punchItems', openItem.id, { status: 'resolved', statusOperationId: check.id }),
-      createRecord('punchStatusChanges', {
-        id: deriveStatusChangeId(openItem.id, check.id),
-        projectId,
-        punchItemId: openItem.id,
-        fromStatus: openItem.status,
-        toStatus: 'resolved',
-        isAutomatic: true,
-        authorId: check.checkedById,
-        createdAt: check.checkedAt,
-      }),
-    ];
+    const changes = await planStatusChange(reader, {
+      item: openItem,
+      toStatus: 'resolved',
+      operationId: check.id,
+      userId: check.checkedById,
+      isAutomatic: true,
+    });
     return { action, punchItemId: openItem.id, changes };
   }
   return { action, punchItemId: openItem?.id ?? null, changes: [] };

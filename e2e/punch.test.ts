@@ -1,0 +1,123 @@
+import type { Page } from '@playwright/test';
+
+import {
+  expect,
+  getField,
+  getText,
+  pressButton,
+  seedScenario,
+  test,
+  waitUntilSynced,
+} from './support/fixtures';
+import { addPhoto, getPhotoTiles, PHOTO_FILE, pickFiles } from './support/photos';
+import {
+  chooseOption,
+  getPunchDetail,
+  getPunchRows,
+  openPunchList,
+  startPunchItem,
+  submitPunchItem,
+} from './support/punch';
+
+function getForm(page: Page) {
+  return page.getByRole('dialog').last();
+}
+
+test('punch: an item goes from a technician to closed by a manager', async ({ openDevice }) => {
+  const { technician, manager } = await seedScenario('small');
+  const page = await openPunchList(await openDevice(technician));
+  await startPunchItem(page, 'Sensor is loose');
+  await chooseOption(page, 'Controller', 'AHU-1');
+  await chooseOption(page, 'Point', 'SA-T · Supply air temp');
+  await submitPunchItem(page);
+  await getField(page, 'Add a comment').fill('Refitted the clamp');
+  await pressButton(page, 'Comment');
+  await pressButton(page, 'Start work');
+  await pressButton(page, 'Resolve');
+  await expect(getPunchDetail(page).getByRole('button', { name: /Reopen|Close item/ })).toHaveText([
+    'Reopen',
+  ]);
+  await waitUntilSynced(page);
+
+  const managerPage = await openPunchList(await openDevice(manager));
+  await pressButton(managerPage, 'Close item');
+  await waitUntilSynced(managerPage);
+
+  await expect(getPunchRows(managerPage)).toHaveText([/Sensor is loose#1AHU-1 · SA-T.*Closed/]);
+  await expect(getPunchDetail(managerPage).getByRole('listitem')).toHaveText([
+    /Marcus Okafor raised this item/,
+    /Refitted the clamp/,
+    /started work/,
+    /resolved this item/,
+    /Priya Raman closed this item/,
+  ]);
+});
+
+test('punch: a half-written item survives the app being killed', async ({ openDevice }) => {
+  const { technician } = await seedScenario('empty');
+  const page = await openPunchList(await openDevice(technician));
+  await startPunchItem(page, 'Cover is mis');
+  await addPhoto(page, getForm(page));
+
+  await page.reload();
+  await openPunchList(page);
+  await pressButton(page, 'Continue');
+
+  await expect(getField(page, 'Title')).toHaveValue('Cover is mis');
+  await expect(getPhotoTiles(getForm(page))).toHaveCount(1);
+});
+
+test('punch: bad input gets a message and keeps what was typed', async ({ openDevice }) => {
+  const { technician } = await seedScenario('empty');
+  const page = await openPunchList(await openDevice(technician));
+  await startPunchItem(page, '');
+  await getField(page, 'Description').fill('Behind the ceiling tile');
+
+  await pressButton(page, 'Add item');
+  await expect(getText(page, 'Enter a title.')).toBeVisible();
+  await getField(page, 'Title').fill('x'.repeat(141));
+  await expect(getText(page, /140 characters/)).toBeVisible();
+  await pickFiles(page, 'Take photo', [{ ...PHOTO_FILE, buffer: Buffer.from('not an image') }]);
+  await expect(getText(page, /read|open/i).and(page.locator('[role=alert] *'))).toBeVisible();
+  await pickFiles(page, 'Choose photos', Array(11).fill(PHOTO_FILE));
+  await expect(getText(page, /10 photos/)).toBeVisible();
+
+  await expect(getPhotoTiles(page)).toHaveCount(10);
+  await expect(getField(page, 'Description')).toHaveValue('Behind the ceiling tile');
+});
+
+test('punch: a lead reassigns many items and the assignee is notified', async ({ openDevice }) => {
+  const { lead, technician } = await seedScenario('empty');
+  const page = await openPunchList(await openDevice(lead));
+  for (const title of ['Label is missing', 'Cover is cracked']) {
+    await startPunchItem(page, title);
+    await submitPunchItem(page);
+  }
+
+  await pressButton(page, 'Select');
+  await page.getByRole('checkbox', { name: 'Select all' }).click();
+  await pressButton(page, 'Reassign');
+  await page.getByRole('radio', { name: 'Marcus Okafor' }).click();
+  await pressButton(page, 'Assign');
+  await expect(getPunchRows(page)).toHaveText([/Marcus Okafor/, /Marcus Okafor/]);
+  await waitUntilSynced(page);
+
+  const technicianPage = await openPunchList(await openDevice(technician));
+  await expect(getText(technicianPage, /^Punch item #\d is assigned to you$/)).toBeVisible();
+});
+
+test('punch: a lead closes the resolved items among those selected', async ({ openDevice }) => {
+  const { lead } = await seedScenario('demo');
+  const page = await openPunchList(await openDevice(lead));
+  await expect(getText(page, /to close/)).toBeVisible();
+
+  await pressButton(page, 'Select');
+  await page.getByRole('checkbox', { name: 'Select all' }).click();
+  await pressButton(page, 'Close items');
+  await pressButton(page, /^Close \d+ items$/);
+  await expect(getText(page, /^\d+ items closed$/)).toBeVisible();
+  await waitUntilSynced(page);
+
+  await chooseOption(page, 'Status', 'Resolved');
+  await expect(getText(page, 'No items match')).toBeVisible();
+});

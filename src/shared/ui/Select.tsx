@@ -19,6 +19,8 @@ interface SelectProps<Value> {
 }
 
 const FILTER_MENU_WIDTH = 220;
+// A menu with more options has a search field.
+const MAX_UNSEARCHED_OPTION_COUNT = 12;
 
 export function Select<Value>({
   label,
@@ -56,6 +58,10 @@ export function Select<Value>({
         value={String(selectedIndex)}
         placeholder="Choose"
         onChange={(item: Option<Value>) => onChange(item.value)}
+        search={options.length > MAX_UNSEARCHED_OPTION_COUNT}
+        searchPlaceholder="Search"
+        searchPlaceholderTextColor={colors['muted-foreground']}
+        inputSearchStyle={[styles.search, { color: colors.foreground, borderColor: colors.border }]}
         autoScroll={false}
         maxHeight={340}
         activeColor={colors.accent}
@@ -90,5 +96,6 @@ const styles = StyleSheet.create({
   filter: { minHeight: 48, borderRadius: 24, borderWidth: 1, paddingHorizontal: 16 },
   filterContainer: { maxWidth: FILTER_MENU_WIDTH },
   filterText: { fontFamily: 'Inter-SemiBold', fontSize: 13 },
+  search: { height: 48, borderRadius: 8, fontFamily: 'Inter-Regular', fontSize: 16 },
   menu: { borderRadius: 12, borderWidth: 1, marginTop: 4, overflow: 'hidden' },
 });

@@ -271,6 +271,22 @@ CREATE TABLE `punch_status_changes` (
 );
 --> statement-breakpoint
 CREATE INDEX `punch_status_changes_item` ON `punch_status_changes` (`punch_item_id`);--> statement-breakpoint
+CREATE TABLE `known_punch_assignments` (
+	`punch_item_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `punch_comment_drafts` (
+	`punch_item_id` text PRIMARY KEY NOT NULL,
+	`text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `punch_drafts` (
+	`punch_item_id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`initial_fields` text NOT NULL,
+	`fields` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `device_reports` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,

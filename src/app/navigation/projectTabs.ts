@@ -16,7 +16,7 @@ interface ProjectTab {
 export const PROJECT_TABS: ProjectTab[] = [
   { rootScreen: 'Overview', label: 'Overview', icon: LayoutDashboard },
   { rootScreen: 'Controllers', label: 'Controllers', icon: Cpu },
+  { rootScreen: 'PunchList', label: 'Punch list', icon: ClipboardList },
   { rootScreen: 'Documents', label: 'Documents', icon: BookOpen },
   { rootScreen: 'Assistant', label: 'Assistant', icon: MessageSquareText },
-  { rootScreen: 'PunchList', label: 'Punch list', icon: ClipboardList },
 ];

@@ -67,12 +67,12 @@ test('offline, the assistant offers search inside saved documents', async ({ ope
   await openIndexedDocuments(page);
   await pressButton(page, `Save ${MANUAL_TITLE} offline`);
   await expect(getText(page, 'Saved offline')).toBeVisible();
-  // The preview's PDF renderer is not in its bundle, so only the server is cut off.
   await page.route('**/api/**', route => route.abort());
   await setOffline(page, true);
   await openTab(page, 'Assistant');
   await expect(getText(page, 'Assistant needs a connection')).toBeVisible();
   await expect(getField(page, 'Question')).not.toBeEditable();
+  // The preview loads its PDF renderer over HTTP, so from here only the API stays unreachable.
   await setOffline(page, false);
 
   await pressButton(page, 'Search documents');
@@ -122,7 +122,7 @@ test('Settings removes a saved document', async ({ openDevice }) => {
   await pressButton(page, `Save ${MANUAL_TITLE} offline`);
   await expect(getText(page, 'Saved offline')).toBeVisible();
 
-  await pressButton(page, 'Settings');
+  await openTab(page, 'Settings');
   await pressButton(page, 'Remove all downloads');
   await pressButton(page, 'Remove all');
 

@@ -23,7 +23,7 @@ export function Conversation({
   onOpenCitation,
 }: ConversationProps) {
   const list = useRef<FlashListRef<AssistantMessage>>(null);
-  useEffect(() => list.current?.scrollToEnd(), [messages.length, pendingQuestion]);
+  useEffect(() => void list.current?.scrollToEnd(), [messages.length, pendingQuestion]);
 
   function renderItem({ item: message }: { item: AssistantMessage }) {
     if (message.role === 'assistant') {

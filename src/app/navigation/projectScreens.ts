@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { LiveControllerScreen } from '@/features/bacnet/screens/LiveControllerScreen';
 import { AssistantScreen } from '@/features/assistant/screens/AssistantScreen';
+import { ImportConfigurationScreen } from '@/features/configuration/screens/ImportConfigurationScreen';
 import { ControllersScreen } from '@/features/controllers/screens/ControllersScreen';
 import { DashboardScreen } from '@/features/dashboard/screens/DashboardScreen';
 import { DocumentsScreen } from '@/features/documents/screens/DocumentsScreen';
@@ -21,6 +22,7 @@ export const PROJECT_SCREENS: {
   LiveController: LiveControllerScreen,
   Documents: DocumentsScreen,
   DocumentViewer: DocumentViewerScreen,
+  ImportConfiguration: ImportConfigurationScreen,
   Overview: DashboardScreen,
   PointCheckout: PointCheckoutScreen,
   ProjectSettings: ProjectSettingsScreen,

@@ -11,6 +11,7 @@ export type ProjectStackParams = {
   LiveController: { controllerId: string };
   Documents: undefined;
   DocumentViewer: { documentId: string; page: number };
+  ImportConfiguration: undefined;
   Overview: undefined;
   PointCheckout: { controllerId: string; pointId?: string };
   ProjectSettings: undefined;

@@ -157,3 +157,21 @@ export function describeMissingColumns(mapping: ColumnMapping): string | null {
   }
   return hasColumn(mapping, 'pointName', 'pointId') ? null : 'Points need a Point name.';
 }
+
+export function findColumnAt(mapping: ColumnMapping, cellIndex: number): Column | null {
+  return (
+    [...POINT_COLUMN_NAMES, ...CONTROLLER_COLUMN_NAMES].find(
+      column => mapping[column] === cellIndex,
+    ) ?? null
+  );
+}
+
+/** Makes `column` the only one read from `cellIndex`. With null, that cell is not read. */
+export function assignColumn(
+  mapping: ColumnMapping,
+  cellIndex: number,
+  column: Column | null,
+): ColumnMapping {
+  const otherEntries = Object.entries(mapping).filter(([, index]) => index !== cellIndex);
+  return { ...Object.fromEntries(otherEntries), ...(column && { [column]: cellIndex }) };
+}

@@ -101,3 +101,7 @@ export function getDefaultPointName(fields: PointFields): string {
 export function getObjectKey({ objectType, objectInstance }: ObjectIdentifier): number {
   return (OBJECT_TYPES[objectType].code << 22) | objectInstance;
 }
+
+export function hasPointList({ points }: ImportedConfiguration): boolean {
+  return points.some(point => point.deviceInstance === null);
+}

@@ -2,11 +2,11 @@ import Papa from 'papaparse';
 
 import type { Controller } from '@/shared/database/schema/controllers';
 import type { Point } from '@/shared/database/schema/points';
+import { groupBy } from '@/shared/domain/collections';
 
 import { FORMULA_START } from './cellValues';
 import { type Column, COLUMNS, CONTROLLER_COLUMN_NAMES, POINT_COLUMN_NAMES } from './columns';
 import type { ControllerFields, PointFields } from './configuration';
-import { groupBy } from './groupBy';
 import { formatStateTexts } from './parseStateTexts';
 import type { ProjectConfiguration } from './planImport';
 

@@ -22,6 +22,16 @@ export interface TableLayout {
   mapping: ColumnMapping;
 }
 
+export const FORMAT_LABELS: Record<TableFormat, string> = {
+  ede: 'EDE export',
+  volttron: 'VOLTTRON registry',
+  niagara: 'Niagara point table',
+  points: 'Point list',
+  schedule: 'Controller schedule',
+  mapped: 'Your column matches',
+  unknown: 'Not read: columns not recognized',
+};
+
 /** Mappings that the user made, by the signature of their header. */
 export type SavedMappings = Record<string, ColumnMapping>;
 

@@ -1,3 +1,4 @@
+import { formatNumber } from '@/shared/domain/text';
 import { UserFacingError } from '@/shared/domain/UserFacingError';
 
 /** Each limit applies to the sum over all files of one import. */
@@ -5,10 +6,6 @@ export const MAX_MEGABYTES = 50;
 export const MAX_ROW_COUNT = 250_000;
 
 const MAX_BYTE_COUNT = MAX_MEGABYTES * 1024 * 1024;
-
-export function formatCount(count: number): string {
-  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
-}
 
 export function requireByteCountWithinLimit(byteCount: number): void {
   if (byteCount > MAX_BYTE_COUNT) {
@@ -21,7 +18,7 @@ export function requireByteCountWithinLimit(byteCount: number): void {
 export function requireRowCountWithinLimit(rowCount: number): void {
   if (rowCount > MAX_ROW_COUNT) {
     throw new UserFacingError(
-      `This import has more than ${formatCount(MAX_ROW_COUNT)} rows. Split it into smaller imports.`,
+      `This import has more than ${formatNumber(MAX_ROW_COUNT)} rows. Split it into smaller imports.`,
     );
   }
 }

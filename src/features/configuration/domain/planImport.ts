@@ -1,5 +1,6 @@
 import type { Controller } from '@/shared/database/schema/controllers';
 import type { Point } from '@/shared/database/schema/points';
+import { groupBy } from '@/shared/domain/collections';
 import { formatObjectIdentifier, isPhysicalPoint } from '@/shared/domain/objectTypes';
 
 import { quoteValue } from './cellValues';
@@ -8,11 +9,11 @@ import {
   getObjectKey,
   type ImportedConfiguration,
   type ImportedPoint,
+  hasPointList,
   type PointFields,
   type RowError,
 } from './configuration';
 import { findChanges } from './findChanges';
-import { groupBy } from './groupBy';
 import { requireRowCountWithinLimit } from './limits';
 import { matchRecords } from './matchRecords';
 import {
@@ -32,8 +33,8 @@ export interface ProjectConfiguration {
 export interface ImportOptions {
   mode: ImportMode;
   isPhysicalOnly: boolean;
-  /** The controllers that receive the points without a device instance. */
-  targetControllerIds: readonly string[];
+  /** The device instances of the controllers that receive the points without one. */
+  targetInstances: readonly number[];
   /** False for a technician, whose import never sets tolerances or protection. */
   canEditConfiguration: boolean;
 }
@@ -95,15 +96,15 @@ export async function planImport(
   };
   const rowsByDevice = groupBy(points, point => point.deviceInstance);
   const listRows = rowsByDevice.get(null) ?? [];
-  const targetIds = new Set(listRows.length > 0 ? options.targetControllerIds : []);
-  requireRowCountWithinLimit(points.length + listRows.length * (targetIds.size - 1));
+  const targets = new Set(listRows.length > 0 ? options.targetInstances : []);
+  requireRowCountWithinLimit(points.length + listRows.length * (targets.size - 1));
 
   const skippedInstances = planSourceControllers(plan, source, project, options.mode);
   const plannedIds = new Set(plan.controllers.map(({ existing }) => existing?.id));
   for (const existing of project.controllers) {
     const { id, deviceInstance } = existing;
     const hasRows = rowsByDevice.has(deviceInstance) && !skippedInstances.has(deviceInstance);
-    if (!plannedIds.has(id) && (hasRows || targetIds.has(id))) {
+    if (!plannedIds.has(id) && (hasRows || targets.has(deviceInstance))) {
       plan.controllers.push({ fields: { deviceInstance }, existing, changes: {} });
     }
   }
@@ -113,7 +114,9 @@ export async function planImport(
     const controllerId = controller.existing?.id ?? '';
     const ownRows = rowsByDevice.get(controller.fields.deviceInstance) ?? [];
     rowsByDevice.delete(controller.fields.deviceInstance);
-    const rows = targetIds.has(controllerId) ? joinRows(ownRows, listRows) : ownRows;
+    const rows = targets.has(controller.fields.deviceInstance)
+      ? joinRows(ownRows, listRows)
+      : ownRows;
     const existingPoints = existingPointsByController.get(controllerId) ?? [];
     await planPoints(
       plan,
@@ -135,11 +138,7 @@ export async function planImport(
   }
 
   if (options.mode === 'replace') {
-    planRemovals(
-      plan,
-      project,
-      source.points.some(point => point.deviceInstance === null),
-    );
+    planRemovals(plan, project, hasPointList(source));
   }
   return plan;
 }
@@ -212,11 +211,12 @@ function planRemovals(plan: ImportPlan, project: ProjectConfiguration, isPointLi
   const keptIds = new Set(
     [...plan.controllers, ...plan.points].map(({ existing }) => existing?.id),
   );
+  const receivingIds = new Set(plan.points.map(({ controller }) => controller.existing?.id));
   plan.removedControllers = isPointList
     ? []
     : project.controllers.filter(({ id }) => !keptIds.has(id));
   plan.removedPoints = project.points.filter(
-    ({ id, controllerId }) => !keptIds.has(id) && (!isPointList || keptIds.has(controllerId)),
+    ({ id, controllerId }) => !keptIds.has(id) && (!isPointList || receivingIds.has(controllerId)),
   );
 }
 

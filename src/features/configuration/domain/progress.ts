@@ -26,3 +26,20 @@ export async function forEachWithProgress<Item>(
       .forEach((item, offset) => visitItem(item, start + offset));
   }
 }
+
+/** Long enough to do useful work between two frames, and short enough that a tap feels immediate. */
+const TIME_SLICE_MS = 40;
+
+/** Returns a reporter that calls `onProgress` and yields to the event loop once per time slice. */
+export function createYieldingReporter(
+  onProgress: (fraction: number) => void = () => {},
+): ReportProgress {
+  let sliceStartTime = Date.now();
+  return async fraction => {
+    if (Date.now() - sliceStartTime >= TIME_SLICE_MS) {
+      onProgress(fraction);
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      sliceStartTime = Date.now();
+    }
+  };
+}

@@ -23,7 +23,7 @@ async function planLines(lines: string[], options: Partial<ImportOptions> = {}) 
   return planImport(await parseLines(...lines), project, {
     mode: 'merge',
     isPhysicalOnly: false,
-    targetControllerIds: [],
+    targetInstances: [],
     canEditConfiguration: true,
     ...options,
   });
@@ -80,7 +80,7 @@ it("leaves the tolerance out of a technician's import", async () => {
 });
 
 it('applies a list to each chosen controller', async () => {
-  const { points } = await planLines(LIST, { targetControllerIds: ['ahu', 'vav'] });
+  const { points } = await planLines(LIST, { targetInstances: [1, 2] });
 
   expect(points.map(({ controller }) => controller.existing?.id)).toEqual([
     'ahu',
@@ -91,7 +91,7 @@ it('applies a list to each chosen controller', async () => {
 });
 
 it('counts values as ignored when only physical points are imported', async () => {
-  const plan = await planLines(LIST, { targetControllerIds: ['vav'], isPhysicalOnly: true });
+  const plan = await planLines(LIST, { targetInstances: [2], isPhysicalOnly: true });
 
   expect(plan).toMatchObject({ points: [{ fields: { name: 'ZN-T' } }], ignoredCount: 1 });
 });
@@ -106,7 +106,7 @@ it('removes what a replacing file lacks', async () => {
 });
 
 it('removes nothing outside the controllers that a replacing list applies to', async () => {
-  const plan = await planLines(LIST, { mode: 'replace', targetControllerIds: ['vav'] });
+  const plan = await planLines(LIST, { mode: 'replace', targetInstances: [2] });
 
   expect(plan).toMatchObject({ removedControllers: [], removedPoints: [] });
 });

@@ -1,10 +1,13 @@
 import Cpu from 'lucide-react-native/icons/cpu';
+import FileUp from 'lucide-react-native/icons/file-up';
 
 import { useProject } from '@/features/projects';
-import { Card, StateMessage } from '@/shared/ui';
+import { useProjectNavigation } from '@/shared/navigation/routes';
+import { Button, Card, StateMessage } from '@/shared/ui';
 
 export function NoControllersCard() {
   const canImport = useProject().can('importConfiguration');
+  const navigation = useProjectNavigation();
   return (
     <Card className="flex-1 p-0">
       <StateMessage
@@ -15,7 +18,15 @@ export function NoControllersCard() {
             ? 'Import a point list from your engineering tool to start checkout.'
             : 'They appear here once the field team imports a point list.'
         }
-      />
+      >
+        {canImport && (
+          <Button
+            label="Import configuration"
+            icon={FileUp}
+            onPress={() => navigation.navigate('ImportConfiguration')}
+          />
+        )}
+      </StateMessage>
     </Card>
   );
 }

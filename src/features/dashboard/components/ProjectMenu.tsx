@@ -1,3 +1,4 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Users from 'lucide-react-native/icons/users';
@@ -8,11 +9,17 @@ import { useProjectNavigation, useRootNavigation } from '@/shared/navigation/rou
 import { MenuRow, Sheet, type MenuRowProps } from '@/shared/ui';
 
 export function ProjectMenu({ onClose }: { onClose: () => void }) {
-  const { project } = useProject();
+  const { project, can } = useProject();
   const navigation = useProjectNavigation();
   const rootNavigation = useRootNavigation();
 
   const rows: (MenuRowProps | false)[] = [
+    {
+      icon: FileUp,
+      label: can('importConfiguration') ? 'Import and export' : 'Export',
+      description: 'Controllers and points, as files',
+      onPress: () => navigation.navigate('ImportConfiguration'),
+    },
     {
       icon: Users,
       label: 'Team',

@@ -19,7 +19,7 @@ export function useProjectsScreen() {
   const isOffline = useIsOffline();
   const lastSyncedAt = useLastSyncedAt();
   const [searchText, setSearchText] = useState('');
-  const [isCreating, setIsCreating] = useState(false);
+  const [creationPurpose, setCreationPurpose] = useState<'create' | 'import' | null>(null);
   const query = useDatabaseQuery({
     queryKey: ['projectSummaries'],
     tables: [projects, controllers, points, punchItems],
@@ -35,12 +35,16 @@ export function useProjectsScreen() {
     isAwaitingFirstSync: !lastSyncedAt && !isOffline,
     searchText,
     setSearchText,
-    isCreating,
-    startCreating: () => setIsCreating(true),
-    cancelCreating: () => setIsCreating(false),
+    isCreating: creationPurpose !== null,
+    startCreating: () => setCreationPurpose('create'),
+    startImporting: () => setCreationPurpose('import'),
+    cancelCreating: () => setCreationPurpose(null),
     finishCreating(projectId: string): void {
-      setIsCreating(false);
-      openProject(projectId);
+      setCreationPurpose(null);
+      openProject(
+        projectId,
+        creationPurpose === 'import' ? { screen: 'ImportConfiguration' } : undefined,
+      );
     },
     openProject,
     openSettings: () => navigation.navigate('Settings'),

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import Building from 'lucide-react-native/icons/building';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
@@ -41,6 +42,7 @@ function NoProjects({ viewModel }: { viewModel: ViewModel }) {
       message="Create a project, or start from your engineering tool’s point list."
     >
       <Button label="Create" icon={Plus} onPress={viewModel.startCreating} />
+      <Button label="Import" icon={FileUp} variant="secondary" onPress={viewModel.startImporting} />
     </StateMessage>
   );
 }

@@ -1,0 +1,92 @@
+import { v4 as uuidV4 } from 'uuid';
+
+import {
+  createRecord,
+  enqueueOperations,
+  type OperationDraft,
+  updateRecord,
+} from '@/features/sync';
+import type { Queryable } from '@/shared/database/Database';
+import { groupBy } from '@/shared/domain/collections';
+import { formatCount } from '@/shared/domain/text';
+
+import { type ControllerRow, splitIntoPayloads } from '../domain/importRows';
+import { getItemFields, planTemplateCopies, type TemplateCopy } from '../domain/reuse';
+import { listControllers, listTemplates } from '../infrastructure/configurationRepository';
+
+interface TemplateCopyRequest {
+  projectId: string;
+  templateSource: { id: string; name: string };
+  newControllers: ControllerRow[];
+}
+
+/** Gives each new controller the checklist that it has in the source. Returns the number of new templates. */
+export async function copyTemplates(
+  transaction: Queryable,
+  { projectId, templateSource, newControllers }: TemplateCopyRequest,
+): Promise<number> {
+  const sourceTemplates = await listTemplates(transaction, templateSource.id);
+  const copies = planTemplateCopies(
+    templateSource.name,
+    sourceTemplates,
+    await listTemplates(transaction, projectId),
+  ).map(copy => ({ ...copy, id: copy.existingId ?? uuidV4() }));
+  const newCopies = copies.filter(copy => !copy.existingId);
+  await enqueueOperations(
+    transaction,
+    newCopies.map(copy => buildTemplateDraft(projectId, copy)),
+  );
+
+  const sourceControllers = await listControllers(transaction, templateSource.id);
+  const templateIdsByInstance = new Map(
+    sourceControllers.map(controller => [
+      controller.deviceInstance,
+      controller.checklistTemplateId,
+    ]),
+  );
+  const controllersByTemplate = groupBy(newControllers, ({ deviceInstance }) =>
+    templateIdsByInstance.get(deviceInstance),
+  );
+  for (const { id: checklistTemplateId, source } of copies) {
+    for (const ids of splitIntoPayloads(
+      controllersByTemplate.get(source.id) ?? [],
+      ({ id }) => id,
+    )) {
+      await enqueueOperations(transaction, [
+        {
+          kind: 'controllers.update',
+          projectId,
+          recordId: checklistTemplateId,
+          summary: `Set the checklist of ${formatCount(ids.length, 'controller')}`,
+          payload: { ids, checklistTemplateId },
+          changes: ids.map(id => updateRecord('controllers', id, { checklistTemplateId })),
+        },
+      ]);
+    }
+  }
+  return newCopies.length;
+}
+
+function buildTemplateDraft(
+  projectId: string,
+  { id, name, source }: TemplateCopy & { id: string },
+): OperationDraft {
+  const items = source.items.map((item, order) => ({
+    ...getItemFields(item),
+    id: uuidV4(),
+    order,
+  }));
+  return {
+    kind: 'checklistTemplates.create',
+    projectId,
+    recordId: id,
+    summary: `Copy checklist ${name}`,
+    payload: { name, items },
+    changes: [
+      createRecord('checklistTemplates', { id, projectId, name }),
+      ...items.map(item =>
+        createRecord('checklistItemTemplates', { ...item, projectId, templateId: id }),
+      ),
+    ],
+  };
+}

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button, FormTextField, Sheet } from '@/shared/ui';
+
+import {
+  type ControllerFields,
+  MAX_CONTROLLER_LENGTHS,
+  MAX_INSTANCE,
+} from '../domain/configuration';
+
+interface NewControllerSheetProps {
+  usedInstances: number[];
+  onAdd: (fields: ControllerFields) => void;
+  onClose: () => void;
+}
+
+function createSchema(usedInstances: number[]) {
+  const maxLength = MAX_CONTROLLER_LENGTHS.name;
+  return z.object({
+    name: z
+      .string()
+      .trim()
+      .min(1, 'Enter a name.')
+      .max(maxLength, `Use at most ${maxLength} characters.`),
+    deviceInstance: z
+      .string()
+      .trim()
+      .refine(
+        text => /^\d+$/.test(text) && Number(text) <= MAX_INSTANCE,
+        `Enter a whole number from 0 to ${MAX_INSTANCE}.`,
+      )
+      .transform(Number)
+      .refine(
+        instance => !usedInstances.includes(instance),
+        'Another controller has this device instance.',
+      ),
+  });
+}
+
+export function NewControllerSheet({ usedInstances, onAdd, onClose }: NewControllerSheetProps) {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createSchema(usedInstances)),
+    defaultValues: { name: '', deviceInstance: '' },
+  });
+  return (
+    <Sheet
+      title="Add controller"
+      subtitle="It is saved together with this import."
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button label="Add" className="flex-1" onPress={handleSubmit(fields => onAdd(fields))} />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Controller name"
+        autoFocus
+        autoCapitalize="characters"
+      />
+      <FormTextField
+        control={control}
+        name="deviceInstance"
+        label="Device instance"
+        keyboardType="number-pad"
+      />
+    </Sheet>
+  );
+}

@@ -7,6 +7,7 @@ import type { Udp } from '@/shared/platform/udp';
 export function createNodeUdp(localHost = '127.0.0.1'): Udp {
   return {
     requestAccess: async () => true,
+    openSettings: async () => undefined,
     async openSocket(port, onDatagram) {
       const socket = createSocket('udp4');
       socket.on('message', (datagram, source) =>

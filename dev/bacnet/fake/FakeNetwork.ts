@@ -50,6 +50,10 @@ export class FakeNetwork implements Udp {
     return this.isAccessGranted;
   }
 
+  async openSettings(): Promise<void> {
+    this.isAccessGranted = true;
+  }
+
   async openSocket(port: number, onDatagram: DatagramListener): Promise<UdpSocket> {
     this.listenersByPort.set(port, onDatagram);
     return {

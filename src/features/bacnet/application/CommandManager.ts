@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { CommandRecord } from '@/shared/database/schema/commands';
 
 import { type CommandState, DEFAULT_TIMEOUTS } from '../domain/BacnetClient';
-import { BacnetError, isBacnetError } from '../domain/codec/BacnetError';
+import { BacnetError } from '../domain/codec/BacnetError';
 import {
   type ActiveCommand,
   type CommandSlot,
@@ -19,6 +19,7 @@ import type { BacnetNetwork } from './BacnetNetwork';
 import type { CommandStore } from './CommandStore';
 import { createCommandRecord } from './createCommandRecord';
 import { describeBacnetError } from './describeBacnetError';
+import { findCommandedDevice } from './findCommandedDevice';
 import { type CommandRequest, requireCommandable, writeCommand } from './writeCommand';
 
 const RETRY_INTERVAL_MS = 10_000;
@@ -53,9 +54,13 @@ export class CommandManager {
   async resumeReleases(): Promise<void> {
     this.isStopped = false;
     await this.store.load().catch(this.dependencies.reportError);
-    await this.releaseMatching(
-      ({ status, releaseDueAt }) => status === 'unreleased' || releaseDueAt <= Date.now(),
-    );
+    const overdueCommands = this.store
+      .getSnapshot()
+      .commands.filter(
+        ({ status, releaseDueAt }) =>
+          status === 'unreleased' || (status === 'held' && releaseDueAt <= Date.now()),
+      );
+    await Promise.all(overdueCommands.map(({ target }) => this.release(getCommandKey(target))));
   }
 
   /** Stops the timers. Stored commands are released by the next resumeReleases. */
@@ -161,11 +166,6 @@ export class CommandManager {
     return result;
   }
 
-  private async releaseMatching(isMatch: (command: ActiveCommand) => boolean): Promise<void> {
-    const commands = this.store.getSnapshot().commands.filter(isMatch);
-    await Promise.all(commands.map(({ target }) => this.release(getCommandKey(target))));
-  }
-
   /** Sets the timer for the end of a hold, or for the next retry. */
   private scheduleRelease(key: string): void {
     clearTimeout(this.timers.get(key));
@@ -199,35 +199,32 @@ export class CommandManager {
         releaseDueAt: Math.min(command.releaseDueAt, Date.now()),
       });
     }
-    const error = await this.tryRelease(key, approval);
-    if (isBacnetError(error, 'timeout') && (await this.relocateDevice(key, command.target))) {
+    await this.tryRelease(key, approval);
+    if (await this.relocateDevice(key)) {
       await this.tryRelease(key, approval);
     }
     this.scheduleRelease(key);
   }
 
-  /** Returns the error that stopped the attempt, if any. */
-  private async tryRelease(key: string, approval: ReleaseApproval | null): Promise<unknown> {
+  private async tryRelease(key: string, approval: ReleaseApproval | null): Promise<void> {
     const { network, reportError, apduTimeoutMs = DEFAULT_TIMEOUTS.apduMs } = this.dependencies;
     const command = this.store.getCommand(key);
+    if (!command) {
+      return;
+    }
     try {
-      if (command) {
-        const options = { openProjectId: this.openProjectId, approval, apduTimeoutMs };
-        const outcome = await attemptRelease(
-          network.getClient(command.target.site),
-          command,
-          options,
-        );
-        await this.applyOutcome(command, outcome);
-      }
-      return null;
+      const options = { openProjectId: this.openProjectId, approval, apduTimeoutMs };
+      const outcome = await attemptRelease(
+        network.getClient(command.target.site),
+        command,
+        options,
+      );
+      await this.applyOutcome(command, outcome);
     } catch (error) {
       if (!(error instanceof BacnetError)) {
         reportError(error);
       }
-      const problem = { kind: 'failed', message: describeBacnetError(error) } as const;
-      this.updateCommand(key, { status: 'unreleased', problem });
-      return error;
+      await this.applyOutcome(command, { kind: 'failed', message: describeBacnetError(error) });
     }
   }
 
@@ -260,18 +257,17 @@ export class CommandManager {
     }
   }
 
-  /** Follows a controller to a new address. Returns whether exactly one device answered. */
-  private async relocateDevice(key: string, target: CommandTarget): Promise<boolean> {
-    const { network } = this.dependencies;
-    const scope = network.createScope(target.site, [target.device.address]);
-    const [device, ...otherDevices] = await network
-      .getClient(target.site)
-      .findDevice(target.device.instance, scope)
-      .catch(() => []);
-    if (!device || otherDevices.length > 0) {
+  /** After a failure that a changed address would explain, returns whether the controller was found. */
+  private async relocateDevice(key: string): Promise<boolean> {
+    const command = this.store.getCommand(key);
+    const problem = command?.problem;
+    if (!command || (problem?.kind === 'needsReview' && problem.reason !== 'otherDevice')) {
       return false;
     }
-    this.updateCommand(key, { target: { ...target, device } });
-    return true;
+    const device = await findCommandedDevice(this.dependencies.network, command).catch(() => null);
+    if (device) {
+      this.updateCommand(key, { target: { ...command.target, device } });
+    }
+    return device !== null;
   }
 }

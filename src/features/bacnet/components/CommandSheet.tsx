@@ -9,7 +9,7 @@ import { listStates } from '../domain/readings';
 import type { PointCommands } from '../hooks/usePointCommands';
 import { ConfirmCommandSheet } from './ConfirmCommandSheet';
 
-const PERCENT_PRESETS = ['0', '25', '50', '75', '100'].map(value => ({
+const PERCENT_PRESETS = ['0', '50', '100'].map(value => ({
   value,
   label: `${value} %`,
 }));

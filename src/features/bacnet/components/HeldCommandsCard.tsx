@@ -7,10 +7,9 @@ import { formatCount, joinDetails } from '@/shared/domain/text';
 import { Button, Card, Icon, LoadingState, Panel, Sheet, Text } from '@/shared/ui';
 
 import { describeBacnetError } from '../application/describeBacnetError';
-import { describeHeldValue } from '../domain/commandTexts';
+import { describeHeldValue, getReleaseLabel, STOP_TRACKING_WARNING } from '../domain/commandTexts';
 import { useHeldCommands, useRecordedCommandRelease } from '../hooks/useHeldCommands';
 import type { HeldCommand } from '../infrastructure/commandRepository';
-import { STOP_TRACKING_WARNING } from './UnreleasedCommandsSheet';
 
 function HeldCommandSummary({
   heldCommand: { record, controller, authorName },
@@ -108,7 +107,7 @@ function RecordedCommandSheet({
           <>
             <Button label="Cancel" variant="secondary" className="flex-1" onPress={onClose} />
             <Button
-              label={inspected?.heldValue === null ? 'Mark as released' : 'Release'}
+              label={getReleaseLabel(inspected?.heldValue)}
               className="flex-1"
               isDisabled={!inspected}
               isLoading={release.isPending}

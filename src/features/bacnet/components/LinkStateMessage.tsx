@@ -3,9 +3,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { formatCount } from '@/shared/domain/text';
+import { useServices } from '@/shared/platform/Services';
 import { Button, LoadingState, StateMessage } from '@/shared/ui';
 
 import { formatAddress } from '../domain/addresses';
@@ -31,6 +32,7 @@ export function LinkStateMessage({
   otherDeviceCount,
   onEnterAddress,
 }: LinkStateMessageProps) {
+  const { udp } = useServices();
   const retryButton = <Button label="Try again" onPress={link.retry} />;
   switch (link.status) {
     case 'linked':
@@ -54,7 +56,7 @@ export function LinkStateMessage({
           message={`Ringout needs it to talk to controllers. ${ACCESS_STEPS}`}
         >
           <Button label="Try again" variant="secondary" onPress={link.retry} />
-          <Button label="Open Settings" onPress={() => void Linking.openSettings()} />
+          <Button label="Open Settings" onPress={() => udp.openSettings()} />
         </StateMessage>
       );
     case 'failed':

@@ -45,10 +45,19 @@ export function LivePointRow({
           onPress={onCommand}
         />
       )}
-      {onToggleProtection && (
+      {onToggleProtection && row.isProtected && (
+        <Button
+          label="Unprotect"
+          variant="plain"
+          icon={LockOpen}
+          className={isTable ? undefined : 'flex-1'}
+          onPress={onToggleProtection}
+        />
+      )}
+      {onToggleProtection && !row.isProtected && (
         <IconButton
-          label={`${row.isProtected ? 'Unprotect' : 'Protect'} ${row.name}`}
-          icon={row.isProtected ? Lock : LockOpen}
+          label={`Protect ${row.name}`}
+          icon={Lock}
           variant="plain"
           onPress={onToggleProtection}
         />

@@ -5,11 +5,14 @@ import { Button, Panel, Sheet, Text } from '@/shared/ui';
 
 import { formatAddress } from '../domain/addresses';
 import { type ActiveCommand, getCommandKey } from '../domain/commands';
-import { describeCommand, describeHeldValue, describeReleaseProblem } from '../domain/commandTexts';
+import {
+  describeCommand,
+  describeHeldValue,
+  describeReleaseProblem,
+  getReleaseLabel,
+  STOP_TRACKING_WARNING,
+} from '../domain/commandTexts';
 import { useBacnetRuntime } from '../hooks/useBacnetRuntime';
-
-export const STOP_TRACKING_WARNING =
-  'This doesn’t release the point. Stop tracking only if it was released another way, or the controller was reset or removed.';
 
 export function UnreleasedCommandsSheet({
   commands,
@@ -79,7 +82,7 @@ function UnreleasedCommand({ command }: { command: ActiveCommand }) {
               onPress={() => setIsConfirmingDismissal(true)}
             />
             <Button
-              label={approval ? 'Release' : 'Try again'}
+              label={approval ? getReleaseLabel(approval.heldValue) : 'Try again'}
               className="flex-1"
               isLoading={isPending}
               onPress={() => showProgress(commands.release(key, approval))}

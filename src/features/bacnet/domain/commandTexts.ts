@@ -10,6 +10,13 @@ const REVIEW_REASONS: Record<ReviewReason, string> = {
   unknownValue: 'The controller holds a value that this device didn’t send.',
 };
 
+export const STOP_TRACKING_WARNING =
+  'This doesn’t release the point. Stop tracking only if it was released another way, or the controller was reset or removed.';
+
+export function getReleaseLabel(heldValue: number | null | undefined): string {
+  return heldValue === null ? 'Mark as released' : 'Release';
+}
+
 /** "at priority 8", or "in place of 70 °F". */
 export function describeSlot(slot: CommandSlot, format: ValueFormat): string {
   return slot.priority === null

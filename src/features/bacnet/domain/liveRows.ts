@@ -72,7 +72,7 @@ export function buildPointRows(
   ];
 }
 
-/** Matches devices to controllers by instance. The row of `firstInstance` leads. */
+/** Matches devices to controllers by instance. `firstInstance` is first, and unmatched devices last. */
 export function buildDeviceRows(
   devices: BacnetDevice[],
   controllers: Controller[],
@@ -81,14 +81,14 @@ export function buildDeviceRows(
   const controllersByInstance = new Map(
     controllers.map(controller => [controller.deviceInstance, controller]),
   );
-  const getOrder = ({ instance }: DeviceRow) => (instance === firstInstance ? -1 : instance);
+  const getRank = (row: DeviceRow) => (row.instance === firstInstance ? 0 : row.controller ? 1 : 2);
   return [...groupBy(devices, device => device.instance)]
     .map(([instance, instanceDevices]) => ({
       instance,
       devices: instanceDevices,
       controller: controllersByInstance.get(instance) ?? null,
     }))
-    .sort((first, second) => getOrder(first) - getOrder(second));
+    .sort((first, second) => getRank(first) - getRank(second) || first.instance - second.instance);
 }
 
 /** Adds the design's units to an expected value that is a bare number. */

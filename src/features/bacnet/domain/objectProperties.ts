@@ -113,7 +113,7 @@ export function createStateTextGroup(
     references: listReferences(object, properties),
     createItem: results => {
       const values = isBinary ? results.map(getFirstValue) : listStateTextValues(results);
-      const texts = values.map(value => getText(value) ?? '');
+      const texts = values.map(value => getText(value)?.trim() ?? '');
       const hasTexts = isBinary ? texts.every(Boolean) : texts.length > 0;
       return hasTexts ? [[formatObjectIdentifier(object), texts]] : [];
     },

@@ -72,7 +72,7 @@ function isApproved(heldValue: number | null, approval: ReleaseApproval | null):
   );
 }
 
-function isSameIdentity(first: TargetIdentity, second: TargetIdentity): boolean {
+export function isSameIdentity(first: TargetIdentity, second: TargetIdentity): boolean {
   return (
     first.deviceName === second.deviceName &&
     first.vendorId === second.vendorId &&

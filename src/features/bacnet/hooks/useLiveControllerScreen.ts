@@ -86,7 +86,10 @@ export function useLiveControllerScreen(controllers: Controller[], initialInstan
     controller,
     discovery,
     deviceRows: buildDeviceRows(discovery.devices, controllers, initialInstance),
-    selectInstance: setInstance,
+    selectInstance: (selectedInstance: number) => {
+      setInstance(selectedInstance);
+      setSearchText('');
+    },
     link,
     deviceObjects,
     pointsQuery,

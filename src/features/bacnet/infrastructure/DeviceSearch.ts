@@ -34,6 +34,7 @@ interface WhoIsTarget {
 export class DeviceSearch {
   private readonly devices = new Map<string, BacnetDevice>();
   private readonly firstAnswer = new AbortController();
+  private readonly deadline: number;
   private isRegistered = false;
   private hasSent = false;
   private sendError: BacnetError | null = null;
@@ -44,7 +45,9 @@ export class DeviceSearch {
     private readonly scope: SearchScope,
     private readonly instance: number | null,
     private readonly options: { onDevice?(device: BacnetDevice): void; signal?: AbortSignal },
-  ) {}
+  ) {
+    this.deadline = Date.now() + context.timeoutMs;
+  }
 
   addDevice(device: BacnetDevice): void {
     const key = `${device.instance} ${formatAddress(device.address)}`;
@@ -56,7 +59,6 @@ export class DeviceSearch {
   }
 
   async findAll(expectedInstances: number[]): Promise<BacnetDevice[]> {
-    const deadline = Date.now() + this.context.timeoutMs;
     await this.sendWhoIs(null, this.scope.endpoints);
     await this.pause(this.stepMs);
 
@@ -67,20 +69,19 @@ export class DeviceSearch {
     const ranges = splitInstanceRanges([...expectedInstances, ...foundInstances]);
     for (const range of ranges) {
       await this.sendWhoIs(range, this.listRouterEndpoints());
-      await this.pause(Math.min((2 * this.stepMs) / ranges.length, deadline - Date.now()));
+      await this.pause(Math.min((2 * this.stepMs) / ranges.length, this.deadline - Date.now()));
     }
-    await this.pause(deadline - Date.now());
+    await this.pause(this.deadline - Date.now());
     return this.getResult();
   }
 
   async findInstance(instance: number): Promise<BacnetDevice[]> {
-    const deadline = Date.now() + this.context.timeoutMs;
-    for (let step = 0; this.devices.size === 0 && Date.now() < deadline; step++) {
+    for (let step = 0; this.devices.size === 0 && Date.now() < this.deadline; step++) {
       await this.sendWhoIs([instance, instance], this.scope.endpoints);
       if (step === 1) {
         this.probeSilentEndpoints();
       }
-      await waitFor(Math.min(this.stepMs, deadline - Date.now()), this.firstAnswer.signal);
+      await waitFor(Math.min(this.stepMs, this.deadline - Date.now()), this.firstAnswer.signal);
       await this.pause(this.devices.size > 0 ? CLASH_WINDOW_MS : 0);
     }
     return this.getResult();
@@ -118,6 +119,10 @@ export class DeviceSearch {
     });
     const npdu = { destination: GLOBAL_BROADCAST, source: null, isExpectingReply: false, apdu };
     for (const { type, endpoint } of targets) {
+      // A refused send can take a second, and a project can have hundreds of addresses.
+      if (Date.now() >= this.deadline || this.options.signal?.aborted) {
+        return;
+      }
       try {
         await this.context.transport.sendFrame({ type, npdu }, endpoint);
         this.hasSent = true;

@@ -66,8 +66,8 @@ function LiveController({ controllers, initialInstance, onBack }: LiveController
     <ProjectScreen
       title={`${deviceName} · Live`}
       subtitle={joinDetails(
-        controller ? `Device ${instance}` : 'Not in the project, so read-only',
-        link.connection && formatAddress(link.connection.device.address),
+        controller ? `Device ${instance}` : 'Not in project',
+        hasTwoPanes && link.connection && formatAddress(link.connection.device.address),
       )}
       onBack={onBack}
       status={

@@ -157,3 +157,9 @@ export function createCommandSite() {
     },
   };
 }
+
+export async function createHeldSite(value = 100) {
+  const site = createCommandSite();
+  await site.app.command(VALVE, value);
+  return site;
+}

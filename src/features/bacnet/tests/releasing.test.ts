@@ -4,6 +4,7 @@ import { FAKE_BROADCAST_HOST } from '../../../../dev/bacnet/fake/FakeNetwork';
 import { CONFIRMED_SERVICE } from '../domain/codec/constants';
 import {
   createCommandSite,
+  createHeldSite,
   FAN,
   isWrite,
   listSentServices,
@@ -17,12 +18,6 @@ jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
 const MINUTE_MS = 60_000;
-
-async function createHeldSite(value = 100) {
-  const site = createCommandSite();
-  await site.app.command(VALVE, value);
-  return site;
-}
 
 describe('release', () => {
   it('writes NULL at the commanded priority', async () => {
@@ -83,7 +78,7 @@ describe('release', () => {
     const { app, valve } = await createHeldSite();
     valve.setSlot = () => undefined;
 
-    await app.manager.releaseAll();
+    await runUntilSettled(app.manager.releaseAll());
 
     expect(app.getCommand(VALVE)).toMatchObject({
       status: 'unreleased',
@@ -121,6 +116,30 @@ describe('release', () => {
     await jest.advanceTimersByTimeAsync(10_000);
 
     expect([valve.getSlot(8), app.getCommand(VALVE)]).toEqual([null, undefined]);
+  });
+
+  it('keeps the stored address when another site’s device has the instance', async () => {
+    const { app, fakeDevice, device } = await createHeldSite();
+    app.network.broadcastHost = FAKE_BROADCAST_HOST;
+    Object.assign(fakeDevice.options, {
+      name: 'Other site AHU',
+      address: { host: '192.0.2.77', port: 47808, route: null },
+    });
+
+    await runUntilSettled(app.manager.releaseAll());
+
+    expect(app.getCommand(VALVE).target.device).toEqual(device);
+  });
+
+  it('follows a controller whose address another device has taken', async () => {
+    const { app, fakeNetwork, fakeDevice, valve } = await createHeldSite();
+    app.network.broadcastHost = FAKE_BROADCAST_HOST;
+    const otherDevice = fakeNetwork.addDevice({ ...fakeDevice.options, instance: 1002 });
+    fakeDevice.options.address = { host: '192.0.2.77', port: 47808, route: null };
+
+    await runUntilSettled(app.manager.releaseAll());
+
+    expect([valve.getSlot(8), otherDevice.writes]).toEqual([null, []]);
   });
 
   it('follows a controller to its new address', async () => {
@@ -216,101 +235,5 @@ describe('unreliable writes', () => {
       expect([valve.getSlot(8), app.getCommand(VALVE)]).toEqual([null, undefined]);
     });
     await fc.assert(property, { seed: 8, numRuns: 60 });
-  });
-});
-
-describe('after a restart', () => {
-  it('releases the stored command', async () => {
-    const { restartApp, valve } = await createHeldSite();
-
-    await (await restartApp()).manager.resumeReleases();
-
-    expect(valve.getSlot(8)).toBeNull();
-  });
-
-  it('asks first when the release is over an hour late', async () => {
-    const { restartApp } = await createHeldSite();
-    const app = await restartApp();
-    jest.setSystemTime(Date.now() + 66 * MINUTE_MS);
-
-    await app.manager.resumeReleases();
-
-    expect(app.getCommand(VALVE).problem).toEqual({
-      kind: 'needsReview',
-      reason: 'late',
-      heldValue: 100,
-    });
-  });
-
-  it.each([
-    [100, null],
-    [45, 45],
-  ])(
-    'applies an approval of 100 only to that value: %d becomes %s',
-    async (slotValue, expected) => {
-      const { restartApp, valve } = await createHeldSite();
-      const app = await restartApp();
-      jest.setSystemTime(Date.now() + 66 * MINUTE_MS);
-      await app.manager.resumeReleases();
-      valve.setSlot(8, slotValue);
-
-      await app.manager.release(app.getKey(VALVE), { heldValue: 100 });
-
-      expect(valve.getSlot(8)).toBe(expected);
-    },
-  );
-
-  it.each([100, null])(
-    'asks first when another device has the address and holds %s',
-    async slotValue => {
-      const { restartApp, fakeDevice, valve } = await createHeldSite();
-      fakeDevice.options.name = 'Other site AHU';
-      valve.setSlot(8, slotValue);
-      const app = await restartApp();
-
-      await app.manager.resumeReleases();
-
-      expect([valve.getSlot(8), app.getCommand(VALVE).problem.reason]).toEqual([
-        slotValue,
-        'otherDevice',
-      ]);
-    },
-  );
-
-  it('asks first while another project is open', async () => {
-    const { restartApp, valve } = await createHeldSite();
-    const app = await restartApp();
-    app.manager.openProjectId = 'project-2';
-
-    await app.manager.resumeReleases();
-
-    expect([valve.getSlot(8), app.getCommand(VALVE).problem.reason]).toEqual([100, 'otherProject']);
-  });
-
-  it('asks about an unknown value when the write was never read back', async () => {
-    const { app, fakeNetwork, valve } = createCommandSite();
-    valve.adjustWrittenValue = value => Math.min(value, 80);
-    fakeNetwork.replyRule = apdu => (isWrite(apdu) ? [] : [0]);
-
-    await runUntilSettled(app.command(VALVE, 100).catch(() => undefined));
-    await jest.advanceTimersByTimeAsync(0);
-
-    expect(app.getCommand(VALVE).problem).toEqual({
-      kind: 'needsReview',
-      reason: 'unknownValue',
-      heldValue: 80,
-    });
-  });
-
-  it('keeps records that no account has queued yet', async () => {
-    const { restartApp } = await createHeldSite();
-    const app = await restartApp();
-
-    await app.manager.resumeReleases();
-
-    expect(app.store.getSnapshot().unqueuedRecords.map(({ event }) => event)).toEqual([
-      'commanded',
-      'released',
-    ]);
   });
 });

@@ -1,4 +1,4 @@
-import { type Permission, PermissionsAndroid, Platform } from 'react-native';
+import { Linking, type Permission, PermissionsAndroid, Platform } from 'react-native';
 import UdpSockets from 'react-native-udp';
 
 import type { DatagramListener, Udp, UdpSocket } from '../udp';
@@ -62,4 +62,4 @@ async function requestAccess(): Promise<boolean> {
   );
 }
 
-export const udp: Udp = { openSocket, requestAccess };
+export const udp: Udp = { openSocket, requestAccess, openSettings: () => Linking.openSettings() };

@@ -1,9 +1,9 @@
+import { createProject, signIn } from './support/accounts';
 import {
   expect,
   getField,
   getText,
-  PASSWORD,
-  pressButton,
+  PROJECT_NAME,
   seedScenario,
   test,
   waitUntilSynced,
@@ -12,16 +12,30 @@ import {
 test('acceptance 1: a lead starts from an empty account', async ({ openDevice }) => {
   const { lead } = await seedScenario('accounts');
   const page = await openDevice();
-  const [popup] = await Promise.all([page.waitForEvent('popup'), pressButton(page, 'Sign in')]);
-  await popup.getByLabel('Email').fill(lead.account.email);
-  await popup.getByLabel('Password').fill(PASSWORD);
-  await pressButton(popup, 'Sign in');
+  await signIn(page, lead);
   await expect(getText(page, 'No projects yet')).toBeVisible();
 
-  await pressButton(page, 'Create');
-  await getField(page, 'Project name').fill('Tower A');
-  await pressButton(page, 'Create project');
+  await createProject(page, 'Tower A');
 
   await expect(page.getByRole('heading', { name: 'Tower A' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Installed' })).toContainText('—');
+  await expect(page.getByRole('group', { name: 'Points checked' })).toContainText('—');
   await waitUntilSynced(page);
+});
+
+test('a technician with no project is told to ask their lead', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('accounts')).technician);
+
+  await expect(getText(page, 'Ask your lead to add you')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'New project' })).toBeHidden();
+});
+
+test('search finds a project by its site', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('empty')).lead);
+  await getField(page, 'Search projects').fill('airport');
+  await expect(getText(page, 'No matching projects')).toBeVisible();
+
+  await getField(page, 'Search projects').fill('harbor');
+
+  await expect(getText(page, PROJECT_NAME)).toBeVisible();
 });

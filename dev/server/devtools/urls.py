@@ -1,16 +1,20 @@
-"""The server's routes plus a seeding route. Only test instances use this module."""
+"""The server's routes plus routes that stage test data. Only test instances use this module."""
 
-from uuid import uuid4
+from uuid import UUID, uuid4
 
-from django.http import HttpRequest, JsonResponse
+from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.urls import path
 from django.views.decorators.csrf import csrf_exempt
-from django.views.decorators.http import require_POST
+from django.views.decorators.http import require_http_methods, require_POST
 
+from accounts.models import User
 from accounts.serializers import SessionSerializer
 from accounts.services import create_session
 from config.urls import urlpatterns as server_urlpatterns
 from devtools.demo import create_scenario
+from projects.changes import open_system_change
+from projects.models import ProjectMember, Role
+from projects.services import remove_member, set_member_role
 
 
 @csrf_exempt
@@ -21,4 +25,19 @@ def seed_scenario(request: HttpRequest, scenario: str) -> JsonResponse:
     return JsonResponse({"projectId": project and project.id, **sessions})
 
 
-urlpatterns = [path("dev/seed/<scenario>", seed_scenario), *server_urlpatterns]
+@csrf_exempt
+@require_http_methods(["PUT", "DELETE"])
+def change_membership(request: HttpRequest, project_id: UUID, user_id: UUID) -> HttpResponse:
+    with open_system_change(project_id=project_id) as change:
+        if request.method == "PUT":
+            set_member_role(change, user=User.objects.get(id=user_id), role=Role.TECHNICIAN)
+        else:
+            remove_member(change, member=ProjectMember.objects.get(project=project_id, user=user_id))
+    return HttpResponse(status=204)
+
+
+urlpatterns = [
+    path("dev/seed/<scenario>", seed_scenario),
+    path("dev/members/<uuid:project_id>/<uuid:user_id>", change_membership),
+    *server_urlpatterns,
+]

@@ -6,6 +6,7 @@ import { createPreviewUdp, keepAwake } from './standIns/bacnet';
 import { fileStore } from './standIns/fileStore';
 import { PdfView } from './standIns/PdfView';
 import { photoPicker } from './standIns/photoPicker';
+import { scanner } from './standIns/scanner';
 import { signInBrowser } from './standIns/signInBrowser';
 import { sqliteDriver } from './standIns/sqliteDriver';
 import { keychain, keyValueStore } from './standIns/storage';
@@ -32,6 +33,7 @@ export function createPreviewServices(serverUrl: string): Services {
     notifications,
     PdfView,
     photoPicker,
+    scanner,
     serverUrl,
     share,
     signInBrowser,

@@ -13,6 +13,7 @@ import { createNetworkMonitor } from '@/shared/platform/native/networkMonitor';
 import { createNotifications } from '@/shared/platform/native/notifications';
 import { PdfView } from '@/shared/platform/native/PdfView';
 import { photoPicker } from '@/shared/platform/native/photoPicker';
+import { scanner } from '@/shared/platform/native/scanner';
 import { signInBrowser } from '@/shared/platform/native/signInBrowser';
 import { share } from '@/shared/platform/native/share';
 import { sqliteDriver } from '@/shared/platform/native/sqliteDriver';
@@ -37,6 +38,7 @@ export function createNativeServices(): Services {
     notifications: createNotifications(Platform.OS),
     PdfView,
     photoPicker,
+    scanner,
     serverUrl,
     signInBrowser,
     share,

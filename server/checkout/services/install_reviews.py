@@ -38,33 +38,35 @@ def record_install_review(
     controller = change.get_record(Controller, controller_id)
     if base_operation_id != controller.status_operation_id:
         return _describe_conflict(controller)
-    status = rules.get_next_install_status(status=controller.install_status, action=action)
+    review = InstallReview(
+        id=operation_id,
+        project=change.project,
+        controller=controller,
+        action=action,
+        comment=comment,
+        items=_freeze_complete_checklist(controller) if action == InstallAction.SUBMIT else None,
+        author=change.user,
+        created_at=created_at,
+    )
+    apply_review(controller, review)
+    change.save(review)
+    change.save(controller)
+    return None
+
+
+def apply_review(controller: Controller, review: InstallReview) -> None:
+    """Set the status fields of `controller`, without saving it."""
+    status = rules.get_next_install_status(status=controller.install_status, action=review.action)
     if status is None:
         status_label = controller.get_install_status_display().lower()
         raise ValidationError(
-            f"{controller.name} is {status_label}, so it can't be {InstallAction(action).label.lower()}."
+            f"{controller.name} is {status_label}, so it can't be {review.get_action_display().lower()}."
         )
-
-    is_submission = action == InstallAction.SUBMIT
-    change.save(
-        InstallReview(
-            id=operation_id,
-            project=change.project,
-            controller=controller,
-            action=action,
-            comment=comment,
-            items=_freeze_complete_checklist(controller) if is_submission else None,
-            author=change.user,
-            created_at=created_at,
-        )
-    )
     controller.install_status = status
-    controller.status_operation_id = operation_id
-    controller.is_returned = rules.is_returning_action(action)
-    if action != InstallAction.APPROVE:
-        controller.submission_id = operation_id if is_submission else None
-    change.save(controller)
-    return None
+    controller.status_operation_id = review.id
+    controller.is_returned = rules.is_returning_action(review.action)
+    if review.action != InstallAction.APPROVE:
+        controller.submission_id = review.id if review.action == InstallAction.SUBMIT else None
 
 
 def _freeze_complete_checklist(controller: Controller) -> list[dict[str, Any]]:

@@ -3,7 +3,13 @@ import type { ComponentType } from 'react';
 import { LiveControllerScreen } from '@/features/bacnet/screens/LiveControllerScreen';
 import { AssistantScreen } from '@/features/assistant/screens/AssistantScreen';
 import { ImportConfigurationScreen } from '@/features/configuration/screens/ImportConfigurationScreen';
+import { GuidedInstallScreen } from '@/features/checklists/screens/GuidedInstallScreen';
+import { TemplatesScreen } from '@/features/checklists/screens/TemplatesScreen';
+import { ControllerDetailScreen } from '@/features/controllers/screens/ControllerDetailScreen';
+import { ControllerPointsScreen } from '@/features/controllers/screens/ControllerPointsScreen';
 import { ControllersScreen } from '@/features/controllers/screens/ControllersScreen';
+import { InstallReviewScreen } from '@/features/controllers/screens/InstallReviewScreen';
+import { ScanLabelScreen } from '@/features/controllers/screens/ScanLabelScreen';
 import { DashboardScreen } from '@/features/dashboard/screens/DashboardScreen';
 import { DocumentsScreen } from '@/features/documents/screens/DocumentsScreen';
 import { DocumentViewerScreen } from '@/features/documents/screens/DocumentViewerScreen';
@@ -23,6 +29,12 @@ export const PROJECT_SCREENS: {
   Documents: DocumentsScreen,
   DocumentViewer: DocumentViewerScreen,
   ImportConfiguration: ImportConfigurationScreen,
+  ChecklistTemplates: TemplatesScreen,
+  ControllerDetail: ControllerDetailScreen,
+  ControllerPoints: ControllerPointsScreen,
+  GuidedInstall: GuidedInstallScreen,
+  InstallReview: InstallReviewScreen,
+  ScanLabel: ScanLabelScreen,
   Overview: DashboardScreen,
   PointCheckout: PointCheckoutScreen,
   ProjectSettings: ProjectSettingsScreen,

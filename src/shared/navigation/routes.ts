@@ -12,6 +12,12 @@ export type ProjectStackParams = {
   Documents: undefined;
   DocumentViewer: { documentId: string; page: number };
   ImportConfiguration: undefined;
+  ChecklistTemplates: { templateId: string } | undefined;
+  ControllerDetail: { controllerId: string };
+  ControllerPoints: { controllerId: string };
+  GuidedInstall: { controllerId: string };
+  InstallReview: undefined;
+  ScanLabel: undefined;
   Overview: undefined;
   PointCheckout: { controllerId: string; pointId?: string };
   ProjectSettings: undefined;

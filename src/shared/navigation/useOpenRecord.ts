@@ -10,7 +10,7 @@ function getDestination(link: RecordLink): ProjectDestination {
         params: { controllerId: link.controllerId, pointId: link.pointId },
       };
     case 'controller':
-      return { screen: 'Controllers' };
+      return { screen: 'ControllerDetail', params: { controllerId: link.controllerId } };
     case 'punchItem':
       return { screen: 'PunchItem', params: { punchItemId: link.punchItemId } };
   }

@@ -8,6 +8,7 @@ import type { FilePicker, Share } from './fileSharing';
 import type { KeepAwake } from './keepAwake';
 import type { PdfViewProps } from './pdf';
 import type { PhotoPicker } from './photoPicker';
+import type { Scanner } from './scanner';
 import type { SignInBrowser } from './signIn';
 import type { SqliteDriver } from './sqlite';
 import type { Keychain, KeyValueStore } from './storage';
@@ -35,6 +36,7 @@ export interface Services {
   notifications: Notifications;
   PdfView: ComponentType<PdfViewProps>;
   photoPicker: PhotoPicker;
+  scanner: Scanner;
   /** The server's origin, without a trailing slash. */
   serverUrl: string;
   share: Share;

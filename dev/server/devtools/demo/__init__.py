@@ -4,6 +4,7 @@ from django.db import transaction
 
 from devtools.demo.building import add_building, add_small_building
 from devtools.demo.documents import add_documents, add_unindexable_documents
+from devtools.demo.installs import add_installs, add_small_installs
 from devtools.demo.photos import add_punch_photos
 from devtools.demo.punch import add_punch_items
 from devtools.demo.team import Team, create_team, create_team_project
@@ -16,8 +17,10 @@ SCENARIO_STEPS: dict[str, list[Callable[[Project, Team], None]]] = {
     "small": [add_small_building],
     "documents": [add_small_building, add_documents],
     "unindexable-documents": [add_unindexable_documents],
+    "installs": [add_small_building, add_small_installs],
     "demo": [
         add_building,
+        add_installs,
         add_verdicts,
         add_punch_photos,
         add_documents,

@@ -1,5 +1,6 @@
 /** Answer rules that the server also runs. `contract/` holds the shared cases. */
 import type { ChecklistResponse, SubmittedItem } from '@/shared/database/schema/checklists';
+import { UserFacingError } from '@/shared/domain/UserFacingError';
 
 export const CHECKED_VALUE = 'true';
 export const MAX_ANSWER_LENGTH = 2000;
@@ -19,6 +20,18 @@ export interface AnsweredItem {
 export function parseNumber(text: string | null | undefined): number | null {
   const trimmedText = (text ?? '').trim();
   return NUMBER_PATTERN.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : null;
+}
+
+/** Returns the value to store for entered `text`: null if blank, and a number with a decimal point. */
+export function normalizeValue(type: ItemType, text: string): string | null {
+  const value = text.trim();
+  if (value === '' || type !== 'number') {
+    return value || null;
+  }
+  if (parseNumber(value) === null) {
+    throw new UserFacingError('Enter a number, such as 24 or 24.5.');
+  }
+  return value.replace(',', '.');
 }
 
 export function isAnswered({ item, response, photoCount }: AnsweredItem): boolean {
@@ -77,4 +90,12 @@ export function formatLimits({
     return `at least ${minValue}${suffix}`;
   }
   return maxValue === null ? null : `at most ${maxValue}${suffix}`;
+}
+
+export function describeProblem(
+  entry: AnsweredItem & { item: Pick<SubmittedItem, 'unit'> },
+): string {
+  return entry.item.type === 'number'
+    ? `Measured ${formatAnswer(entry)}; expected ${formatLimits(entry.item)}.`
+    : 'Marked as a problem during installation.';
 }

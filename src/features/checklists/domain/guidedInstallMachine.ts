@@ -12,7 +12,7 @@ type GuidedInstallEvent =
   | { type: 'select'; itemId: string | null }
   | { type: 'itemsChanged'; itemIds: readonly string[] }
   | { type: 'locked' }
-  | { type: 'unlocked'; itemId: string | null };
+  | { type: 'unlocked' };
 
 function getStepIndex({ itemIds, itemId }: GuidedInstallContext): number {
   return itemId === null ? itemIds.length : itemIds.indexOf(itemId);
@@ -72,10 +72,6 @@ export const guidedInstallMachine = setup({
         },
       },
     },
-    submitted: {
-      on: {
-        unlocked: { target: 'editing', actions: assign(({ event }) => ({ itemId: event.itemId })) },
-      },
-    },
+    submitted: { on: { unlocked: 'editing' } },
   },
 });

@@ -1,33 +1,145 @@
-import { FlashList } from '@shopify/flash-list';
-import { Pressable } from 'react-native';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Cpu from 'lucide-react-native/icons/cpu';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { View } from 'react-native';
 
 import { ProjectScreen } from '@/features/projects';
-import type { ProjectScreenProps } from '@/shared/navigation/routes';
-import { Badge, QueryBoundary, Text } from '@/shared/ui';
+import { useProjectNavigation } from '@/shared/navigation/routes';
+import { Button, IconButton, MenuRow, QueryBoundary, Sheet, StateMessage } from '@/shared/ui';
 
-import { getInstallStatusBadge } from '../components/installStatusBadges';
-import { useControllerProgress } from '../hooks/useControllerProgress';
+import { ControllerDetail } from '../components/ControllerDetail';
+import { ControllerFilterBar } from '../components/ControllerFilterBar';
+import { ControllerList } from '../components/ControllerList';
+import { ControllerSheet } from '../components/ControllerSheet';
+import { AssignSheet, TemplateSheet } from '../components/PlanningSheets';
+import { ScanLabelButton } from '../components/ScanLabelButton';
+import { NO_FILTERS } from '../domain/controllerFilters';
+import { useControllersScreen, type ControllersModel } from '../hooks/useControllersScreen';
 
-export function ControllersScreen({ navigation }: ProjectScreenProps<'Controllers'>) {
+export function ControllersScreen() {
+  const model = useControllersScreen();
+  const navigation = useProjectNavigation();
+  const { can, sheet, setSheet } = model;
+  const closeSheet = () => setSheet(null);
+  const planningProps = {
+    controllers: model.selection.selectedItems,
+    onSaved: () => model.setSelecting(false),
+    onClose: closeSheet,
+  };
+
+  const actions = [
+    {
+      isAllowed: can('reviewInstall'),
+      label: model.submittedCount > 0 ? `Review (${model.submittedCount})` : 'Review',
+      icon: ClipboardCheck,
+      perform: () => navigation.navigate('InstallReview'),
+    },
+    {
+      isAllowed: can('editTemplates'),
+      label: 'Templates',
+      icon: ClipboardList,
+      perform: () => navigation.navigate('ChecklistTemplates'),
+    },
+    {
+      isAllowed: can('editConfiguration'),
+      label: 'Add controller',
+      icon: Plus,
+      perform: () => setSheet('add'),
+    },
+  ].filter(action => action.isAllowed);
+
   return (
-    <ProjectScreen title="Controllers">
-      <QueryBoundary query={useControllerProgress()}>
-        {controllers => (
-          <FlashList
-            data={controllers}
-            renderItem={({ item }) => (
-              <Pressable
-                role="button"
-                className="min-h-14 flex-row items-center justify-between"
-                onPress={() => navigation.navigate('PointCheckout', { controllerId: item.id })}
-              >
-                <Text variant="strong">{item.name}</Text>
-                <Badge {...getInstallStatusBadge(item)} />
-              </Pressable>
-            )}
+    <ProjectScreen
+      title="Controllers"
+      actions={
+        <>
+          {model.hasTwoPanes &&
+            actions.map(({ label, icon, perform }) => (
+              <Button key={label} label={label} icon={icon} variant="secondary" onPress={perform} />
+            ))}
+          <ScanLabelButton />
+          {!model.hasTwoPanes && actions.length > 0 && (
+            <IconButton label="More actions" icon={Ellipsis} onPress={() => setSheet('menu')} />
+          )}
+        </>
+      }
+    >
+      <QueryBoundary query={model.query}>{() => <ControllersBody model={model} />}</QueryBoundary>
+      {sheet === 'menu' && (
+        <Sheet title="Controllers" onClose={closeSheet}>
+          <View>
+            {actions.map(({ label, icon, perform }) => (
+              <MenuRow
+                key={label}
+                label={label}
+                icon={icon}
+                onPress={() => {
+                  closeSheet();
+                  perform();
+                }}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+      {sheet === 'add' && (
+        <ControllerSheet controller={null} onSaved={model.openController} onClose={closeSheet} />
+      )}
+      {sheet === 'assign' && <AssignSheet {...planningProps} />}
+      {sheet === 'template' && <TemplateSheet {...planningProps} />}
+    </ProjectScreen>
+  );
+}
+
+function ControllersBody({ model }: { model: ControllersModel }) {
+  const { can } = model;
+  if (model.controllers.length === 0) {
+    return (
+      <StateMessage
+        icon={Cpu}
+        title="No controllers yet"
+        message={
+          can('importConfiguration')
+            ? 'Import them from your engineering tool to start checkout.'
+            : 'They appear here once the team has imported them.'
+        }
+      >
+        {can('editConfiguration') && (
+          <Button
+            label="Add by hand"
+            icon={Plus}
+            variant="secondary"
+            onPress={() => model.setSheet('add')}
           />
         )}
-      </QueryBoundary>
-    </ProjectScreen>
+      </StateMessage>
+    );
+  }
+  return (
+    <>
+      <ControllerFilterBar model={model} />
+      {model.visibleControllers.length === 0 && model.openedId === null ? (
+        <StateMessage
+          icon={SearchX}
+          tone="neutral"
+          title="No controllers match"
+          message="Check the name or code, or clear the filters."
+        >
+          <Button
+            label="Clear filters"
+            variant="secondary"
+            onPress={() => model.changeFilters(NO_FILTERS)}
+          />
+        </StateMessage>
+      ) : (
+        <View className="flex-1 flex-row gap-4">
+          <ControllerList model={model} />
+          {model.openedId !== null && <ControllerDetail controllerId={model.openedId} isPane />}
+        </View>
+      )}
+    </>
   );
 }

@@ -1,4 +1,6 @@
 import FileUp from 'lucide-react-native/icons/file-up';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Users from 'lucide-react-native/icons/users';
@@ -14,6 +16,18 @@ export function ProjectMenu({ onClose }: { onClose: () => void }) {
   const rootNavigation = useRootNavigation();
 
   const rows: (MenuRowProps | false)[] = [
+    can('reviewInstall') && {
+      icon: ClipboardCheck,
+      label: 'Review installs',
+      description: 'Approve or return submitted controllers',
+      onPress: () => navigation.navigate('InstallReview'),
+    },
+    can('editTemplates') && {
+      icon: ClipboardList,
+      label: 'Checklist templates',
+      description: 'What technicians check on each controller',
+      onPress: () => navigation.navigate('ChecklistTemplates'),
+    },
     {
       icon: FileUp,
       label: can('importConfiguration') ? 'Import and export' : 'Export',

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { HeldCommandsCard } from '@/features/bacnet';
+import { ScanLabelButton, YourWorkCard } from '@/features/controllers';
 import { ProjectScreen } from '@/features/projects';
 import { useRootNavigation, type ProjectScreenProps } from '@/shared/navigation/routes';
 import { IconButton, QueryBoundary, useIsWide } from '@/shared/ui';
@@ -20,7 +21,7 @@ export function DashboardScreen({ navigation }: ProjectScreenProps<'Overview'>) 
   const hasTwoPanes = useIsWide('twoPanes');
   const gapClass = useIsWide() ? 'gap-4' : 'gap-3';
   const openController = useCallback(
-    (controllerId: string) => navigation.navigate('PointCheckout', { controllerId }),
+    (controllerId: string) => navigation.navigate('ControllerDetail', { controllerId }),
     [navigation],
   );
 
@@ -31,7 +32,10 @@ export function DashboardScreen({ navigation }: ProjectScreenProps<'Overview'>) 
       backLabel="Back to projects"
       onBack={() => rootNavigation.popTo('Projects')}
       actions={
-        <IconButton label="Project menu" icon={Ellipsis} onPress={() => setIsMenuOpen(true)} />
+        <>
+          <ScanLabelButton />
+          <IconButton label="Project menu" icon={Ellipsis} onPress={() => setIsMenuOpen(true)} />
+        </>
       }
     >
       <QueryBoundary query={controllersQuery}>
@@ -55,6 +59,7 @@ export function DashboardScreen({ navigation }: ProjectScreenProps<'Overview'>) 
                   isFilling={hasTwoPanes}
                   onOpen={openController}
                 />
+                <YourWorkCard isFilling={hasTwoPanes} />
               </View>
             )}
           </ScrollView>

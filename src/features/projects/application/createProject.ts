@@ -3,6 +3,7 @@ import { v4 as uuidV4 } from 'uuid';
 import type { Account } from '@/features/auth';
 import { commitOperations, createRecord } from '@/features/sync';
 import type { Database } from '@/shared/database/Database';
+import { buildDefaultTemplateRows } from '@/shared/domain/defaultTemplates';
 import { deriveMemberId } from '@/shared/domain/recordIds';
 
 import type { ProjectFormValues } from '../domain/projectForm';
@@ -14,6 +15,7 @@ export async function createProject(
   values: ProjectFormValues,
 ): Promise<string> {
   const projectId = uuidV4();
+  const { templates, items } = buildDefaultTemplateRows(projectId);
   await commitOperations(database, [
     {
       kind: 'projects.create',
@@ -31,6 +33,8 @@ export async function createProject(
           displayName: account.displayName,
           email: account.email,
         }),
+        ...templates.map(template => createRecord('checklistTemplates', template)),
+        ...items.map(item => createRecord('checklistItemTemplates', item)),
       ],
     },
   ]);

@@ -1,0 +1,107 @@
+import type { Page } from '@playwright/test';
+
+import { getChecklistItem, openController, openControllers, scanCode } from './support/controllers';
+import {
+  getField,
+  openProject,
+  openTab,
+  pressButton,
+  seedScenario,
+  takeScreenshot,
+  test,
+} from './support/fixtures';
+
+function isPhone(): boolean {
+  return test.info().project.name.includes('phone');
+}
+
+async function pressHeaderAction(page: Page, name: string | RegExp) {
+  if (isPhone()) {
+    await pressButton(page, 'More actions');
+  }
+  await pressButton(page, name);
+}
+
+test('install checkout as a technician', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('demo')).technician);
+  await openProject(page);
+  await takeScreenshot(page, 'install-your-work');
+  await openTab(page, 'Controllers');
+  await takeScreenshot(page, 'controllers');
+  await getField(page, 'Name, device instance or label').fill('chiller');
+  await takeScreenshot(page, 'controllers-no-match');
+  await getField(page, 'Name, device instance or label').fill('VAV-3-1');
+  await openController(page, 'VAV-3-13');
+  await takeScreenshot(page, 'controller-returned');
+  if (isPhone()) {
+    await pressButton(page, 'Back');
+  }
+  await openController(page, 'VAV-3-12');
+  await getChecklistItem(page, 'Enclosure and transformer grounded')
+    .getByRole('button', { name: 'Mark as a problem' })
+    .click();
+  await pressButton(page, 'Submit');
+  await takeScreenshot(page, 'controller-blocked');
+  await page.getByRole('heading', { name: 'History' }).scrollIntoViewIfNeeded();
+  await takeScreenshot(page, 'controller-records');
+  await pressButton(page, 'Resume guide');
+  await getField(page, 'What do you read?').fill('24,1');
+  await takeScreenshot(page, 'guide-number');
+  await pressButton(page, 'Next');
+  await takeScreenshot(page, 'guide-check');
+  for (const name of ['Done', 'Done', 'Done', 'Next', 'Next']) {
+    await page.waitForTimeout(300);
+    await pressButton(page, name);
+  }
+  await pressButton(page, 'Submit');
+  await takeScreenshot(page, 'guide-review');
+});
+
+test('install checkout as a lead', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('demo')).lead);
+  await openControllers(page);
+  await pressButton(page, 'Select');
+  await page.getByRole('checkbox', { name: /^AHU-5/ }).click();
+  await page.getByRole('checkbox', { name: /^AHU-4/ }).click();
+  await takeScreenshot(page, 'controllers-select');
+  await pressButton(page, 'Assign 2');
+  await takeScreenshot(page, 'controllers-assign');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Cancel');
+  await pressHeaderAction(page, 'Add controller');
+  await pressButton(page, 'Save controller');
+  await takeScreenshot(page, 'controller-form');
+  await pressButton(page, 'Close');
+
+  await pressHeaderAction(page, /^Review \(/);
+  await page.getByRole('checkbox', { name: 'Select all' }).click();
+  await takeScreenshot(page, 'review');
+  await pressButton(page, 'Back');
+
+  await pressHeaderAction(page, 'Templates');
+  await pressButton(page, 'VAV box');
+  await takeScreenshot(page, 'template');
+  await pressButton(page, 'Supply voltage');
+  await takeScreenshot(page, 'template-item');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  if (isPhone()) {
+    await pressButton(page, 'Back');
+  }
+
+  await pressButton(page, 'Scan label');
+  await page.getByText('Point the camera').waitFor();
+  await scanCode(page, 'MT-9999');
+  await takeScreenshot(page, 'scan-no-match');
+  await pressButton(page, 'Back');
+  await page.evaluate(() => localStorage.setItem('camera', 'denied'));
+  await pressButton(page, 'Scan label');
+  await takeScreenshot(page, 'scan-denied');
+  await getField(page, 'Device instance or label code').fill('1001');
+  await pressButton(page, 'Open');
+  await takeScreenshot(page, 'controller-approved');
+  await pressButton(page, 'Edit points');
+  await takeScreenshot(page, 'controller-points');
+  await pressButton(page, 'Edit SA-T');
+  await takeScreenshot(page, 'point-form');
+});

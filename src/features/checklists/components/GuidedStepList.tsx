@@ -1,0 +1,147 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { formatCount, joinDetails } from '@/shared/domain/text';
+import { Badge, Button, Card, ErrorBanner, Icon, mergeClasses, Text, useIsWide } from '@/shared/ui';
+
+import { formatAnswer } from '../domain/answers';
+import type { GuidedInstall } from '../hooks/useGuidedInstall';
+import { ChecklistProgressBar, EntryStatusIcon } from './EntryStatus';
+import { PreviousStepButton } from './GuidedStep';
+
+interface StepRowProps {
+  label: string;
+  caption?: string;
+  icon: ReactNode;
+  isCurrent?: boolean;
+  isHighlighted?: boolean;
+  onPress: () => void;
+}
+
+function StepRow({
+  label,
+  caption,
+  icon,
+  isCurrent = false,
+  isHighlighted = false,
+  onPress,
+}: StepRowProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinDetails(label, caption)}
+      onPress={onPress}
+      className={mergeClasses(
+        'min-h-12 flex-row items-center gap-3 rounded-xl px-3 py-1.5 active:opacity-70',
+        isCurrent && 'bg-accent',
+        isHighlighted && 'bg-destructive-muted',
+      )}
+    >
+      {icon}
+      <View className="flex-1">
+        <Text className="font-medium text-[15px]">{label}</Text>
+        {!!caption && (
+          <Text
+            variant="caption"
+            tone={isHighlighted ? 'destructive' : undefined}
+            numberOfLines={2}
+          >
+            {caption}
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+/** The pane beside the current step on a tablet. */
+export function GuidedStepList({ guide }: { guide: GuidedInstall }) {
+  const { answeredCount, itemCount, failingCount } = guide.summary;
+  return (
+    <Card className="w-[380px] overflow-hidden p-0">
+      <View className="gap-2 px-5 pb-2 pt-4">
+        <View className="min-h-7 flex-row items-center justify-between">
+          <Text variant="strong">
+            {answeredCount} of {itemCount} answered
+          </Text>
+          {failingCount > 0 && (
+            <Badge label={formatCount(failingCount, 'problem')} tone="warning" />
+          )}
+        </View>
+        <ChecklistProgressBar summary={guide.summary} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-2">
+        {guide.entries.map(entry => (
+          <StepRow
+            key={entry.item.id}
+            label={entry.item.label}
+            icon={
+              <EntryStatusIcon entry={entry} isHighlighted={guide.editor.isHighlighted(entry)} />
+            }
+            isCurrent={entry === guide.entry}
+            onPress={() => guide.selectStep(entry.item.id)}
+          />
+        ))}
+        <StepRow
+          label="Review and submit"
+          icon={<Icon icon={ClipboardCheck} color="primary" size={24} />}
+          isCurrent={guide.entry === null}
+          onPress={() => guide.selectStep(null)}
+        />
+      </ScrollView>
+    </Card>
+  );
+}
+
+/** The last step. Items that still need attention come first. */
+export function GuidedReview({ guide }: { guide: GuidedInstall }) {
+  const { editor, summary } = guide;
+  const isWide = useIsWide();
+  const entries = [...guide.entries].sort(
+    (first, second) => Number(editor.isHighlighted(second)) - Number(editor.isHighlighted(first)),
+  );
+  return (
+    <>
+      <ScrollView contentContainerClassName="gap-1 px-2 py-5">
+        <View className="gap-1 px-3 pb-2">
+          <Text variant="overline">Last step</Text>
+          <Text variant="title">Review and submit</Text>
+          <Text tone="muted">
+            {summary.missingCount > 0
+              ? `${formatCount(summary.missingCount, 'required item')} left. Tap an item to answer it.`
+              : 'Answers are locked once you submit. Tap an item to change it.'}
+          </Text>
+        </View>
+        {entries.map(entry => (
+          <StepRow
+            key={entry.item.id}
+            label={entry.item.label}
+            caption={joinDetails(
+              formatAnswer(entry) ||
+                (entry.item.isRequired ? 'Required' : 'Optional, not answered'),
+              entry.response?.note,
+            )}
+            icon={<EntryStatusIcon entry={entry} isHighlighted={editor.isHighlighted(entry)} />}
+            isHighlighted={editor.isHighlighted(entry)}
+            onPress={() => guide.selectStep(entry.item.id)}
+          />
+        ))}
+      </ScrollView>
+      <ErrorBanner
+        message={editor.submit.errorMessage}
+        className={isWide ? 'mx-5 mt-2' : 'mx-3 mt-2'}
+      />
+      <View className={isWide ? 'flex-row gap-3 p-5' : 'flex-row gap-2 p-3'}>
+        <PreviousStepButton guide={guide} />
+        <Button
+          label="Submit"
+          size="large"
+          className="flex-1"
+          isLoading={editor.submit.isPending}
+          onPress={editor.submit.run}
+        />
+      </View>
+    </>
+  );
+}

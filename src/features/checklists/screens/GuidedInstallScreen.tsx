@@ -1,0 +1,115 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClipboardX from 'lucide-react-native/icons/clipboard-x';
+import Lock from 'lucide-react-native/icons/lock';
+import { View } from 'react-native';
+
+import { ProjectScreen } from '@/features/projects';
+import { joinDetails } from '@/shared/domain/text';
+import { useProjectNavigation, type ProjectScreenProps } from '@/shared/navigation/routes';
+import { Button, Card, QueryBoundary, StateMessage, useIsWide } from '@/shared/ui';
+
+import { ChecklistProgressBar } from '../components/EntryStatus';
+import { GuidedStep } from '../components/GuidedStep';
+import { GuidedReview, GuidedStepList } from '../components/GuidedStepList';
+import { ReturnedBanner } from '../components/ReturnedBanner';
+import { useControllerChecklist } from '../hooks/queries';
+import { useGuidedInstall } from '../hooks/useGuidedInstall';
+import type { ControllerChecklist } from '../infrastructure/checklistRepository';
+
+export function GuidedInstallScreen({ route, navigation }: ProjectScreenProps<'GuidedInstall'>) {
+  const query = useControllerChecklist(route.params.controllerId);
+  const controller = query.data?.controller;
+  return (
+    <ProjectScreen
+      title={joinDetails(controller?.name, 'Installation')}
+      subtitle={
+        controller && joinDetails(`Device ${controller.deviceInstance}`, controller.location)
+      }
+      onBack={navigation.goBack}
+    >
+      <QueryBoundary query={query}>
+        {checklist =>
+          checklist?.entries.some(entry => !entry.item.isRetired) ? (
+            <Guide key={checklist.controller.id} checklist={checklist} />
+          ) : (
+            <StateMessage
+              icon={ClipboardX}
+              title="No checklist"
+              message="Ask your lead to give this controller a checklist template."
+            >
+              <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
+            </StateMessage>
+          )
+        }
+      </QueryBoundary>
+    </ProjectScreen>
+  );
+}
+
+function Guide({ checklist }: { checklist: ControllerChecklist }) {
+  const { controller } = checklist;
+  const guide = useGuidedInstall(checklist);
+  const navigation = useProjectNavigation();
+  const hasTwoPanes = useIsWide('twoPanes');
+  const { nextController } = guide;
+
+  if (guide.isSubmitted) {
+    return (
+      <StateMessage
+        icon={CircleCheck}
+        tone="success"
+        title={`${controller.name} ${controller.installStatus === 'approved' ? 'approved' : 'submitted'}`}
+        message={
+          nextController
+            ? `Up next: ${joinDetails(nextController.name, nextController.location)}`
+            : 'You have no other controllers to install.'
+        }
+      >
+        <Button
+          label="Done"
+          variant={nextController ? 'secondary' : 'primary'}
+          size="large"
+          className="min-w-32"
+          onPress={navigation.goBack}
+        />
+        {nextController && (
+          <Button
+            label={`Start ${nextController.name}`}
+            icon={ArrowRight}
+            size="large"
+            onPress={() => navigation.setParams({ controllerId: nextController.id })}
+          />
+        )}
+      </StateMessage>
+    );
+  }
+  if (!guide.editor.isEditable) {
+    return (
+      <StateMessage
+        icon={Lock}
+        tone="neutral"
+        title="This checklist is read-only"
+        message="You can see its answers on the controller."
+      >
+        <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
+      </StateMessage>
+    );
+  }
+  return (
+    <>
+      <ReturnedBanner controller={controller} />
+      {!hasTwoPanes && <ChecklistProgressBar summary={guide.summary} />}
+      <View className="flex-1 flex-row gap-4">
+        {hasTwoPanes && <GuidedStepList guide={guide} />}
+        <Card className="flex-1 overflow-hidden p-0">
+          {guide.entry ? (
+            <GuidedStep key={guide.entry.item.id} guide={guide} entry={guide.entry} />
+          ) : (
+            <GuidedReview guide={guide} />
+          )}
+        </Card>
+      </View>
+    </>
+  );
+}

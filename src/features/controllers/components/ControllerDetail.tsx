@@ -1,0 +1,220 @@
+import Check from 'lucide-react-native/icons/check';
+import Cpu from 'lucide-react-native/icons/cpu';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Send from 'lucide-react-native/icons/send';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { ScrollView, View } from 'react-native';
+
+import {
+  ChecklistRow,
+  isChecklistLocked,
+  ReturnedBanner,
+  useControllerChecklist,
+  type ControllerChecklist,
+} from '@/features/checklists';
+import { ControllerPunchItems } from '@/features/punch';
+import { useProjectNavigation } from '@/shared/navigation/routes';
+import {
+  Badge,
+  Button,
+  Card,
+  ErrorBanner,
+  QueryBoundary,
+  StateMessage,
+  Text,
+  useIsWide,
+} from '@/shared/ui';
+
+import { useControllerDetail, type ControllerDetailModel } from '../hooks/useControllerDetail';
+import { HistoryCard, NotesCard } from './ControllerRecordCards';
+import { ControllerSheet } from './ControllerSheet';
+import { ControllerSummaryCard } from './ControllerSummaryCard';
+import { getInstallStatusBadge } from './installStatusBadges';
+import { AssignSheet, TemplateSheet } from './PlanningSheets';
+import { ReturnSheet } from './ReturnSheet';
+
+interface ControllerDetailProps {
+  controllerId: string;
+  /** A pane shows the controller's name and status itself; a screen has them in its header. */
+  isPane?: boolean;
+}
+
+export function ControllerDetail({ controllerId, isPane = false }: ControllerDetailProps) {
+  return (
+    <View className="flex-1 gap-3">
+      <QueryBoundary query={useControllerChecklist(controllerId)}>
+        {checklist =>
+          checklist ? (
+            <LoadedDetail key={controllerId} checklist={checklist} isPane={isPane} />
+          ) : (
+            <StateMessage
+              icon={Cpu}
+              tone="neutral"
+              title="Controller not found"
+              message="It was removed from the project, or hasn’t synced to this device yet."
+            />
+          )
+        }
+      </QueryBoundary>
+    </View>
+  );
+}
+
+function LoadedDetail({ checklist, isPane }: { checklist: ControllerChecklist; isPane: boolean }) {
+  const model = useControllerDetail(checklist);
+  const { controller, sheet, closeSheet } = model;
+  return (
+    <>
+      {isPane && (
+        <View className="flex-row items-center gap-3">
+          <Text variant="title" numberOfLines={1} className="shrink text-xl">
+            {controller.name}
+          </Text>
+          <Badge {...getInstallStatusBadge(controller)} />
+          <Text variant="caption" numberOfLines={1} className="flex-1 text-right">
+            {controller.equipmentType}
+          </Text>
+        </View>
+      )}
+      <ScrollView ref={model.scrollRef} keyboardShouldPersistTaps="handled" className="flex-1">
+        <View ref={model.contentRef} collapsable={false} className="gap-3">
+          <ReturnedBanner controller={controller} />
+          <ControllerSummaryCard model={model} />
+          <ChecklistCard model={model} />
+          <NotesCard model={model} />
+          <ControllerPunchItems controllerId={controller.id} />
+          <HistoryCard controllerId={controller.id} />
+        </View>
+      </ScrollView>
+      <ErrorBanner
+        message={
+          model.editor.isEditable ? model.editor.submit.errorMessage : model.approve.errorMessage
+        }
+      />
+      <InstallActions model={model} />
+
+      {sheet?.type === 'edit' && (
+        <ControllerSheet controller={sheet.controller} onClose={closeSheet} />
+      )}
+      {sheet?.type === 'assign' && (
+        <AssignSheet controllers={[sheet.controller]} onSaved={closeSheet} onClose={closeSheet} />
+      )}
+      {sheet?.type === 'template' && (
+        <TemplateSheet controllers={[sheet.controller]} onSaved={closeSheet} onClose={closeSheet} />
+      )}
+      {(sheet?.type === 'reject' || sheet?.type === 'reopen') && (
+        <ReturnSheet action={sheet.type} controller={sheet.controller} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
+
+function ChecklistCard({ model }: { model: ControllerDetailModel }) {
+  const { controller, template, entries, editor, can } = model;
+  const isLocked = isChecklistLocked(controller.installStatus);
+  return (
+    <Card className="overflow-hidden p-0">
+      <View className="min-h-[72px] flex-row items-center gap-3 px-5 py-3">
+        <View className="flex-1">
+          <Text variant="heading">Install checklist</Text>
+          <Text variant="caption">
+            {isLocked ? 'As submitted' : (template?.name ?? 'No template')}
+          </Text>
+        </View>
+        {isLocked && <Badge label="Locked" icon={Lock} />}
+        {!isLocked && can('editTemplates') && (
+          <Button
+            label="Change"
+            variant="plain"
+            className="-mr-3"
+            onPress={() => model.openSheet('template')}
+          />
+        )}
+      </View>
+      {entries.length === 0 && (
+        <Text tone="muted" className="px-5 pb-5">
+          {can('editTemplates')
+            ? 'Choose a template that has items.'
+            : 'Ask your lead to give this controller a checklist.'}
+        </Text>
+      )}
+      <View role="list">
+        {entries.map(entry => (
+          <ChecklistRow
+            key={entry.item.id}
+            ref={row => model.registerRow(entry.item.id, row)}
+            entry={entry}
+            editor={editor}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function InstallActions({ model }: { model: ControllerDetailModel }) {
+  const { controller, editor, summary, approve, can } = model;
+  const navigation = useProjectNavigation();
+  const isWide = useIsWide();
+
+  if (editor.isEditable && summary.itemCount > 0) {
+    const isReady = summary.missingCount === 0;
+    return (
+      <View className="flex-row gap-3">
+        <Button
+          label={controller.installStatus === 'not_started' ? 'Start guide' : 'Resume guide'}
+          icon={isWide ? Footprints : undefined}
+          variant={isReady ? 'secondary' : 'primary'}
+          size="large"
+          className="flex-1"
+          onPress={() => navigation.navigate('GuidedInstall', { controllerId: controller.id })}
+        />
+        <Button
+          label="Submit"
+          icon={Send}
+          variant={isReady ? 'primary' : 'secondary'}
+          size="large"
+          className="flex-1"
+          isLoading={editor.submit.isPending}
+          onPress={editor.submit.run}
+        />
+      </View>
+    );
+  }
+  if (controller.installStatus === 'submitted' && can('reviewInstall')) {
+    return (
+      <View className="flex-row gap-3">
+        <Button
+          label="Reject"
+          icon={Undo2}
+          variant="destructiveOutline"
+          size="large"
+          className="flex-1"
+          onPress={() => model.openSheet('reject')}
+        />
+        <Button
+          label="Approve"
+          icon={Check}
+          variant="success"
+          size="large"
+          className="flex-1"
+          isLoading={approve.isPending}
+          onPress={approve.run}
+        />
+      </View>
+    );
+  }
+  if (controller.installStatus === 'approved' && can('reopenInstall')) {
+    return (
+      <Button
+        label="Reopen"
+        icon={LockOpen}
+        variant="secondary"
+        onPress={() => model.openSheet('reopen')}
+      />
+    );
+  }
+  return null;
+}

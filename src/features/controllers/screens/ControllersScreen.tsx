@@ -2,6 +2,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Cpu from 'lucide-react-native/icons/cpu';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { View } from 'react-native';
@@ -96,6 +97,7 @@ export function ControllersScreen() {
 
 function ControllersBody({ model }: { model: ControllersModel }) {
   const { can } = model;
+  const navigation = useProjectNavigation();
   if (model.controllers.length === 0) {
     return (
       <StateMessage
@@ -107,6 +109,13 @@ function ControllersBody({ model }: { model: ControllersModel }) {
             : 'They appear here once the team has imported them.'
         }
       >
+        {can('importConfiguration') && (
+          <Button
+            label="Import"
+            icon={FileUp}
+            onPress={() => navigation.navigate('ImportConfiguration')}
+          />
+        )}
         {can('editConfiguration') && (
           <Button
             label="Add by hand"

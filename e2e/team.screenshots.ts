@@ -1,5 +1,6 @@
 import {
   getField,
+  getText,
   openProject,
   pressButton,
   seedScenario,
@@ -16,6 +17,7 @@ test('team: members, invitations and project settings', async ({ openDevice }) =
   await startInvitation(page, 'noor.haddad@example.com');
   await takeScreenshot(page, 'team-invite');
   await pressButton(page, 'Send invitation');
+  await getText(page, 'Sent').waitFor();
   await takeScreenshot(page, 'team');
   await pressButton(page, /^Elena Ruiz/);
   await takeScreenshot(page, 'team-member');

@@ -55,7 +55,7 @@ export async function openAccountRuntime(
     syncEngine,
     async runBackgroundWork() {
       await syncEngine.syncNow();
-      await photoUploader.uploadPendingPhotos();
+      await photoUploader.waitUntilIdle();
     },
     async close() {
       stopLiveUpdates();

@@ -29,11 +29,18 @@ export class PhotoUploader {
 
   constructor(private readonly options: PhotoUploaderOptions) {}
 
-  /** Call it after each completed sync. It never rejects: failures are stored with their file. */
+  /**
+   * Call it only after a completed sync: until then, a missing row does not mean a deleted photo.
+   * It never rejects; failures are stored with their file.
+   */
   uploadPendingPhotos(): Promise<void> {
     this.isRequested = true;
     this.currentRun ??= this.runRequestedUploads();
     return this.currentRun;
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    await this.currentRun;
   }
 
   /** Does not wait for a transfer in progress. Its result is dropped, and the resend is harmless. */

@@ -10,7 +10,7 @@ export const ROLE_LABELS: Record<Role, string> = {
 
 export const ROLE_DESCRIPTIONS: Record<Role, string> = {
   technician: 'Installs controllers, checks points and raises punch items.',
-  lead: 'Does field work too, and edits checklists, assigns work and approves it.',
+  lead: 'Does field work, edits checklists, assigns and approves.',
   manager: 'Plans, approves and closes punch items. Does no field work.',
 };
 

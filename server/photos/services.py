@@ -2,13 +2,14 @@ from datetime import datetime
 from typing import IO
 from uuid import UUID, uuid4
 
-from django.core.exceptions import PermissionDenied, ValidationError
+from django.core.exceptions import PermissionDenied
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 from django.db import transaction
 
 from accounts.models import User
-from checkout.models import ChecklistResponse, Controller, InstallStatus
+from checkout.models import ChecklistResponse, Controller
+from checkout.services.responses import require_unlocked_checklist
 from photos.images import normalize_image
 from photos.marks import Mark
 from photos.models import Photo, PhotoOwnerType
@@ -106,8 +107,4 @@ def _require_editable_owner(change: MemberChange, *, owner_type: str, owner_id: 
     if owner_type == PhotoOwnerType.CONTROLLER:
         change.get_record(Controller, owner_id)
         return
-    controller = change.get_record(ChecklistResponse, owner_id).controller
-    if controller.install_status in (InstallStatus.SUBMITTED, InstallStatus.APPROVED):
-        raise ValidationError(
-            f"{controller.name} is {controller.install_status}, so its checklist photos are locked."
-        )
+    require_unlocked_checklist(change.get_record(ChecklistResponse, owner_id).controller)

@@ -22,9 +22,9 @@ SCENARIO_STEPS: dict[str, list[Callable[[Project, Team], None]]] = {
         add_building,
         add_installs,
         add_verdicts,
-        add_punch_photos,
         add_documents,
         add_punch_items,
+        add_punch_photos,
     ],
 }
 

@@ -13,7 +13,8 @@ import { usePhotoStrip, type PhotoStripOptions } from '../hooks/usePhotoStrip';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { PhotoViewer } from './PhotoViewer';
 
-const TILE_SIZE = 88;
+// Four tiles fit a row on a 390 dp phone.
+const TILE_SIZE = 78;
 
 const UPLOAD_INDICATORS = {
   pending: { icon: CloudUpload, label: 'waiting to upload', className: 'bg-overlay/70' },
@@ -125,11 +126,15 @@ function AddTile({
       role="button"
       aria-label={label}
       onPress={onPress}
-      style={{ minWidth: TILE_SIZE, minHeight: TILE_SIZE }}
-      className="items-center justify-center gap-1.5 rounded-xl border border-dashed border-input bg-card px-1.5 active:opacity-70"
+      style={{ width: TILE_SIZE, minHeight: TILE_SIZE }}
+      className="items-center justify-center gap-1 rounded-xl border border-dashed border-input bg-card p-1 active:opacity-70"
     >
       <Icon icon={icon} color="primary" size={24} />
-      <Text tone="primary" className="font-semibold text-xs">
+      <Text
+        tone="primary"
+        maxFontSizeMultiplier={1.4}
+        className="text-center font-semibold text-xs"
+      >
         {label}
       </Text>
     </Pressable>

@@ -1,6 +1,3 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import {
   expect,
   getField,
@@ -12,15 +9,7 @@ import {
   test,
   waitUntilSynced,
 } from './support/fixtures';
-import { openMenuRow, startInvitation } from './support/team';
-
-function findInvitationUrl(email: string): string {
-  const mailDirectory = (process.env.EMAIL_URL ?? '').replace('filemail:///', '');
-  const messages = readdirSync(mailDirectory).map(name =>
-    readFileSync(path.join(mailDirectory, name), 'utf8'),
-  );
-  return messages.find(message => message.includes(email))?.match(/http\S+/)?.[0] ?? '';
-}
+import { findInvitationUrl, openMenuRow, startInvitation } from './support/team';
 
 test('team: an invited person joins from the mailed link', async ({ openDevice }) => {
   const { lead } = await seedScenario('empty');

@@ -60,16 +60,18 @@ export type ProjectDestination = NavigatorScreenParams<ProjectStackParams>;
 /** Returns a function that opens a project from any screen, optionally with a screen on top of its overview. */
 export function useOpenProject(): (projectId: string, destination?: ProjectDestination) => void {
   const navigation = useRootNavigation();
-  return (projectId, destination) =>
+  return (projectId, destination) => {
+    const routes: { name: keyof ProjectStackParams; params?: object }[] = [{ name: 'Overview' }];
+    if (destination?.screen && destination.screen !== 'Overview') {
+      routes.push({ name: destination.screen, params: destination.params });
+    }
+    // With `initial: false` in place of `state`, Back from the destination would leave the project.
     navigation.navigate(
       'Project',
       destination
-        ? {
-            projectId,
-            screen: 'OverviewTab',
-            params: { ...destination, initial: false } as ProjectDestination,
-          }
+        ? { projectId, screen: 'OverviewTab', params: { state: { routes } } }
         : { projectId },
       { pop: true },
     );
+  };
 }

@@ -43,7 +43,7 @@ function FileCard({ onChoose, className }: { onChoose: () => void; className?: s
           className="w-full max-w-xs"
           onPress={onChoose}
         />
-        <View className="max-w-lg flex-row flex-wrap justify-center gap-2">
+        <View className="flex-row flex-wrap justify-center gap-2">
           {FORMAT_NAMES.map(name => (
             <Badge key={name} label={name} />
           ))}
@@ -69,7 +69,7 @@ export function SourceStep({ viewModel, controllerCount, reusableProjects }: Sou
       )}
       <View className={hasTwoPanes ? 'w-96 gap-4' : 'gap-3'}>
         {viewModel.canImport && (
-          <Card className="grow gap-1">
+          <Card className="gap-1">
             <Text variant="heading">Reuse a project</Text>
             <Text variant="caption" className="pb-1">
               {reusableProjects.length > 0

@@ -86,18 +86,25 @@ export async function planImport(
   const points = options.isPhysicalOnly
     ? source.points.filter(point => isPhysicalPoint(point.fields.objectType))
     : source.points;
+  // A row of a point list counts once for each controller that receives it.
+  const countApplied = (rows: ImportedPoint[]): number =>
+    rows.reduce(
+      (sum, row) => sum + (row.deviceInstance === null ? options.targetInstances.length : 1),
+      0,
+    );
+  const pointCount = countApplied(points);
+  requireRowCountWithinLimit(pointCount);
   const plan: ImportPlan = {
     controllers: [],
     points: [],
     removedControllers: [],
     removedPoints: [],
-    ignoredCount: source.ignoredCount + source.points.length - points.length,
+    ignoredCount: source.ignoredCount + countApplied(source.points) - pointCount,
     errors: [...source.errors],
   };
   const rowsByDevice = groupBy(points, point => point.deviceInstance);
   const listRows = rowsByDevice.get(null) ?? [];
   const targets = new Set(listRows.length > 0 ? options.targetInstances : []);
-  requireRowCountWithinLimit(points.length + listRows.length * (targets.size - 1));
 
   const skippedInstances = planSourceControllers(plan, source, project, options.mode);
   const plannedIds = new Set(plan.controllers.map(({ existing }) => existing?.id));

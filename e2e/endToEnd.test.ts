@@ -29,6 +29,7 @@ async function addMember(page: Page, email: string) {
 async function openPointCheckout(page: Page) {
   await openTab(page, 'Controllers');
   await pressButton(page, /^AHU-1/);
+  await pressButton(page, 'Point checkout');
 }
 
 test('end to end: imported points checked offline reach a second device', async ({

@@ -22,3 +22,4 @@ export {
   listControllerChecklists,
   type ControllerChecklist,
 } from './infrastructure/checklistRepository';
+export { chooseTemplate } from './domain/templateChoice';

@@ -1,5 +1,6 @@
 import { v4 as uuidV4 } from 'uuid';
 
+import { chooseTemplate } from '@/features/checklists';
 import {
   createRecord,
   enqueueOperations,
@@ -41,7 +42,7 @@ export async function copyTemplates(
   const templateIdsByInstance = new Map(
     sourceControllers.map(controller => [
       controller.deviceInstance,
-      controller.checklistTemplateId,
+      chooseTemplate(controller, sourceTemplates)?.id,
     ]),
   );
   const controllersByTemplate = groupBy(newControllers, ({ deviceInstance }) =>

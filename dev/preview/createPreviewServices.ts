@@ -1,6 +1,7 @@
 import type { Services } from '@/shared/platform/Services';
 
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
+import { bundledFonts } from './standIns/bundledFonts';
 import { filePicker, share } from './standIns/fileSharing';
 import { createPreviewUdp, keepAwake } from './standIns/bacnet';
 import { fileStore } from './standIns/fileStore';
@@ -22,6 +23,7 @@ export function createPreviewServices(serverUrl: string): Services {
   return {
     appLifecycle,
     backgroundFetch,
+    bundledFonts,
     crashReporter,
     DatePicker: BrowserDatePicker,
     filePicker,

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { appLifecycle } from '@/shared/platform/native/appLifecycle';
 import { backgroundFetch } from '@/shared/platform/native/backgroundFetch';
+import { createBundledFonts } from '@/shared/platform/native/bundledFonts';
 import { createCrashReporter } from '@/shared/platform/native/crashReporter';
 import { filePicker } from '@/shared/platform/native/filePicker';
 import { fileStore } from '@/shared/platform/native/fileStore';
@@ -27,6 +28,7 @@ export function createNativeServices(): Services {
   return {
     appLifecycle,
     backgroundFetch,
+    bundledFonts: createBundledFonts(Platform.OS),
     crashReporter: createCrashReporter(sentryDsn),
     DatePicker: NativeDatePicker,
     filePicker,

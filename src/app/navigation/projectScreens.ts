@@ -18,6 +18,8 @@ import { ProjectSettingsScreen } from '@/features/projects/screens/ProjectSettin
 import { TeamScreen } from '@/features/team/screens/TeamScreen';
 import { PunchItemScreen } from '@/features/punch/screens/PunchItemScreen';
 import { PunchListScreen } from '@/features/punch/screens/PunchListScreen';
+import { ReportsScreen } from '@/features/reports/screens/ReportsScreen';
+import { ReportViewerScreen } from '@/features/reports/screens/ReportViewerScreen';
 import type { ProjectScreenProps, ProjectStackParams } from '@/shared/navigation/routes';
 
 export const PROJECT_SCREENS: {
@@ -41,4 +43,6 @@ export const PROJECT_SCREENS: {
   Team: TeamScreen,
   PunchItem: PunchItemScreen,
   PunchList: PunchListScreen,
+  Reports: ReportsScreen,
+  ReportViewer: ReportViewerScreen,
 };

@@ -2,7 +2,7 @@ export { MAX_COMMENT_LENGTH, reviewInstalls } from './application/reviewInstalls
 export { ChecklistRow } from './components/ChecklistRow';
 export { ChecklistProgressBar } from './components/EntryStatus';
 export { ReturnedBanner } from './components/ReturnedBanner';
-export { formatAnswer, isAnswered, isFailing } from './domain/answers';
+export { formatAnswer, formatLimits, isAnswered, isFailing } from './domain/answers';
 export {
   findResumeItemId,
   listActiveEntries,

@@ -4,3 +4,4 @@ export { planPointPunchChanges, type PunchPlan } from './application/planPointPu
 export { prepareChecklistFix, prepareChecklistProblem } from './application/trackChecklistAnswer';
 export { ControllerPunchItems } from './components/ControllerPunchItems';
 export { PunchFormSheet } from './components/PunchFormSheet';
+export { PUNCH_PRIORITY_LABELS, PUNCH_STATUS_LABELS } from './domain/labels';

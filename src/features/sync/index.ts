@@ -16,7 +16,7 @@ export {
 } from './hooks/useSyncStatus';
 export { addNotice } from './infrastructure/noticeRepository';
 export { listQueueEntries } from './infrastructure/queueRepository';
-export { getServerTime } from './infrastructure/syncStateRepository';
+export { getServerTime, getSyncState } from './infrastructure/syncStateRepository';
 export { NoticeBanner } from './components/NoticeBanner';
 export { findBlockedIds, includeDependents, type QueueEntry } from './domain/queue';
 export {

@@ -24,6 +24,8 @@ export type ProjectStackParams = {
   Team: undefined;
   PunchItem: { punchItemId: string };
   PunchList: undefined;
+  Reports: undefined;
+  ReportViewer: { reportId: string };
 };
 
 export type ProjectTabParams = Record<

@@ -1,3 +1,4 @@
+import type { BundledFonts } from './bundledFonts';
 import type { ComponentType } from 'react';
 
 import { createRequiredContext } from '@/shared/react/createRequiredContext';
@@ -25,6 +26,7 @@ import type { Udp } from './udp';
 export interface Services {
   appLifecycle: AppLifecycle;
   backgroundFetch: BackgroundFetch;
+  bundledFonts: BundledFonts;
   crashReporter: CrashReporter;
   DatePicker: DatePicker;
   filePicker: FilePicker;

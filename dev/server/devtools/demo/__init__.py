@@ -7,6 +7,7 @@ from devtools.demo.documents import add_documents, add_unindexable_documents
 from devtools.demo.installs import add_installs, add_small_installs
 from devtools.demo.photos import add_punch_photos
 from devtools.demo.punch import add_punch_items
+from devtools.demo.reports import add_partly_checked_air_handler, add_reports, complete_first_box
 from devtools.demo.team import Team, create_team, create_team_project
 from devtools.demo.verdicts import add_verdicts
 from projects.models import Project
@@ -18,6 +19,8 @@ SCENARIO_STEPS: dict[str, list[Callable[[Project, Team], None]]] = {
     "documents": [add_small_building, add_documents],
     "unindexable-documents": [add_unindexable_documents],
     "installs": [add_small_building, add_small_installs],
+    "checked": [add_partly_checked_air_handler],
+    "reports": [add_small_building, complete_first_box, add_reports],
     "demo": [
         add_building,
         add_installs,

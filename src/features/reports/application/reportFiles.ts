@@ -1,0 +1,61 @@
+import type { Api } from '@/shared/api/Api';
+import { ApiError } from '@/shared/api/errors';
+import type { Database } from '@/shared/database/Database';
+import { UserFacingError } from '@/shared/domain/UserFacingError';
+import type { FileStore } from '@/shared/platform/files';
+
+import type { HistoryEntry } from '../domain/reportHistory';
+import { fetchReport } from '../infrastructure/reportApi';
+import { deleteDeviceReportRow } from '../infrastructure/reportRepository';
+
+export const REPORTS_DIRECTORY = 'reports';
+
+export function getReportPath(reportId: string): string {
+  return `${REPORTS_DIRECTORY}/${reportId}.pdf`;
+}
+
+/** Returns the URI of the report's PDF. A ready report never changes, so it is downloaded only once. */
+export async function loadReportUri(
+  { api, fileStore }: { api: Api; fileStore: FileStore },
+  report: Pick<HistoryEntry, 'id' | 'origin'>,
+): Promise<string> {
+  const path = getReportPath(report.id);
+  if (!(await fileStore.exists(path))) {
+    if (report.origin === 'device') {
+      throw new UserFacingError(
+        'This report’s file is no longer on the device. Generate it again.',
+      );
+    }
+    const { status } = await downloadReport(api, fileStore, report.id).catch(error => {
+      throw error instanceof ApiError
+        ? error
+        : new UserFacingError('This report isn’t on the device yet. Connect to download it.');
+    });
+    if (status !== 200) {
+      throw new ApiError(status, null);
+    }
+  }
+  return fileStore.getUri(path);
+}
+
+async function downloadReport(
+  api: Api,
+  fileStore: FileStore,
+  reportId: string,
+): Promise<{ status: number }> {
+  // Unlike a download, this call refreshes a refused token and detects a captive portal's page.
+  await fetchReport(api, reportId);
+  return fileStore.download({
+    url: `${api.serverUrl}/api/reports/${reportId}/file`,
+    headers: { Authorization: `Bearer ${await api.getAccessToken()}` },
+    path: getReportPath(reportId),
+  });
+}
+
+export async function deleteDeviceReport(
+  { database, fileStore }: { database: Database; fileStore: FileStore },
+  reportId: string,
+): Promise<void> {
+  await fileStore.remove(getReportPath(reportId));
+  await database.runTransaction(transaction => deleteDeviceReportRow(transaction, reportId));
+}

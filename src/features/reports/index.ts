@@ -1,0 +1,1 @@
+export { REPORTS_DIRECTORY } from './application/reportFiles';

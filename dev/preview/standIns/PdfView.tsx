@@ -6,7 +6,8 @@ import type { PdfViewProps } from '@/shared/platform/pdf';
 /** Defined by public/loadPdfJs.js. */
 declare function loadPdfJs(): Promise<typeof PdfJs>;
 
-const CANVAS_WIDTH = 1800;
+const MAX_PAGE_WIDTH = 900;
+const PIXEL_RATIO = 2;
 
 async function openPdf(uri: string, password: string | undefined): Promise<PdfJs.PDFDocumentProxy> {
   const pdfJs = await loadPdfJs();
@@ -25,13 +26,14 @@ async function renderPage(
   pageNumber: number,
 ): Promise<HTMLCanvasElement> {
   const page = await pdf.getPage(pageNumber);
-  const viewport = page.getViewport({ scale: CANVAS_WIDTH / page.getViewport({ scale: 1 }).width });
+  const canvasWidth = PIXEL_RATIO * Math.min(window.innerWidth, MAX_PAGE_WIDTH);
+  const viewport = page.getViewport({ scale: canvasWidth / page.getViewport({ scale: 1 }).width });
   const canvas = Object.assign(document.createElement('canvas'), {
     width: viewport.width,
     height: viewport.height,
     role: 'img',
   });
-  canvas.style.cssText = 'display: block; width: 100%; max-width: 900px; margin: auto';
+  canvas.style.cssText = `display: block; width: 100%; max-width: ${MAX_PAGE_WIDTH}px; margin: auto`;
   await page.render({ canvas, viewport }).promise;
   const { items } = await page.getTextContent();
   canvas.ariaLabel = items.map(item => ('str' in item ? item.str : '')).join(' ');

@@ -8,6 +8,8 @@ from assistant.engine.concepts import Concept
 from assistant.engine.corpus import DocumentProfile, count_matches
 from assistant.engine.vocabulary import ConceptKind
 
+# The weight of the uncommon concepts that an answer has to cover.
+MIN_COVERAGE = 0.56
 PASSAGES_PER_PAGE = 3
 # The weight of a concept on every page, relative to one that occurs once.
 MIN_RARITY = 0.45
@@ -36,6 +38,7 @@ class Query:
     # A page that lacks one of these does not answer the question.
     required_concepts: list[Concept]
     documents: list[DocumentProfile]
+    min_coverage: float
     expects_number: bool
     # "How do I ..." is answered by steps, even if it names a quantity.
     expects_procedure: bool
@@ -53,6 +56,7 @@ def build_query(
         weights={concept: weight / total_weight for concept, weight in weights.items()},
         required_concepts=[concept for concept in subjects if _is_required(concept, documents)],
         documents=documents,
+        min_coverage=MIN_COVERAGE,
         expects_number=_NUMBER_QUESTION_PATTERN.search(question) is not None,
         expects_procedure=_PROCEDURE_QUESTION_PATTERN.search(question) is not None,
     )

@@ -1,11 +1,9 @@
 """Chooses the lines of a passage that are shown as the answer."""
 
-from textwrap import shorten
-
 from assistant.engine.ranking import RankedPassage
-from documents.indexing.passages import find_table_header
+from documents.indexing.passages import MAX_LINE_LENGTH, find_table_header
 
-MAX_QUOTATION_LENGTH = 600
+MAX_QUOTATION_LENGTH = MAX_LINE_LENGTH
 # Other rows of a table are quoted if they score within this margin of the best row.
 ROW_SCORE_MARGIN = 0.1
 # Text is quoted from this many lines before the best line to this many after it.
@@ -18,9 +16,6 @@ def build_quotation(ranked: RankedPassage) -> str:
     """Return the heading, the best line and its context, in the page's order."""
     lines = ranked.passage.lines
     best_index = ranked.line_scores.index(ranked.score)
-    if len(lines[best_index]) >= MAX_QUOTATION_LENGTH:
-        return shorten(lines[best_index], MAX_QUOTATION_LENGTH, placeholder=" …")
-
     quoted_indexes = {best_index}
     for index in _list_context_indexes(ranked, best_index):
         if len(_join_lines(lines, quoted_indexes | {index})) <= MAX_QUOTATION_LENGTH:

@@ -33,8 +33,6 @@ NUMBER_BONUS = 0.08
 # For a line that only labels others: a table header, or a heading with nothing below it.
 LABEL_PENALTY = 0.12
 
-MIN_COVERAGE = 0.54
-
 
 @dataclass(frozen=True)
 class RankedPassage:
@@ -42,7 +40,6 @@ class RankedPassage:
     document_title: str
     # The relevance of each line, which decides what is quoted.
     line_scores: list[float]
-    coverage: float
     is_answer: bool
 
     @property
@@ -111,9 +108,7 @@ def _rank_passage(
         passage=match.passage,
         document_title=document.title,
         line_scores=line_scores,
-        coverage=coverages[best_index],
-        is_answer=coverages[best_index] >= MIN_COVERAGE
-        and _has_required_concepts(query, line_credits[best_index]),
+        is_answer=_is_covered(query, line_credits[best_index]),
     )
 
 
@@ -191,5 +186,14 @@ def _has_expected_value(query: Query, match: _PassageMatch, index: int) -> bool:
     )
 
 
-def _has_required_concepts(query: Query, credits: dict[Concept, float]) -> bool:
-    return all(credits.get(concept) for concept in query.required_concepts)
+def _is_covered(query: Query, credits: dict[Concept, float]) -> bool:
+    """Everyday words help to rank lines, but a line can answer without them."""
+    weights = {
+        concept: weight
+        for concept, weight in query.weights.items()
+        if concept.kind != ConceptKind.COMMON_WORD
+    } or query.weights
+    coverage = sum(weight * credits.get(concept, 0) for concept, weight in weights.items()) / sum(
+        weights.values()
+    )
+    return coverage >= query.min_coverage and all(credits.get(concept) for concept in query.required_concepts)

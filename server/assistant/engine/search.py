@@ -13,6 +13,7 @@ from assistant.engine.retrieval import find_candidates
 MAX_PASSAGE_COUNT = 3
 # Further passages are returned if they score within this margin of the best one.
 SCORE_MARGIN = 0.2
+MIN_GENERAL_DOCUMENT_COVERAGE = 0.8
 
 
 def find_answer_passages(
@@ -47,14 +48,12 @@ def _list_queries(
         profile for profile in profiles if profile.id not in own_ids and not profile.has_model_in_title
     ]
     if general_documents:
-        query = build_query(
-            question, concepts=concepts, product_names=product_names, documents=general_documents
-        )
-        # A specification or a schedule answers for a product only on a page that mentions it.
+        query = build_query(question, concepts=concepts, product_names=[], documents=general_documents)
+        # A specification or a schedule answers for a product only where it mentions it.
         yield replace(
             query,
-            weights=dict.fromkeys(product_names, 0.0) | query.weights,
             required_concepts=[*query.required_concepts, *product_names],
+            min_coverage=MIN_GENERAL_DOCUMENT_COVERAGE,
         )
 
 

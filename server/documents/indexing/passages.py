@@ -4,10 +4,13 @@ import re
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass
+from textwrap import TextWrapper
 
 from documents.indexing.layout import CELL_SEPARATOR, Row
 
 MAX_PASSAGE_LENGTH = 1400
+# Any one line fits in a quotation.
+MAX_LINE_LENGTH = 600
 MAX_HEADING_LENGTH = 80
 MAX_HEADING_DEPTH = 3
 MAX_HEADER_CELL_LENGTH = 35
@@ -16,6 +19,7 @@ HEADING_HEIGHT_RATIO = 1.18
 COVER_LINE_COUNT = 5
 MIN_CONTENTS_ENTRY_COUNT = 5
 
+_LINE_WRAPPER = TextWrapper(MAX_LINE_LENGTH, expand_tabs=False, replace_whitespace=False)
 _SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[^\s.]{4}[.!?])\s+(?=[A-Z“\"])")
 _SECTION_NUMBER_PATTERN = re.compile(r"(\d{1,2}(?:\.\d{1,2})*)\.? +(?=[A-Z])")
 _PAGE_NUMBER_PATTERN = re.compile(r"(\w{1,2}-)?\d{1,2}")
@@ -49,7 +53,7 @@ def build_passages(pages: list[list[Row]]) -> Iterator[PassageText]:
         for row in _remove_page_number(rows):
             heading = _parse_heading(row, body_height=body_height)
             if heading is None:
-                lines += _split_row(row)
+                lines += [part for line in _split_row(row) for part in _LINE_WRAPPER.wrap(line)]
                 continue
             # A heading without a section below it may be a bold statement, so it stays searchable.
             if lines or (has_new_heading and headings[-1].rank <= heading.rank):

@@ -21,6 +21,7 @@ _UNSTEMMED_WORDS = {
     "computer": "computer",
     "controller": "controller",
     "controllers": "controller",
+    "mains": "mains",
     "rated": "rating",
     "rating": "rating",
     "ratings": "rating",
@@ -60,6 +61,8 @@ def extract_terms(text: str) -> list[str]:
 def extract_measures(text: str) -> set[str]:
     """Return a term for each quantity that `text` gives a value of: "@voltage" for "24 VAC"."""
     normalized_text = unicodedata.normalize("NFKC", text)
+    if not re.search(r"\d", normalized_text):
+        return set()
     return {term for term, pattern in _MEASURE_PATTERNS.items() if pattern.search(normalized_text)}
 
 

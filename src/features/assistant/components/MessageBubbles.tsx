@@ -48,20 +48,31 @@ export function AnswerBubble({ message, onOpenCitation }: AnswerBubbleProps) {
     );
   }
   const isWritten = message.answerKind === 'written';
+  // A quotation comes from its first citation only.
+  const sourceCitations = isWritten ? message.citations : message.citations.slice(0, 1);
+  const otherCitations = message.citations.slice(sourceCitations.length);
+  const renderCitation = (citation: DocumentLocation) => (
+    <DocumentPageLink
+      key={`${citation.documentId}#${citation.page}`}
+      {...citation}
+      onOpen={onOpenCitation}
+    />
+  );
+
   return (
     <AnswerFrame>
       <Text variant="overline">
         {isWritten ? 'Written by AI · check the page' : 'Quoted from the document'}
       </Text>
       {isWritten ? <Text selectable>{message.text}</Text> : <Quotation text={message.text} />}
-      <View className="-mb-1.5 flex-row flex-wrap gap-x-2">
-        {message.citations.map(citation => (
-          <DocumentPageLink
-            key={`${citation.documentId}#${citation.page}`}
-            {...citation}
-            onOpen={onOpenCitation}
-          />
-        ))}
+      <View className="-mb-1.5">
+        {sourceCitations.map(renderCitation)}
+        {otherCitations.length > 0 && (
+          <Text variant="overline" className="pt-2">
+            Also see
+          </Text>
+        )}
+        {otherCitations.map(renderCitation)}
       </View>
     </AnswerFrame>
   );

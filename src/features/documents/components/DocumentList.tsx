@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 
 import { formatCount } from '@/shared/domain/text';
+import { useProjectTabNavigation } from '@/shared/navigation/routes';
 import { Button, StateMessage, Text } from '@/shared/ui';
 
 import {
@@ -49,6 +50,7 @@ function describeSearchScope(searchableCount: number): string {
 }
 
 export function DocumentList({ model, selectedId, onOpen, onManage }: DocumentListProps) {
+  const tabNavigation = useProjectTabNavigation();
   const items = buildItems(model);
   const searchScope = describeSearchScope(model.searchableCount);
   const listHint = model.canManage
@@ -91,6 +93,12 @@ export function DocumentList({ model, selectedId, onOpen, onManage }: DocumentLi
           variant="secondary"
           onPress={() => model.setSearchText('')}
         />
+        {!model.isOffline && (
+          <Button
+            label="Ask the assistant"
+            onPress={() => tabNavigation.navigate('AssistantTab')}
+          />
+        )}
       </StateMessage>
     );
   }

@@ -78,7 +78,7 @@ test('punch: bad input gets a message and keeps what was typed', async ({ openDe
   await getField(page, 'Title').fill('x'.repeat(141));
   await expect(getText(page, /140 characters/)).toBeVisible();
   await pickFiles(page, 'Take photo', [{ ...PHOTO_FILE, buffer: Buffer.from('not an image') }]);
-  await expect(getText(page, /read|open/i).and(page.locator('[role=alert] *'))).toBeVisible();
+  await expect(getText(page, /^That photo is damaged/)).toBeVisible();
   await pickFiles(page, 'Choose photos', Array(11).fill(PHOTO_FILE));
   await expect(getText(page, /10 photos/)).toBeVisible();
 

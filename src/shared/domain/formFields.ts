@@ -1,7 +1,7 @@
 /** Zod schemas for text inputs, which give a string even for numbers and for empty fields. */
 import { z } from 'zod';
 
-function limitText(maxLength: number) {
+export function limitText(maxLength: number) {
   return z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
 }
 

@@ -2,6 +2,8 @@
 import { z } from 'zod';
 
 import type { PunchItem } from '@/shared/database/schema/punch';
+import { pickChangedFields } from '@/shared/domain/changedFields';
+import { limitText, requiredText } from '@/shared/domain/formFields';
 import { UserFacingError } from '@/shared/domain/UserFacingError';
 
 export const MAX_TITLE_LENGTH = 140;
@@ -9,25 +11,18 @@ export const MAX_DESCRIPTION_LENGTH = 4000;
 const MAX_TRADE_LENGTH = 64;
 const MAX_COMMENT_LENGTH = 2000;
 
-function createTextSchema(label: string, maxLength: number) {
-  return z.string().trim().max(maxLength, `Keep the ${label} to ${maxLength} characters or fewer.`);
-}
-
 export const punchFieldsSchema = z.object({
-  title: createTextSchema('title', MAX_TITLE_LENGTH).min(1, 'Enter a title.'),
-  description: createTextSchema('description', MAX_DESCRIPTION_LENGTH),
+  title: requiredText(MAX_TITLE_LENGTH, 'Enter a title.'),
+  description: limitText(MAX_DESCRIPTION_LENGTH),
   priority: z.enum(['low', 'medium', 'high', 'critical']),
-  trade: createTextSchema('trade', MAX_TRADE_LENGTH).nullable(),
+  trade: limitText(MAX_TRADE_LENGTH).nullable(),
   assigneeId: z.string().nullable(),
   dueDate: z.iso.date().nullable(),
   controllerId: z.string().nullable(),
   pointId: z.string().nullable(),
 });
 
-export const commentSchema = createTextSchema('comment', MAX_COMMENT_LENGTH).min(
-  1,
-  'Enter a comment.',
-);
+export const commentSchema = requiredText(MAX_COMMENT_LENGTH, 'Enter a comment.');
 
 export type PunchFields = z.infer<typeof punchFieldsSchema>;
 
@@ -42,8 +37,6 @@ export const EMPTY_PUNCH_FIELDS: PunchFields = {
   pointId: null,
 };
 
-const FIELD_NAMES = punchFieldsSchema.keyof().options;
-
 export function getPunchFields(item: PunchItem): PunchFields {
   const { title, description, priority, trade, assigneeId, dueDate, controllerId, pointId } = item;
   return { title, description, priority, trade, assigneeId, dueDate, controllerId, pointId };
@@ -54,11 +47,11 @@ export function getPunchFields(item: PunchItem): PunchFields {
  * changes to other fields alone. `controllerId` and `pointId` change as a pair.
  */
 export function getChangedFields(initial: PunchFields, current: PunchFields): Partial<PunchFields> {
-  const names = FIELD_NAMES.filter(name => initial[name] !== current[name]);
-  if (names.includes('controllerId') || names.includes('pointId')) {
-    names.push('controllerId', 'pointId');
-  }
-  return Object.fromEntries(names.map(name => [name, current[name]]));
+  const fields = pickChangedFields(initial, current);
+  const isLinkChanged = 'controllerId' in fields || 'pointId' in fields;
+  return isLinkChanged
+    ? { ...fields, controllerId: current.controllerId, pointId: current.pointId }
+    : fields;
 }
 
 /** Returns the parsed input, or throws its first validation message as a UserFacingError. */

@@ -40,7 +40,7 @@ export function usePunchDetail({ item, point }: PunchDetail) {
     ),
     getMemberName,
     openController: (controllerId: string) =>
-      navigation.navigate('PointCheckout', { controllerId }),
+      navigation.navigate('ControllerDetail', { controllerId }),
     openPoint: ({ controllerId, id }: { controllerId: string; id: string }) =>
       navigation.navigate('PointCheckout', { controllerId, pointId: id }),
   };

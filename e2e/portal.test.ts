@@ -2,14 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { PDFDocument } from 'pdf-lib';
 
-import {
-  expect,
-  getText,
-  openProject,
-  openTab,
-  pressButton,
-  seedScenario,
-} from './support/fixtures';
+import { openController, openControllers } from './support/controllers';
+import { expect, getText, openProject, pressButton, seedScenario } from './support/fixtures';
 import { followLink, test } from './support/portal';
 
 test('portal: a verdict made in the app appears in an open page', async ({
@@ -21,16 +15,28 @@ test('portal: a verdict made in the app appears in an open page', async ({
   const pointTotals = portal.getByRole('region', { name: 'Points checked' });
   await expect(pointTotals).toContainText('0 of 28');
   const app = await openDevice(technician);
-  await openProject(app);
+  await openControllers(app);
 
-  await openTab(app, 'Controllers');
-  await pressButton(app, /^AHU-1/);
+  await openController(app, 'AHU-1');
+  await pressButton(app, 'Point checkout');
   await pressButton(app, 'Pass');
 
   await expect(pointTotals).toContainText('1 of 28');
   await expect(portal.getByRole('region', { name: 'Recent activity' })).toContainText(
     'Marcus Okafor passed',
   );
+});
+
+test('portal: a rejection appears in the open app', async ({ openDevice, openPortal }) => {
+  const { technician, manager, projectId } = await seedScenario('installs');
+  const app = await openDevice(technician);
+  await openProject(app);
+  const portal = await openPortal(manager, `/projects/${projectId}/review/`);
+
+  await portal.getByLabel('Comment').fill('Shield is grounded at both ends');
+  await pressButton(portal, 'Reject');
+
+  await expect(getText(app, 'Shield is grounded at both ends').first()).toBeVisible();
 });
 
 test('portal: filters live in the URL and select the export', async ({ openPortal }) => {
@@ -49,8 +55,11 @@ test('portal: filters live in the URL and select the export', async ({ openPorta
   expect(csv).not.toContain('VAV-1-1');
 });
 
-test('portal: controllers are assigned by keyboard', async ({ openPortal }) => {
-  const { manager, projectId } = await seedScenario('small');
+test('portal: an assignment made by keyboard reaches Your work', async ({
+  openDevice,
+  openPortal,
+}) => {
+  const { technician2, manager, projectId } = await seedScenario('small');
   const portal = await openPortal(manager, `/projects/${projectId}/plan/?q=vav`);
 
   await portal.getByLabel('Due', { exact: true }).focus();
@@ -60,7 +69,9 @@ test('portal: controllers are assigned by keyboard', async ({ openPortal }) => {
   await portal.keyboard.press('Enter');
 
   await expect(getText(portal, 'Updated 2 controllers.')).toBeVisible();
-  await expect(portal.getByRole('cell', { name: 'Elena Ruiz' })).toHaveCount(2);
+  const app = await openDevice(technician2);
+  await openProject(app);
+  await expect(getText(app, 'VAV-1-2')).toBeVisible();
 });
 
 test('portal: a live update leaves an edited form alone', async ({ openPortal }) => {

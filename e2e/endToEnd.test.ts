@@ -13,6 +13,7 @@ import {
   waitUntilSynced,
 } from './support/fixtures';
 import { loadExample, mergeFiles, startProjectImport } from './support/importing';
+import { openPointCheckout, recordVerdict } from './support/points';
 import { findInvitationUrl, openMenuRow, startInvitation } from './support/team';
 
 async function addMember(page: Page, email: string) {
@@ -24,12 +25,7 @@ async function addMember(page: Page, email: string) {
   await invitationPage.goto(findInvitationUrl(email));
   await pressButton(invitationPage, 'Join project');
   await invitationPage.close();
-}
-
-async function openPointCheckout(page: Page) {
-  await openTab(page, 'Controllers');
-  await pressButton(page, /^AHU-1/);
-  await pressButton(page, 'Point checkout');
+  await pressButton(page, 'Back');
 }
 
 test('end to end: imported points checked offline reach a second device', async ({
@@ -44,12 +40,12 @@ test('end to end: imported points checked offline reach a second device', async 
   await addMember(page, technician.account.email);
 
   await setOffline(page, true);
-  await openPointCheckout(page);
-  await pressButton(page, 'Pass');
+  await openPointCheckout(page, 'AHU-1');
+  await recordVerdict(page, 'Pass');
   await expect(getSyncBadge(page)).toHaveText('Offline · 1 pending');
   await pressButton(page, /RA-T/);
-  await pressButton(page, 'Fail');
-  await expect(page.getByText('Offline · 2 pending').last()).toBeVisible();
+  await recordVerdict(page, 'Fail');
+  await expect(getSyncBadge(page)).toHaveText('Offline · 2 pending');
   await setOffline(page, false);
 
   const secondPage = await openDevice(technician);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { FakeNetwork } from '../../dev/bacnet/fake/FakeNetwork';
+import { openController } from './controllers';
 import { openProject, openTab, pressButton } from './fixtures';
 
 /** Runs `action` in the page, on the preview's fake site network. It cannot use the test's variables. */
@@ -14,7 +15,7 @@ export async function withBacnetNetwork<Result>(
 
 export async function connectToController(page: Page, name = 'AHU-1') {
   await openTab(page, 'Controllers');
-  await pressButton(page, new RegExp(`^${name}\\b`));
+  await openController(page, name);
   await pressButton(page, 'Connect');
 }
 

@@ -2,7 +2,6 @@ import {
   expect,
   getField,
   getText,
-  openTab,
   pressButton,
   seedScenario,
   takeScreenshot,
@@ -36,7 +35,9 @@ test('punch list', async ({ openDevice }) => {
   await getField(page, 'Add a comment').fill('Landed and tested.');
   await takeScreenshot(page, 'punch-timeline');
 
-  await openTab(page, 'Punch list');
+  if (!(await getPunchRows(page).first().isVisible())) {
+    await pressButton(page, 'Back');
+  }
   await pressButton(page, /^MA-T failed/);
   await pressButton(page, 'Start work');
   await pressButton(page, 'Resolve');

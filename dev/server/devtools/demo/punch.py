@@ -32,7 +32,10 @@ ITEMS = [
     ("VAV-4-2", "No 24 VAC at the box transformer", "high", "Electrical", None, -1, 0),
 ]
 DESCRIPTIONS = {
-    "AHU-3": "Tripped the freezestat with the fan running. The controller alarms, but the drive keeps running. The interlock is not landed on the safety terminals.",
+    "AHU-3": (
+        "Tripped the freezestat with the fan running. The controller alarms, but the drive keeps running. "
+        "The interlock is not landed on the safety terminals."
+    ),
     "VAV-4-2": "The primary side is dead. Panel LP-4, circuit 17 is locked out.",
 }
 COMMENTS = {

@@ -15,7 +15,12 @@ module.exports = mergeConfig(getDefaultConfig(projectRoot), {
     useWatchman: false,
     resolveRequest: (context, moduleName, platform) =>
       context.resolveRequest(
-        { ...context, preferNativePlatform: false },
+        {
+          ...context,
+          preferNativePlatform: false,
+          // Devices load pdf-lib's CommonJS build. Its ES build imports tslib 1, which Metro cannot link.
+          mainFields: moduleName.includes('pdf-lib') ? ['main'] : context.mainFields,
+        },
         moduleName === 'react-native' ? 'react-native-web' : moduleName,
         platform,
       ),

@@ -5,9 +5,10 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
+import { formatCount, joinDetails } from '@/shared/domain/text';
 import { Badge, type BadgeProps, Icon, IconButton, Text, useColors, useIsWide } from '@/shared/ui';
 
-import { describeEntry, type HistoryEntry } from '../domain/reportHistory';
+import { describeOrigin, type HistoryEntry } from '../domain/reportHistory';
 import { REPORT_TITLES } from '../domain/reportKinds';
 import { REPORT_KIND_APPEARANCE } from './reportKindAppearance';
 
@@ -24,6 +25,7 @@ export function ReportRow({ entry, isBusy, onOpen, onShare, onRetry }: ReportRow
   const isWide = useIsWide();
   const colors = useColors();
   const name = `${REPORT_TITLES[entry.kind]}, ${entry.scope}`;
+  const pageCountText = entry.pageCount !== null && formatCount(entry.pageCount, 'page');
   const badge = getStateBadge(entry);
 
   return (
@@ -48,7 +50,9 @@ export function ReportRow({ entry, isBusy, onOpen, onShare, onRetry }: ReportRow
               {entry.scope}
             </Text>
           )}
-          <Text variant="caption">{describeEntry(entry)}</Text>
+          <Text variant="caption">
+            {joinDetails(describeOrigin(entry), isWide && pageCountText)}
+          </Text>
           {entry.failureReason !== null && (
             <Text variant="caption" tone="destructive">
               {entry.failureReason}

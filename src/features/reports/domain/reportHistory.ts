@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 
 import type { Report } from '@/shared/database/schema/reports';
 import { formatDateTime } from '@/shared/domain/dates';
-import { formatCount, joinDetails, truncateText } from '@/shared/domain/text';
+import { joinDetails, truncateText } from '@/shared/domain/text';
 
 import { REPORT_TITLES } from './reportKinds';
 
@@ -26,11 +26,10 @@ export interface HistoryEntry extends Pick<
   requesterName: string | null;
 }
 
-export function describeEntry(entry: HistoryEntry): string {
+export function describeOrigin(entry: HistoryEntry): string {
   return joinDetails(
     formatDateTime(entry.createdAt),
     entry.origin === 'automatic' ? 'Automatic' : entry.requesterName,
-    entry.pageCount !== null && formatCount(entry.pageCount, 'page'),
   );
 }
 

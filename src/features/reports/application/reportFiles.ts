@@ -8,7 +8,7 @@ import type { HistoryEntry } from '../domain/reportHistory';
 import { fetchReport } from '../infrastructure/reportApi';
 import { deleteDeviceReportRow } from '../infrastructure/reportRepository';
 
-export const REPORTS_DIRECTORY = 'reports';
+const REPORTS_DIRECTORY = 'reports';
 
 export function getReportPath(reportId: string): string {
   return `${REPORTS_DIRECTORY}/${reportId}.pdf`;

@@ -1,1 +1,0 @@
-export { REPORTS_DIRECTORY } from './application/reportFiles';

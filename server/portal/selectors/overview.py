@@ -60,6 +60,10 @@ class Overview:
     point_forecast: Forecast | None
 
     @property
+    def undated_count(self) -> int:
+        return self.progress.controller_count - self.plan_status.planned_count
+
+    @property
     def forecast_finish_date(self) -> date | None:
         if self.progress.point_count == 0:
             return get_project_finish_date(self.install_forecast)

@@ -83,6 +83,13 @@ def test_point_forecast_comes_from_recent_verdicts(project, lead):
     assert get_overview(lead, project).point_forecast.finish_date == get_relative_date(2)
 
 
+def test_forecast_says_when_the_plan_is_partial(project, lead):
+    ControllerFactory(project=project, due_date=get_relative_date(3))
+    ControllerFactory(project=project)
+
+    assert "Controllers without a date" in get_page(lead, "overview", project).text
+
+
 def test_new_project_has_not_enough_data(project, lead):
     assert "Not enough data" in get_page(lead, "overview", project).text
 

@@ -19,6 +19,9 @@
     {% include "portal/overview/forecast_row.html" with label="Installs" forecast=overview.install_forecast %}
     {% include "portal/overview/forecast_row.html" with label="Points" forecast=overview.point_forecast %}
     {% include "portal/components/detail.html" with label="Last due date" value=overview.planned_finish_date|date:"M j, Y" %}
+    {% if overview.planned_finish_date and overview.undated_count %}
+      {% include "portal/components/detail.html" with label="Controllers without a date" value=overview.undated_count %}
+    {% endif %}
   </dl>
   <a href="{% url 'portal:plan' project.id %}" class="inline-flex rounded-full hover:underline">{% include "portal/components/plan_badge.html" with plan_status=overview.plan_status %}</a>
 </section>

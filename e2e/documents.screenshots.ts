@@ -55,6 +55,10 @@ test('documents and assistant', async ({ openDevice }) => {
   await pressButton(page, 'Clear search');
   await pressButton(page, /^Open Controls Specification/);
   await takeScreenshot(page, 'documents-offline');
+  await closeDocument(page);
+  await pressButton(page, /^Sync status/);
+  await getText(page, 'Remove all downloads').scrollIntoViewIfNeeded();
+  await takeScreenshot(page, 'documents-settings');
 });
 
 test('documents that are missing or cannot be indexed', async ({ openDevice }) => {

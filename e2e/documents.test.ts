@@ -128,3 +128,14 @@ test('Settings removes a saved document', async ({ openDevice }) => {
 
   await expect(getText(page, /^None on this device/)).toBeVisible();
 });
+
+test('a checklist item opens its page of the manual', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('documents')).technician);
+  await openProject(page);
+  await openTab(page, 'Controllers');
+  await pressButton(page, /^AHU-1/);
+
+  await pressButton(page, `${MANUAL_TITLE}, page 3`);
+
+  await expect(getText(page, 'Page 3 of 5')).toBeVisible();
+});

@@ -3,17 +3,28 @@ from io import BytesIO
 from django.core.files.base import ContentFile
 from reportlab.pdfgen.canvas import Canvas
 
-from assistant_tools.sample_manuals import SAMPLE_MANUALS, render_manual
+from assistant_tools.sample_manuals import CONTROLLER_MANUAL, SAMPLE_MANUALS, render_manual
+from checkout.models import ChecklistItemTemplate
 from devtools.demo.team import Team
+from documents.models import Document
 from documents.services import upload_document
+from projects.changes import open_system_change
 from projects.models import Project
 
 PDF_PASSWORD = "halden"
+SPECIFICATIONS_PAGE = 3
 
 
 def add_documents(project: Project, team: Team) -> None:
-    """The Celery worker indexes them after the scenario commits."""
+    """Upload the sample manuals, which the worker then indexes, and link a checklist item to one."""
     _upload_files(project, team, {manual.title: render_manual(manual) for manual in SAMPLE_MANUALS})
+    with open_system_change(project_id=project.id) as change:
+        item = ChecklistItemTemplate.objects.get(
+            project=project, template__name="Air handler", label="Supply voltage"
+        )
+        item.document_id = Document.objects.get(project=project, title=CONTROLLER_MANUAL.title).id
+        item.document_page = SPECIFICATIONS_PAGE
+        change.save(item)
 
 
 def add_unindexable_documents(project: Project, team: Team) -> None:

@@ -14,7 +14,7 @@ interface LinkedPage {
 
 interface DocumentPageFieldProps {
   value: LinkedPage | null;
-  /** Receives only pages that the document has. */
+  /** documentPage is NaN while the field shows an error, so that z.number() blocks the form. */
   onChange: (value: LinkedPage | null) => void;
 }
 
@@ -57,7 +57,7 @@ export function DocumentPageField({ value, onChange }: DocumentPageFieldProps) {
             setPageText(text);
             onChange({
               documentId: document.id,
-              documentPage: parsePageNumber(text, document.pageCount) ?? 1,
+              documentPage: parsePageNumber(text, document.pageCount) ?? NaN,
             });
           }}
         />

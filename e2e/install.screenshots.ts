@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { getChecklistItem, openController, openControllers, scanCode } from './support/controllers';
 import {
   getField,
+  getText,
   openProject,
   openTab,
   pressButton,
@@ -15,6 +16,11 @@ function isPhone(): boolean {
   return test.info().project.name.includes('phone');
 }
 
+async function takeLoadedScreenshot(page: Page, name: string) {
+  await getText(page, 'Loading…').first().waitFor({ state: 'hidden' });
+  await takeScreenshot(page, name);
+}
+
 async function pressHeaderAction(page: Page, name: string | RegExp) {
   if (isPhone()) {
     await pressButton(page, 'More actions');
@@ -23,16 +29,16 @@ async function pressHeaderAction(page: Page, name: string | RegExp) {
 }
 
 test('install checkout as a technician', async ({ openDevice }) => {
-  const page = await openDevice((await seedScenario('demo')).technician);
+  const page = await openDevice((await seedScenario('many-installs')).technician);
   await openProject(page);
-  await takeScreenshot(page, 'install-your-work');
+  await takeLoadedScreenshot(page, 'install-your-work');
   await openTab(page, 'Controllers');
-  await takeScreenshot(page, 'controllers');
+  await takeLoadedScreenshot(page, 'controllers');
   await getField(page, 'Name, device instance or label').fill('chiller');
-  await takeScreenshot(page, 'controllers-no-match');
+  await takeLoadedScreenshot(page, 'controllers-no-match');
   await getField(page, 'Name, device instance or label').fill('VAV-3-1');
   await openController(page, 'VAV-3-13');
-  await takeScreenshot(page, 'controller-returned');
+  await takeLoadedScreenshot(page, 'controller-returned');
   if (isPhone()) {
     await pressButton(page, 'Back');
   }
@@ -40,49 +46,53 @@ test('install checkout as a technician', async ({ openDevice }) => {
   await getChecklistItem(page, 'Enclosure and transformer grounded')
     .getByRole('button', { name: 'Mark as a problem' })
     .click();
+  await getText(page, '1 problem').waitFor();
   await pressButton(page, 'Submit');
-  await takeScreenshot(page, 'controller-blocked');
+  await getText(page, 'Required: enter a number.').waitFor();
+  await takeLoadedScreenshot(page, 'controller-blocked');
   await page.getByRole('heading', { name: 'History' }).scrollIntoViewIfNeeded();
-  await takeScreenshot(page, 'controller-records');
+  await takeLoadedScreenshot(page, 'controller-records');
   await pressButton(page, 'Resume guide');
   await getField(page, 'What do you read?').fill('24,1');
-  await takeScreenshot(page, 'guide-number');
+  await takeLoadedScreenshot(page, 'guide-number');
   await pressButton(page, 'Next');
-  await takeScreenshot(page, 'guide-check');
-  for (const name of ['Done', 'Done', 'Done', 'Next', 'Next']) {
-    await page.waitForTimeout(300);
+  await getText(page, 'Step 8 of 12').waitFor();
+  await takeLoadedScreenshot(page, 'guide-check');
+  for (const [index, name] of ['Done', 'Done', 'Done', 'Next', 'Next'].entries()) {
+    await getText(page, `Step ${8 + index} of 12`).waitFor();
     await pressButton(page, name);
   }
   await pressButton(page, 'Submit');
-  await takeScreenshot(page, 'guide-review');
+  await getText(page, /^Answer 2 required items/).waitFor();
+  await takeLoadedScreenshot(page, 'guide-review');
 });
 
 test('install checkout as a lead', async ({ openDevice }) => {
-  const page = await openDevice((await seedScenario('demo')).lead);
+  const page = await openDevice((await seedScenario('many-installs')).lead);
   await openControllers(page);
   await pressButton(page, 'Select');
   await page.getByRole('checkbox', { name: /^AHU-5/ }).click();
   await page.getByRole('checkbox', { name: /^AHU-4/ }).click();
-  await takeScreenshot(page, 'controllers-select');
+  await takeLoadedScreenshot(page, 'controllers-select');
   await pressButton(page, 'Assign 2');
-  await takeScreenshot(page, 'controllers-assign');
+  await takeLoadedScreenshot(page, 'controllers-assign');
   await pressButton(page, 'Close');
   await pressButton(page, 'Cancel');
   await pressHeaderAction(page, 'Add controller');
   await pressButton(page, 'Save controller');
-  await takeScreenshot(page, 'controller-form');
+  await takeLoadedScreenshot(page, 'controller-form');
   await pressButton(page, 'Close');
 
   await pressHeaderAction(page, /^Review \(/);
   await page.getByRole('checkbox', { name: 'Select all' }).click();
-  await takeScreenshot(page, 'review');
+  await takeLoadedScreenshot(page, 'review');
   await pressButton(page, 'Back');
 
   await pressHeaderAction(page, 'Templates');
   await pressButton(page, 'VAV box');
-  await takeScreenshot(page, 'template');
+  await takeLoadedScreenshot(page, 'template');
   await pressButton(page, 'Supply voltage');
-  await takeScreenshot(page, 'template-item');
+  await takeLoadedScreenshot(page, 'template-item');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
   if (isPhone()) {
@@ -92,16 +102,16 @@ test('install checkout as a lead', async ({ openDevice }) => {
   await pressButton(page, 'Scan label');
   await page.getByText('Point the camera').waitFor();
   await scanCode(page, 'MT-9999');
-  await takeScreenshot(page, 'scan-no-match');
+  await takeLoadedScreenshot(page, 'scan-no-match');
   await pressButton(page, 'Back');
   await page.evaluate(() => localStorage.setItem('camera', 'denied'));
   await pressButton(page, 'Scan label');
-  await takeScreenshot(page, 'scan-denied');
+  await takeLoadedScreenshot(page, 'scan-denied');
   await getField(page, 'Device instance or label code').fill('1001');
-  await pressButton(page, 'Open');
-  await takeScreenshot(page, 'controller-approved');
+  await pressButton(page, 'Find');
+  await takeLoadedScreenshot(page, 'controller-approved');
   await pressButton(page, 'Edit points');
-  await takeScreenshot(page, 'controller-points');
+  await takeLoadedScreenshot(page, 'controller-points');
   await pressButton(page, 'Edit SA-T');
-  await takeScreenshot(page, 'point-form');
+  await takeLoadedScreenshot(page, 'point-form');
 });

@@ -19,6 +19,7 @@ SCENARIO_STEPS: dict[str, list[Callable[[Project, Team], None]]] = {
     "documents": [add_small_building, add_documents],
     "unindexable-documents": [add_unindexable_documents],
     "installs": [add_small_building, add_small_installs],
+    "many-installs": [add_building, add_installs],
     "checked": [add_partly_checked_air_handler],
     "reports": [add_small_building, complete_first_box, add_reports],
     "demo": [

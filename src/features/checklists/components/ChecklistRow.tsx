@@ -48,8 +48,18 @@ export function ChecklistRow({ entry, editor, ref }: EntryProps & { ref?: Ref<Vi
 function EditableAnswer({ entry, editor }: EntryProps) {
   const { item, response } = entry;
   const [isAddingNote, setIsAddingNote] = useState(false);
-  const save = useAction((fields: AnswerFields) => editor.saveAnswer(item.id, fields));
-  const hasProblem = response?.hasProblem ?? false;
+  // A tap shows at once, until the response that it replaces has been read again.
+  const [tap, setTap] = useState<{
+    replacedResponse: typeof response;
+    fields: AnswerFields;
+  } | null>(null);
+  const save = useAction((fields: AnswerFields) => {
+    setTap({ replacedResponse: response, fields });
+    return editor.saveAnswer(item.id, fields);
+  });
+  const shownAnswer =
+    tap?.replacedResponse === response && save.errorMessage === null ? tap.fields : response;
+  const hasProblem = shownAnswer?.hasProblem ?? false;
   const hasNoteField = isAddingNote || hasProblem || Boolean(response?.note);
   const label = item.isRequired ? item.label : `${item.label} (optional)`;
   const hasValueField = item.type === 'text' || item.type === 'number';
@@ -62,7 +72,7 @@ function EditableAnswer({ entry, editor }: EntryProps) {
             <View className="flex-1">
               <Checkbox
                 label={label}
-                isChecked={response?.value === CHECKED_VALUE}
+                isChecked={shownAnswer?.value === CHECKED_VALUE}
                 onChange={isChecked =>
                   save.run({ value: isChecked ? CHECKED_VALUE : null, hasProblem: false })
                 }

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { getUserMessage } from '@/shared/domain/UserFacingError';
 import { useServices } from '@/shared/platform/Services';
+import { useShowToast } from '@/shared/ui';
 
 /** Resolves to false if the text could not be saved. */
 type SaveText = () => Promise<boolean>;
@@ -37,6 +38,7 @@ export function useAutosavedText({
   group,
 }: AutosavedTextOptions): AutosavedTextProps {
   const { appLifecycle } = useServices();
+  const showToast = useShowToast();
   const [value, setValue] = useState(storedText ?? '');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const saveEditedText = useRef<(() => Promise<void>) | null>(null);
@@ -68,9 +70,12 @@ export function useAutosavedText({
     return () => {
       group.delete(saveText);
       unsubscribe();
-      void saveText();
+      // The field is gone, so its error needs another outlet.
+      saveEditedText
+        .current?.()
+        .catch(error => showToast({ message: `Not saved. ${getUserMessage(error)}` }));
     };
-  }, [appLifecycle, group, saveText]);
+  }, [appLifecycle, group, saveText, showToast]);
 
   return {
     value,

@@ -120,26 +120,20 @@ export async function listControllerChecklists(
 ): Promise<ControllerChecklist[]> {
   const controllerIds = projectControllers.map(controller => controller.id);
   const submissionIds = projectControllers.flatMap(controller => controller.submissionId ?? []);
-  const templates = await listTemplates(reader, projectId);
-  const itemTemplates = await listItemTemplates(reader, projectId);
-  const submissions = await reader
-    .select()
-    .from(installReviews)
-    .where(isInList(installReviews.id, submissionIds));
-  const responses = await reader
-    .select()
-    .from(checklistResponses)
-    .where(isInList(checklistResponses.controllerId, controllerIds));
-  const photoCounts = await reader
-    .select({ ownerId: photos.ownerId, photoCount: count() })
-    .from(photos)
-    .where(
-      isInList(
-        photos.ownerId,
-        responses.map(response => response.id),
-      ),
-    )
-    .groupBy(photos.ownerId);
+  const isControllerResponse = isInList(checklistResponses.controllerId, controllerIds);
+  // Queued together, so that no write or other screen's read comes between them.
+  const [templates, itemTemplates, submissions, responses, photoCounts] = await Promise.all([
+    listTemplates(reader, projectId),
+    listItemTemplates(reader, projectId),
+    reader.select().from(installReviews).where(isInList(installReviews.id, submissionIds)),
+    reader.select().from(checklistResponses).where(isControllerResponse),
+    reader
+      .select({ ownerId: photos.ownerId, photoCount: count() })
+      .from(photos)
+      .innerJoin(checklistResponses, eq(checklistResponses.id, photos.ownerId))
+      .where(isControllerResponse)
+      .groupBy(photos.ownerId),
+  ]);
 
   const itemsByControllerId = new Map(
     submissions.map(submission => [submission.controllerId, submission.items]),

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useAccount } from '@/features/auth';
 import { useMembers } from '@/features/projects';
@@ -44,7 +44,13 @@ export function ControllerFilterBar({ model }: { model: ControllersModel }) {
         onSubmitEditing={model.openEnteredCode}
         className={hasTwoPanes ? 'w-[360px]' : undefined}
       />
-      <View className={hasTwoPanes ? 'flex-1 flex-row gap-2' : 'flex-row gap-2'}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className={hasTwoPanes ? 'flex-1' : '-mx-4 grow-0'}
+        contentContainerClassName={hasTwoPanes ? 'grow gap-2' : 'grow gap-2 px-4'}
+      >
         <Select
           variant="filter"
           label="Status"
@@ -66,7 +72,7 @@ export function ControllerFilterBar({ model }: { model: ControllersModel }) {
           value={filters.assigneeId}
           onChange={assigneeId => changeFilters({ ...filters, assigneeId })}
         />
-      </View>
+      </ScrollView>
     </View>
   );
 }

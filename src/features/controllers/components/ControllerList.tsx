@@ -8,7 +8,7 @@ import { formatCount, formatNumber, joinDetails } from '@/shared/domain/text';
 import { Button, Card, Checkbox, mergeClasses, Text } from '@/shared/ui';
 
 import type { ControllersModel } from '../hooks/useControllersScreen';
-import { ControllerRow, describeController } from './ControllerRow';
+import { ControllerRow } from './ControllerRow';
 
 export function ControllerList({ model }: { model: ControllersModel }) {
   const { visibleControllers, selection, isSelecting } = model;
@@ -47,7 +47,7 @@ export function ControllerList({ model }: { model: ControllersModel }) {
           <ControllerRow
             controller={item}
             caption={joinDetails(
-              describeController(item),
+              item.location ?? item.floor,
               item.assigneeId && getMemberName(item.assigneeId),
             )}
             isOpened={!isSelecting && item.id === model.openedId}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { Controller } from '@/shared/database/schema/controllers';
-import { joinDetails } from '@/shared/domain/text';
 import { Badge, CheckMark, mergeClasses, Text } from '@/shared/ui';
 
 import { getInstallStatusBadge } from './installStatusBadges';
@@ -45,16 +44,18 @@ export function ControllerRow({
       <View className="flex-1">
         <Text variant="strong" numberOfLines={1}>
           {controller.name}
+          {'  '}
+          <Text variant="mono" tone="muted" className="text-[13px]">
+            {controller.deviceInstance}
+          </Text>
         </Text>
-        <Text variant="caption" numberOfLines={1}>
-          {caption}
-        </Text>
+        {caption !== '' && (
+          <Text variant="caption" numberOfLines={1}>
+            {caption}
+          </Text>
+        )}
       </View>
       {badge ?? <Badge {...statusBadge} />}
     </Pressable>
   );
-}
-
-export function describeController({ deviceInstance, location, floor }: Controller): string {
-  return joinDetails(String(deviceInstance), location ?? floor);
 }

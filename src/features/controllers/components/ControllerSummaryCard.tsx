@@ -74,7 +74,7 @@ export function ControllerSummaryCard({ model }: { model: ControllerDetailModel 
         <Fact label="Due" value={controller.dueDate && formatDate(controller.dueDate)} />
       </View>
       <View className="flex-row flex-wrap gap-3">
-        <Panel className="min-w-56 flex-1 gap-2 bg-background py-3">
+        <Panel className="min-w-56 flex-1 gap-2 border border-border bg-background py-3">
           <View className="min-h-7 flex-row items-center justify-between">
             <Text variant="label">
               {summary.answeredCount} of {formatCount(summary.itemCount, 'item')} answered
@@ -85,7 +85,7 @@ export function ControllerSummaryCard({ model }: { model: ControllerDetailModel 
           </View>
           <ChecklistProgressBar summary={summary} />
         </Panel>
-        <Panel className="min-w-56 flex-1 gap-2 bg-background py-3">
+        <Panel className="min-w-56 flex-1 gap-2 border border-border bg-background py-3">
           <View className="min-h-7 flex-row items-center justify-between">
             <Text variant="label">
               {points.length === 0
@@ -110,7 +110,7 @@ export function ControllerSummaryCard({ model }: { model: ControllerDetailModel 
             label="Point checkout"
             icon={ListChecks}
             variant="secondary"
-            className="grow"
+            className="grow px-3"
             onPress={() => navigation.navigate('PointCheckout', params)}
           />
         )}
@@ -119,7 +119,7 @@ export function ControllerSummaryCard({ model }: { model: ControllerDetailModel 
             label="Connect"
             icon={Wifi}
             variant="secondary"
-            className="grow"
+            className="grow px-3"
             onPress={() => navigation.navigate('LiveController', params)}
           />
         )}
@@ -127,7 +127,7 @@ export function ControllerSummaryCard({ model }: { model: ControllerDetailModel 
           label="Ask"
           icon={MessageSquareText}
           variant="secondary"
-          className="grow"
+          className="grow px-3"
           onPress={() => navigation.navigate('Assistant', params)}
         />
         {can('assignWork') && (
@@ -135,7 +135,7 @@ export function ControllerSummaryCard({ model }: { model: ControllerDetailModel 
             label="Assign"
             icon={UserRoundPen}
             variant="secondary"
-            className="grow"
+            className="grow px-3"
             onPress={() => model.openSheet('assign')}
           />
         )}
@@ -144,7 +144,7 @@ export function ControllerSummaryCard({ model }: { model: ControllerDetailModel 
             label="Edit"
             icon={Pencil}
             variant="secondary"
-            className="grow"
+            className="grow px-3"
             onPress={() => model.openSheet('edit')}
           />
         )}
@@ -153,7 +153,7 @@ export function ControllerSummaryCard({ model }: { model: ControllerDetailModel 
             label="Edit points"
             icon={Cable}
             variant="secondary"
-            className="grow"
+            className="grow px-3"
             onPress={() => navigation.navigate('ControllerPoints', params)}
           />
         )}

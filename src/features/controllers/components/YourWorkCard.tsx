@@ -81,7 +81,7 @@ function WorkList({ work: { resumableWork, installs, submittedCount } }: { work:
           caption={
             returnComment ??
             joinDetails(
-              controller.location ?? `Device ${controller.deviceInstance}`,
+              controller.location ?? controller.floor,
               controller.dueDate && describeDueDate(controller.dueDate, new Date()),
             )
           }

@@ -12,7 +12,7 @@ import { useSelection } from './useSelection';
 export type ControllersModel = ReturnType<typeof useControllersScreen>;
 
 export function useControllersScreen() {
-  const { can } = useProject();
+  const { project, can } = useProject();
   const navigation = useProjectNavigation();
   const hasTwoPanes = useIsWide('twoPanes');
   const query = useControllerProgress();
@@ -43,6 +43,7 @@ export function useControllersScreen() {
   }
 
   return {
+    project,
     query,
     can,
     hasTwoPanes,

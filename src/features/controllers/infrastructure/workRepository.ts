@@ -66,12 +66,14 @@ export async function getUserWork(
   projectId: string,
   userId: string,
 ): Promise<UserWork> {
-  const remainingControllers = listRemainingInstalls(
-    await listAssignedControllers(reader, projectId, userId),
-  );
+  const [assignedControllers, submittedControllers, install, checkout] = await Promise.all([
+    listAssignedControllers(reader, projectId, userId),
+    listSubmittedControllers(reader, projectId),
+    findResumableInstall(reader, projectId, userId),
+    findResumableCheckout(reader, projectId, userId),
+  ]);
+  const remainingControllers = listRemainingInstalls(assignedControllers);
   const reviews = await getLatestReviews(reader, remainingControllers);
-  const install = await findResumableInstall(reader, projectId, userId);
-  const checkout = await findResumableCheckout(reader, projectId, userId);
   const isCheckoutLater =
     checkout && (!install || Date.parse(checkout.lastActiveAt) > Date.parse(install.lastActiveAt));
   return {
@@ -80,7 +82,7 @@ export async function getUserWork(
       controller,
       returnComment: controller.isReturned ? (reviews.get(controller.id)?.comment ?? null) : null,
     })),
-    submittedCount: (await listSubmittedControllers(reader, projectId)).length,
+    submittedCount: submittedControllers.length,
   };
 }
 

@@ -55,6 +55,7 @@ export function ControllersScreen() {
   return (
     <ProjectScreen
       title="Controllers"
+      subtitle={model.project.name}
       actions={
         <>
           {model.hasTwoPanes &&

@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { ScrollView, View } from 'react-native';
 
 import { ProjectScreen } from '@/features/projects';
-import { truncateText } from '@/shared/domain/text';
+import { joinDetails, truncateText } from '@/shared/domain/text';
 import type { ProjectScreenProps } from '@/shared/navigation/routes';
 import {
   Banner,
@@ -18,7 +18,7 @@ import {
   TextField,
 } from '@/shared/ui';
 
-import { ControllerRow, describeController } from '../components/ControllerRow';
+import { ControllerRow } from '../components/ControllerRow';
 import { useScanLabelScreen, type ScanLabelModel } from '../hooks/useScanLabelScreen';
 
 const MAX_SHOWN_CODE_LENGTH = 60;
@@ -28,7 +28,11 @@ export function ScanLabelScreen({ navigation }: ProjectScreenProps<'ScanLabel'>)
   const { unresolvedCode, matches } = model;
   const resolveEnteredCode = () => model.resolveCode(model.enteredCode);
   return (
-    <ProjectScreen title="Scan label" onBack={navigation.goBack}>
+    <ProjectScreen
+      title="Scan label"
+      subtitle="Opens the controller that it names"
+      onBack={navigation.goBack}
+    >
       <Card className="flex-1 overflow-hidden p-0">
         <Viewfinder model={model} />
       </Card>
@@ -50,7 +54,7 @@ export function ScanLabelScreen({ navigation }: ProjectScreenProps<'ScanLabel'>)
               <ControllerRow
                 key={controller.id}
                 controller={controller}
-                caption={describeController(controller)}
+                caption={joinDetails(controller.floor, controller.location)}
                 onPress={() => model.openController(controller)}
               />
             ))}
@@ -69,7 +73,7 @@ export function ScanLabelScreen({ navigation }: ProjectScreenProps<'ScanLabel'>)
           returnKeyType="go"
         />
         <Button
-          label="Open"
+          label="Find"
           className="min-h-[50px] min-w-24"
           isDisabled={model.enteredCode.trim() === ''}
           onPress={resolveEnteredCode}

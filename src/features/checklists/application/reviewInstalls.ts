@@ -10,10 +10,9 @@ import {
 import type { Database } from '@/shared/database/Database';
 import type { SubmittedItem } from '@/shared/database/schema/checklists';
 import type { Controller } from '@/shared/database/schema/controllers';
-import { formatCount } from '@/shared/domain/text';
 import { UserFacingError } from '@/shared/domain/UserFacingError';
 
-import { summarizeChecklist } from '../domain/checklist';
+import { describeMissingItems, summarizeChecklist } from '../domain/checklist';
 import {
   getNextInstallStatus,
   isReturningAction,
@@ -102,9 +101,7 @@ function freezeCompleteChecklist({ controller, entries }: ControllerChecklist): 
     );
   }
   if (missingCount > 0) {
-    throw new UserFacingError(
-      `Answer ${formatCount(missingCount, 'required item')} before you submit.`,
-    );
+    throw new UserFacingError(describeMissingItems(missingCount));
   }
   return entries.map(entry => entry.item);
 }

@@ -13,7 +13,7 @@ import { AnswerPhotos, NoteField, ValueField, type EntryProps } from './AnswerIn
 import { EntryStatusIcon, ManualLink, ProblemCaption } from './EntryStatus';
 
 const MISSING_MESSAGES = {
-  check: 'Required: check this item, or mark it as a problem.',
+  check: 'Required: check this item.',
   text: 'Required: enter an answer.',
   number: 'Required: enter a number.',
   photo: 'Required: add at least one photo.',
@@ -28,7 +28,7 @@ export function ChecklistRow({ entry, editor, ref }: EntryProps & { ref?: Ref<Vi
       aria-label={entry.item.label}
       className={mergeClasses(
         'border-t border-border px-5 py-2',
-        isHighlighted && 'border-destructive bg-destructive-muted',
+        isHighlighted && 'bg-destructive-muted/50',
       )}
     >
       {editor.isEditable && !entry.item.isRetired ? (
@@ -57,8 +57,10 @@ function EditableAnswer({ entry, editor }: EntryProps) {
     setTap({ replacedResponse: response, fields });
     return editor.saveAnswer(item.id, fields);
   });
-  const shownAnswer =
-    tap?.replacedResponse === response && save.errorMessage === null ? tap.fields : response;
+  if (tap && tap.replacedResponse !== response) {
+    setTap(null);
+  }
+  const shownAnswer = tap && save.errorMessage === null ? tap.fields : response;
   const hasProblem = shownAnswer?.hasProblem ?? false;
   const hasNoteField = isAddingNote || hasProblem || Boolean(response?.note);
   const label = item.isRequired ? item.label : `${item.label} (optional)`;

@@ -4,6 +4,7 @@ import type {
   SubmittedItem,
 } from '@/shared/database/schema/checklists';
 import { deriveResponseId } from '@/shared/domain/recordIds';
+import { formatCount } from '@/shared/domain/text';
 
 import { blocksSubmission, isAnswered, isFailing } from './answers';
 
@@ -88,6 +89,10 @@ export function summarizeChecklist(entries: readonly ChecklistEntry[]): Checklis
     failingCount: activeEntries.filter(isFailing).length,
     missingCount: activeEntries.filter(blocksSubmission).length,
   };
+}
+
+export function describeMissingItems(missingCount: number): string {
+  return `Answer ${formatCount(missingCount, 'required item')} before you submit.`;
 }
 
 /**

@@ -10,7 +10,7 @@ import { useAction, type Action } from '@/shared/react/useAction';
 import { recordAnswer, type AnswerFields } from '../application/recordAnswer';
 import { reviewInstalls } from '../application/reviewInstalls';
 import { blocksSubmission } from '../domain/answers';
-import type { ChecklistEntry } from '../domain/checklist';
+import { describeMissingItems, summarizeChecklist, type ChecklistEntry } from '../domain/checklist';
 import { isChecklistLocked } from '../domain/installTransitions';
 import {
   findControllerChecklist,
@@ -35,7 +35,7 @@ interface EditorCallbacks {
 }
 
 export function useChecklistEditor(
-  { controller }: ControllerChecklist,
+  { controller, entries }: ControllerChecklist,
   { onBlocked, onSubmitted }: EditorCallbacks = {},
 ): ChecklistEditor {
   const database = useDatabase();
@@ -43,6 +43,8 @@ export function useChecklistEditor(
   const { can } = useProject();
   const [autosaveGroup] = useState<AutosaveGroup>(() => new Set());
   const [isBlocked, setIsBlocked] = useState(false);
+
+  const { missingCount } = summarizeChecklist(entries);
 
   const submit = useAction(async () => {
     const isSaved = await saveGroup(autosaveGroup);
@@ -52,11 +54,14 @@ export function useChecklistEditor(
     setIsBlocked(missingEntry !== undefined);
     if (missingEntry) {
       onBlocked?.(missingEntry.item.id);
-    } else if (!isSaved) {
+      return;
+    }
+    if (!isSaved) {
       throw new UserFacingError('Correct the answer that is marked in red before you submit.');
     }
     await reviewInstalls(database, { userId, action: 'submit', controllers: [controller] });
-  }, onSubmitted);
+    onSubmitted?.();
+  });
 
   return {
     controller,
@@ -69,6 +74,10 @@ export function useChecklistEditor(
       }
     },
     isHighlighted: entry => isBlocked && blocksSubmission(entry),
-    submit,
+    submit: {
+      ...submit,
+      errorMessage:
+        isBlocked && missingCount > 0 ? describeMissingItems(missingCount) : submit.errorMessage,
+    },
   };
 }

@@ -49,7 +49,10 @@ function WorkList({ work: { resumableWork, installs, submittedCount } }: { work:
   const navigation = useProjectNavigation();
   const shownWork = can('recordCheckout') ? resumableWork : null;
   const hasReviews = can('reviewInstall') && submittedCount > 0;
-  const shownInstalls = installs.slice(
+  const otherInstalls = installs.filter(
+    ({ controller }) => controller.id !== shownWork?.controller.id,
+  );
+  const shownInstalls = otherInstalls.slice(
     0,
     hasReviews && shownWork ? MAX_ROW_COUNT - 1 : MAX_ROW_COUNT,
   );
@@ -92,9 +95,9 @@ function WorkList({ work: { resumableWork, installs, submittedCount } }: { work:
           onPress={() => navigation.navigate('ControllerDetail', { controllerId: controller.id })}
         />
       ))}
-      {installs.length > shownInstalls.length && (
+      {otherInstalls.length > shownInstalls.length && (
         <Text variant="caption">
-          {formatNumber(installs.length - shownInstalls.length)} more under Controllers
+          {formatNumber(otherInstalls.length - shownInstalls.length)} more under Controllers
         </Text>
       )}
     </View>

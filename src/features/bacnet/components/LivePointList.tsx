@@ -24,9 +24,14 @@ import { useNow } from '../hooks/useNow';
 import { CommandSheet } from './CommandSheet';
 import { COLUMN_CLASSES, LivePointRow } from './LivePointRow';
 
+/** A narrower list, as beside the device list on a small tablet, stacks each row instead. */
+const MIN_TABLE_WIDTH = 640;
+
 export function LivePointList({ model }: { model: LiveControllerModel }) {
   const { rows, allRows, commands, deviceObjects, toggleProtection } = model;
-  const isTable = useIsWide();
+  const isWide = useIsWide();
+  const [listWidth, setListWidth] = useState<number | null>(null);
+  const isTable = listWidth === null ? isWide : listWidth >= MIN_TABLE_WIDTH;
   const now = useNow();
   const [sheet, setSheet] = useState<{ type: 'command' | 'unprotect'; key: string } | null>(null);
   const sheetRow = allRows.find(row => row.key === sheet?.key);
@@ -36,7 +41,10 @@ export function LivePointList({ model }: { model: LiveControllerModel }) {
 
   return (
     <>
-      <View className="flex-row items-center gap-4 p-3">
+      <View
+        className="flex-row items-center gap-4 p-3"
+        onLayout={event => setListWidth(event.nativeEvent.layout.width)}
+      >
         <SearchField
           label="Search points"
           value={model.searchText}

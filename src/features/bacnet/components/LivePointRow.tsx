@@ -10,7 +10,7 @@ import { formatExpectedValue, type PointRow } from '../domain/liveRows';
 import { formatReadingAge, formatValue, isReadingStale } from '../domain/readings';
 import { ReadingFlags } from './ReadingFlags';
 
-export const COLUMN_CLASSES = { expected: 'w-28', live: 'w-44', actions: 'w-44' };
+export const COLUMN_CLASSES = { expected: 'w-28', live: 'w-36', actions: 'w-44' };
 
 interface LivePointRowProps {
   row: PointRow;
@@ -49,7 +49,6 @@ export function LivePointRow({
         <Button
           label="Unprotect"
           variant="plain"
-          icon={LockOpen}
           className={isTable ? undefined : 'flex-1'}
           onPress={onToggleProtection}
         />
@@ -57,7 +56,7 @@ export function LivePointRow({
       {onToggleProtection && !row.isProtected && (
         <IconButton
           label={`Protect ${row.name}`}
-          icon={Lock}
+          icon={LockOpen}
           variant="plain"
           onPress={onToggleProtection}
         />

@@ -38,3 +38,15 @@ export function optionalInteger(maxValue: number) {
     .refine(text => text === '' || isIntegerText(text, maxValue), describeIntegerRange(maxValue))
     .transform(text => (text === '' ? null : Number(text)));
 }
+
+export const MAX_PORT = 65535;
+
+export function isPort(text: string): boolean {
+  return isIntegerText(text, MAX_PORT) && Number(text) >= 1;
+}
+
+/** Accepts "IPv4" or "IPv4:port". */
+export function isIpAddress(text: string): boolean {
+  const [host, ...ports] = text.split(':');
+  return z.ipv4().safeParse(host).success && ports.length <= 1 && ports.every(isPort);
+}

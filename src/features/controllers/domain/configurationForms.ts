@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Controller } from '@/shared/database/schema/controllers';
 import type { ObjectType, Point } from '@/shared/database/schema/points';
 import {
+  isIpAddress,
   optionalInteger,
   optionalText,
   requiredInteger,
@@ -12,12 +13,6 @@ import { OBJECT_TYPES } from '@/shared/domain/objectTypes';
 
 const MAX_INSTANCE = 4194302;
 const MAX_NETWORK_NUMBER = 65534;
-
-function isIpAddress(text: string): boolean {
-  const [host, port = '1', ...rest] = text.split(':');
-  const isPortValid = /^\d+$/.test(port) && Number(port) >= 1 && Number(port) <= 65535;
-  return z.ipv4().safeParse(host).success && isPortValid && rest.length === 0;
-}
 
 export const controllerFormSchema = z.object({
   name: requiredText(255, 'Enter a name.'),

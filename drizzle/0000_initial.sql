@@ -170,6 +170,7 @@ CREATE TABLE `point_checks` (
 	`tolerance` text,
 	`steps` text,
 	`is_applied` integer DEFAULT true NOT NULL,
+	`is_undo` integer DEFAULT false NOT NULL,
 	`checked_by_id` text NOT NULL,
 	`checked_at` text NOT NULL
 );

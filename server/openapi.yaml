@@ -2666,6 +2666,7 @@ components:
       - $ref: '#/components/schemas/DeletePhotosOperationRequest'
       - $ref: '#/components/schemas/UpdatePhotosOperationRequest'
       - $ref: '#/components/schemas/CreatePointChecksOperationRequest'
+      - $ref: '#/components/schemas/UndoPointChecksOperationRequest'
       - $ref: '#/components/schemas/CreatePointsOperationRequest'
       - $ref: '#/components/schemas/DeletePointsOperationRequest'
       - $ref: '#/components/schemas/UpdatePointsOperationRequest'
@@ -2700,6 +2701,7 @@ components:
           photos.delete: '#/components/schemas/DeletePhotosOperationRequest'
           photos.update: '#/components/schemas/UpdatePhotosOperationRequest'
           pointChecks.create: '#/components/schemas/CreatePointChecksOperationRequest'
+          pointChecks.undo: '#/components/schemas/UndoPointChecksOperationRequest'
           points.create: '#/components/schemas/CreatePointsOperationRequest'
           points.delete: '#/components/schemas/DeletePointsOperationRequest'
           points.update: '#/components/schemas/UpdatePointsOperationRequest'
@@ -2931,6 +2933,8 @@ components:
           - 'null'
         isApplied:
           type: boolean
+        isUndo:
+          type: boolean
         checkedById:
           type: string
           format: uuid
@@ -2944,6 +2948,7 @@ components:
       - checkedById
       - id
       - isApplied
+      - isUndo
       - liveValue
       - naReason
       - note
@@ -3878,6 +3883,53 @@ components:
       - minValue
       - type
       - unit
+    UndoPointCheckRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        undoneCheckId:
+          type: string
+          format: uuid
+      required:
+      - undoneCheckId
+    UndoPointChecksOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - pointChecks.undo
+          type: string
+          x-spec-enum-id: 75d96fac1400cecc
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          $ref: '#/components/schemas/UndoPointCheckRequest'
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
     UpdateChecklistItemRequest:
       type: object
       description: Makes the fields of a create payload optional, for the matching

@@ -1,6 +1,7 @@
 /** Random user actions, through the app's own functions. Each text is unique, so its fate can be traced. */
 import { updateControllers } from '@/features/controllers/application/editControllers';
 import { recordPointCheck } from '@/features/points/application/recordPointCheck';
+import { undoPointChecks } from '@/features/points/application/undoPointChecks';
 import { changePunchStatus } from '@/features/punch/application/changePunchStatus';
 import { addPunchComment, createPunchItem } from '@/features/punch/application/editPunchItems';
 import { listNextStatuses } from '@/features/punch/domain/lifecycle';
@@ -18,8 +19,15 @@ async function recordVerdict({ device, random, text, accepted }) {
       observedValue: text,
       naReason: checkStatus === 'na' ? 'Removed' : null,
     };
-    await recordPointCheck(device.database, { point, verdict, userId: device.userId });
+    const check = await recordPointCheck(device.database, {
+      point,
+      verdict,
+      userId: device.userId,
+    });
     accepted.verdicts.push(text);
+    if (random.nextFraction() < 0.15) {
+      await undoPointChecks(device.database, [check], device.userId);
+    }
   }
 }
 

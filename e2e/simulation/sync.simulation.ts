@@ -35,7 +35,12 @@ it.each(seeds)(
 
     const { verdicts, comments, punchTitles } = simulation.accepted;
     const addedItems = server.punchItems.filter(item => item.pointId === null);
-    expect(listSortedValues(server.pointChecks, 'observedValue')).toEqual(verdicts.sort());
+    expect(
+      listSortedValues(
+        server.pointChecks.filter(check => !check.isUndo),
+        'observedValue',
+      ),
+    ).toEqual(verdicts.sort());
     expect(listSortedValues(server.punchComments, 'text')).toEqual(comments.sort());
     expect(listSortedValues(addedItems, 'title')).toEqual(punchTitles.sort());
 

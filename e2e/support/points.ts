@@ -12,5 +12,22 @@ export async function openPointCheckout(page: Page, controllerName: string) {
 
 /** Records a verdict on the current point, and leaves no sheet open. */
 export async function recordVerdict(page: Page, verdict: 'Pass' | 'Fail') {
+  const heading = page.getByRole('heading').last();
+  const pointTitle = await heading.textContent();
   await pressButton(page, verdict);
+  if (verdict === 'Fail') {
+    await pressButton(page, 'Close');
+  }
+  await expect(heading).not.toHaveText(pointTitle);
+}
+
+export const READING_LABEL = 'What does your instrument read?';
+
+/** Chooses a point from the list, which narrow windows show on request. */
+export async function selectPoint(page: Page, pointName: string) {
+  const listButton = page.getByRole('button', { name: 'All points', exact: true });
+  if (await listButton.isVisible()) {
+    await listButton.click();
+  }
+  await pressButton(page, new RegExp(`^${pointName}, `));
 }

@@ -88,7 +88,7 @@ def register_table(
 def register_operation(
     kind: str, payload_serializer: type[CamelCaseSerializer]
 ) -> Callable[[HandlerT], HandlerT]:
-    """Register the handler of `kind`, which is "<table>.<create|update|delete>".
+    """Register the handler of `kind`, which is "<table>.<action>", such as "points.create".
 
     A handler rejects its operation by raising ValidationError or PermissionDenied with text for the user.
     """

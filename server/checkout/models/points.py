@@ -78,6 +78,8 @@ class PointCheck(ProjectRecord):
     steps = models.JSONField(null=True)
     # False if the verdict lost a conflict and so never set the point's status.
     is_applied = models.BooleanField(default=True)
+    # True if this entry undoes its base. Its values are then those of the verdict that it restores.
+    is_undo = models.BooleanField(default=False)
     checked_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
     checked_at = models.DateTimeField()
 

@@ -58,13 +58,13 @@ def record_point_check(
             preserve_overruled_defect(change, check=check, defect=defect)
         return StatusConflict(server_status=point.check_status, changed_by_id=point.checked_by_id)
 
-    _copy_check_to_point(check, point)
+    copy_check_to_point(check, point)
     change.save(point)
     track_point_check(change, check=check, defect=defect)
     return None
 
 
-def _copy_check_to_point(check: PointCheck, point: Point) -> None:
+def copy_check_to_point(check: PointCheck, point: Point) -> None:
     point.check_status = check.check_status
     point.observed_value = check.observed_value
     point.live_value = check.live_value

@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from checkout.models import CheckStatus, PointCheck
 from checkout.services.point_checks import record_point_check
+from checkout.services.undo_point_check import undo_point_check
 from common.serializers import CamelCaseSerializer, OptionalTextField
 from projects.changes import MemberChange
 from projects.statuses import StatusConflict
@@ -31,6 +32,7 @@ register_table(
         "tolerance",
         "steps",
         "is_applied",
+        "is_undo",
         "checked_by_id",
         "checked_at",
     ],
@@ -57,4 +59,15 @@ class CreatePointCheckSerializer(CamelCaseSerializer):
 def apply_create_point_check(change: MemberChange, operation: Operation) -> StatusConflict | None:
     return record_point_check(
         change, operation_id=operation.id, checked_at=operation.changed_at, **operation.payload
+    )
+
+
+class UndoPointCheckSerializer(CamelCaseSerializer):
+    undone_check_id = serializers.UUIDField()
+
+
+@register_operation("pointChecks.undo", UndoPointCheckSerializer)
+def apply_undo_point_check(change: MemberChange, operation: Operation) -> StatusConflict | None:
+    return undo_point_check(
+        change, operation_id=operation.id, undone_at=operation.changed_at, **operation.payload
     )

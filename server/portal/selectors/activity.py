@@ -89,7 +89,7 @@ def _describe_checks(checks: QuerySet[PointCheck]) -> list[Event]:
             occurred_at=check.checked_at,
             kind=check.check_status,
             author_name=check.checked_by.display_name,
-            verb=_CHECK_VERBS[check.check_status],
+            verb="undid a verdict on" if check.is_undo else _CHECK_VERBS[check.check_status],
             subject=f"{check.point.name} on {check.point.controller.name}",
             url=_get_controller_url(check.project_id, check.point.controller_id),
             detail=check.note or check.na_reason

@@ -13,6 +13,7 @@ import { ScanLabelScreen } from '@/features/controllers/screens/ScanLabelScreen'
 import { DashboardScreen } from '@/features/dashboard/screens/DashboardScreen';
 import { DocumentsScreen } from '@/features/documents/screens/DocumentsScreen';
 import { DocumentViewerScreen } from '@/features/documents/screens/DocumentViewerScreen';
+import { ControllerAuditScreen } from '@/features/points/screens/ControllerAuditScreen';
 import { PointCheckoutScreen } from '@/features/points/screens/PointCheckoutScreen';
 import { ProjectSettingsScreen } from '@/features/projects/screens/ProjectSettingsScreen';
 import { TeamScreen } from '@/features/team/screens/TeamScreen';
@@ -26,6 +27,7 @@ export const PROJECT_SCREENS: {
   [Name in keyof ProjectStackParams]: ComponentType<ProjectScreenProps<Name>>;
 } = {
   Assistant: AssistantScreen,
+  ControllerAudit: ControllerAuditScreen,
   Controllers: ControllersScreen,
   LiveController: LiveControllerScreen,
   Documents: DocumentsScreen,

@@ -23,6 +23,7 @@ export type { DeviceObject, Reading } from './domain/readings';
 export { useCommandRecordQueue, useOpenProjectTracking } from './hooks/useBacnetRuntime';
 export {
   type ControllerLink,
+  type LinkStatus,
   useConnectToController,
   useControllerLink,
 } from './hooks/useControllerLink';

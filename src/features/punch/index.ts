@@ -5,3 +5,4 @@ export { prepareChecklistFix, prepareChecklistProblem } from './application/trac
 export { ControllerPunchItems } from './components/ControllerPunchItems';
 export { PunchFormSheet } from './components/PunchFormSheet';
 export { PUNCH_PRIORITY_LABELS, PUNCH_STATUS_LABELS } from './domain/labels';
+export { planPunchReversal } from './application/planPunchReversal';

@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   QueryClient,
   QueryClientProvider,
   useQuery,
@@ -68,17 +69,21 @@ interface DatabaseQueryOptions<Result> {
   tables: Table[];
   /** Returns null, never undefined, for a missing record. */
   read: (reader: Queryable) => Promise<Result>;
+  /** Show the previous key's data while a new key loads. */
+  keepsPreviousData?: boolean;
 }
 
 export function useDatabaseQuery<Result>({
   queryKey,
   tables,
   read,
+  keepsPreviousData = false,
 }: DatabaseQueryOptions<Result>): UseQueryResult<Result> {
   const { reader } = useDatabase();
   return useQuery({
     queryKey,
     queryFn: () => read(reader),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     meta: { tableNames: tables.map(getTableName) },
   });
 }

@@ -7,6 +7,7 @@ import type {
 /** Every screen inside a project. Each tab has its own stack of them. */
 export type ProjectStackParams = {
   Assistant: { controllerId: string } | undefined;
+  ControllerAudit: { controllerId: string };
   Controllers: undefined;
   LiveController: { controllerId: string };
   Documents: undefined;

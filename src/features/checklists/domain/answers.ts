@@ -1,11 +1,10 @@
 /** Answer rules that the server also runs. `contract/` holds the shared cases. */
 import type { ChecklistResponse, SubmittedItem } from '@/shared/database/schema/checklists';
 import { UserFacingError } from '@/shared/domain/UserFacingError';
+import { parseNumber } from '@/shared/domain/numbers';
 
 export const CHECKED_VALUE = 'true';
 export const MAX_ANSWER_LENGTH = 2000;
-
-const NUMBER_PATTERN = /^[+-]?(\d{1,15}([.,]\d{0,15})?|[.,]\d{1,15})$/;
 
 export type ItemType = SubmittedItem['type'];
 type Limits = Pick<SubmittedItem, 'minValue' | 'maxValue'>;
@@ -14,12 +13,6 @@ export interface AnsweredItem {
   item: Pick<SubmittedItem, 'type' | 'isRequired' | 'isRetired'> & Limits;
   response: Pick<ChecklistResponse, 'value' | 'hasProblem'> | null;
   photoCount: number;
-}
-
-/** Returns null unless `text` is a plain decimal number, with a decimal point or comma. */
-export function parseNumber(text: string | null | undefined): number | null {
-  const trimmedText = (text ?? '').trim();
-  return NUMBER_PATTERN.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : null;
 }
 
 /** Returns the value to store for entered `text`: null if blank, and a number with a decimal point. */

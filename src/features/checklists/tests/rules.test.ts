@@ -1,5 +1,7 @@
 import type { InstallStatus } from '@/shared/database/schema/controllers';
 import {
+import { parseNumber } from '@/shared/domain/numbers';
+
   deriveDefaultItemId,
   deriveDefaultTemplateId,
   deriveResponseId,
@@ -15,7 +17,6 @@ import {
   isAnswered,
   isFailing,
   type ItemType,
-  parseNumber,
 } from '../domain/answers';
 import { getNextInstallStatus, type InstallAction } from '../domain/installTransitions';
 import { getDefaultTemplateKey } from '../domain/templateChoice';

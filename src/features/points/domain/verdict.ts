@@ -12,6 +12,8 @@ export interface Verdict {
   steps?: StrokeStep[] | null;
 }
 
+export const MAX_VALUE_LENGTH = 120;
+
 export const CHECK_STATUS_LABELS: Record<CheckStatus, string> = {
   unchecked: 'Unchecked',
   pass: 'Pass',
@@ -34,18 +36,14 @@ export function describeDefect(
     point.expectedValue && `Expected: ${formatPointValue(point.expectedValue, point.units)}`,
     verdict.observedValue && `Observed: ${formatPointValue(verdict.observedValue, point.units)}`,
     verdict.liveValue && `Controller read: ${formatPointValue(verdict.liveValue, point.units)}`,
+    ...(verdict.steps ?? [])
+      .filter(step => !step.isConfirmed)
+      .slice(0, 10)
+      .map(step => `Stroke test: ${step.label} not seen`),
     verdict.note,
   ];
   return {
     title: `${truncateText(point.name, 120)} failed checkout`,
     description: lines.filter(Boolean).join('\n'),
   };
-}
-
-/** Returns the first unchecked point after currentId, wrapping around. */
-export function findNextUncheckedPoint(points: Point[], currentId?: string): Point | undefined {
-  const currentIndex = points.findIndex(point => point.id === currentId);
-  return [...points.slice(currentIndex + 1), ...points.slice(0, Math.max(currentIndex, 0))].find(
-    point => point.checkStatus === 'unchecked',
-  );
 }

@@ -1,37 +1,83 @@
+import { useMachine } from '@xstate/react';
 import { useState } from 'react';
 
 import { useAccount } from '@/features/auth';
+import { useControllerLink, usePointCommands } from '@/features/bacnet';
 import { useProject } from '@/features/projects';
-import { useDatabase, useDatabaseQuery } from '@/shared/database/DatabaseContext';
-import { controllers } from '@/shared/database/schema/controllers';
-import { points, type Point } from '@/shared/database/schema/points';
+import { useDatabase } from '@/shared/database/DatabaseContext';
+import type { Point } from '@/shared/database/schema/points';
 import { useAction } from '@/shared/react/useAction';
 
-import { recordPointCheck } from '../application/recordPointCheck';
-import { findNextUncheckedPoint, type Verdict } from '../domain/verdict';
-import { findControllerPoints } from '../infrastructure/pointRepository';
+import {
+  recordNotApplicable,
+  recordPointCheck,
+  type RecordedCheck,
+} from '../application/recordPointCheck';
+import { undoPointChecks } from '../application/undoPointChecks';
+import { checkoutMachine, EMPTY_DRAFT, type PointDraft } from '../domain/checkoutMachine';
+import { findNextPoint, type PointFilter } from '../domain/pointFilter';
+import type { Verdict } from '../domain/verdict';
+import type { ControllerPoints } from '../infrastructure/pointRepository';
 
-export function usePointCheckoutScreen(controllerId: string, initialPointId: string | undefined) {
+export type PointCheckout = ReturnType<typeof usePointCheckoutScreen>;
+
+export function usePointCheckoutScreen(
+  { controller, points }: ControllerPoints,
+  firstPoint: Point,
+) {
   const database = useDatabase();
   const userId = useAccount().id;
   const { can } = useProject();
-  const [selectedId, selectPoint] = useState(initialPointId);
-  const query = useDatabaseQuery({
-    queryKey: ['controllerPoints', controllerId],
-    tables: [controllers, points],
-    read: reader => findControllerPoints(reader, controllerId),
-  });
-  const allPoints = query.data?.points ?? [];
-  const point =
-    allPoints.find(({ id }) => id === selectedId) ??
-    findNextUncheckedPoint(allPoints) ??
-    allPoints[0];
+  const link = useControllerLink(controller);
+  const commands = usePointCommands(controller, link.connection);
+  const [state, send] = useMachine(checkoutMachine, { input: { pointId: firstPoint.id } });
+  const [filter, setFilter] = useState<PointFilter>('all');
+  const [lastChecks, setLastChecks] = useState<RecordedCheck[]>([]);
+  const point = points.find(({ id }) => id === state.context.pointId) ?? firstPoint;
 
   const recording = useAction(
-    (input: { point: Point; verdict: Verdict }) => recordPointCheck(database, { ...input, userId }),
-    (_punchPlan, input) =>
-      selectPoint(findNextUncheckedPoint(allPoints, input.point.id)?.id ?? input.point.id),
+    (verdict: Verdict) => recordPointCheck(database, { point, verdict, userId }),
+    check => {
+      const { action, punchItemId } = check.punchPlan;
+      void commands.release(check.previousPoint);
+      setLastChecks([check]);
+      send({
+        type: 'recorded',
+        nextPointId: findNextPoint(points, filter, check.previousPoint.id)?.id,
+        raisedPunchItemId: action === 'create' ? punchItemId : null,
+      });
+    },
+  );
+  const undo = useAction(
+    () => undoPointChecks(database, lastChecks, userId),
+    () => {
+      send({ type: 'selectPoint', pointId: lastChecks[0]?.previousPoint.id ?? point.id });
+      setLastChecks([]);
+    },
   );
 
-  return { query, point, selectPoint, recording, canRecord: can('recordCheckout') };
+  return {
+    controller,
+    points,
+    point,
+    draft: state.context.drafts[point.id] ?? EMPTY_DRAFT,
+    editDraft: (fields: Partial<PointDraft>) =>
+      send({ type: 'editDraft', pointId: point.id, fields }),
+    state,
+    send,
+    link,
+    commands,
+    filter,
+    setFilter,
+    recording,
+    lastChecks,
+    undo,
+    async setNotApplicable(selectedPoints: Point[], naReason: string): Promise<void> {
+      setLastChecks(
+        await recordNotApplicable(database, { points: selectedPoints, naReason, userId }),
+      );
+    },
+    canRecord: can('recordCheckout'),
+    canEditTolerance: can('editConfiguration'),
+  };
 }

@@ -1,14 +1,30 @@
-import { eq } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 
+import { isInList } from '@/shared/database/bulk';
 import type { Queryable } from '@/shared/database/Database';
 import { controllers, type Controller } from '@/shared/database/schema/controllers';
-import { points, type Point } from '@/shared/database/schema/points';
+import { pointChecks, points, type Point, type PointCheck } from '@/shared/database/schema/points';
+import { OPEN_PUNCH_STATUSES, punchItems } from '@/shared/database/schema/punch';
 import { isPhysicalPoint } from '@/shared/domain/objectTypes';
+import { sortNaturally } from '@/shared/domain/text';
 
 export interface ControllerPoints {
   controller: Controller;
-  /** Wired points first, then by object type and instance. */
   points: Point[];
+}
+
+/** Returns wired points first, then by object type and instance. */
+export async function listControllerPoints(
+  reader: Queryable,
+  controllerIds: string[],
+): Promise<Point[]> {
+  const rows = await reader
+    .select()
+    .from(points)
+    .where(isInList(points.controllerId, controllerIds))
+    .orderBy(points.objectType, points.objectInstance);
+  const isWired = (point: Point): boolean => isPhysicalPoint(point.objectType);
+  return [...rows.filter(isWired), ...rows.filter(point => !isWired(point))];
 }
 
 export async function findControllerPoints(
@@ -19,17 +35,43 @@ export async function findControllerPoints(
     .select()
     .from(controllers)
     .where(eq(controllers.id, controllerId));
-  if (!controller) {
-    return null;
-  }
+  return controller
+    ? { controller, points: await listControllerPoints(reader, [controllerId]) }
+    : null;
+}
+
+export async function listFloorControllers(
+  reader: Queryable,
+  projectId: string,
+  floor: string,
+): Promise<Controller[]> {
   const rows = await reader
     .select()
-    .from(points)
-    .where(eq(points.controllerId, controllerId))
-    .orderBy(points.objectType, points.objectInstance);
-  const isWired = (point: Point): boolean => isPhysicalPoint(point.objectType);
-  return {
-    controller,
-    points: [...rows.filter(isWired), ...rows.filter(point => !isWired(point))],
-  };
+    .from(controllers)
+    .where(and(eq(controllers.projectId, projectId), eq(controllers.floor, floor)));
+  return sortNaturally(rows, controller => controller.name);
+}
+
+/** Returns the newest first. */
+export function listPointHistory(reader: Queryable, pointId: string): Promise<PointCheck[]> {
+  return reader
+    .select()
+    .from(pointChecks)
+    .where(eq(pointChecks.pointId, pointId))
+    .orderBy(desc(pointChecks.checkedAt));
+}
+
+export function listOpenPunchTitles(
+  reader: Queryable,
+  controllerIds: string[],
+): Promise<{ controllerId: string | null; title: string }[]> {
+  return reader
+    .select({ controllerId: punchItems.controllerId, title: punchItems.title })
+    .from(punchItems)
+    .where(
+      and(
+        isInList(punchItems.controllerId, controllerIds),
+        inArray(punchItems.status, OPEN_PUNCH_STATUSES),
+      ),
+    );
 }

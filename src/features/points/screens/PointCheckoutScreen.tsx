@@ -1,89 +1,106 @@
-import { FlashList } from '@shopify/flash-list';
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
+import List from 'lucide-react-native/icons/list';
+import ListX from 'lucide-react-native/icons/list-x';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { HeldCommandBanner, LinkBadge } from '@/features/bacnet';
 import { ProjectScreen } from '@/features/projects';
-import type { ProjectScreenProps } from '@/shared/navigation/routes';
-import { Button, Card, ErrorBanner, QueryBoundary, Text, TextField, useIsWide } from '@/shared/ui';
+import type { Point } from '@/shared/database/schema/points';
+import { joinDetails } from '@/shared/domain/text';
+import { useProjectNavigation, type ProjectScreenProps } from '@/shared/navigation/routes';
+import { Button, IconButton, StateMessage, useIsWide } from '@/shared/ui';
 
-import { CHECK_STATUS_LABELS, type Verdict } from '../domain/verdict';
+import { CheckoutProgress } from '../components/CheckoutProgress';
+import { ControllerBoundary } from '../components/ControllerBoundary';
+import { PointListCard } from '../components/PointListCard';
+import { PointPane } from '../components/PointPane';
+import { findNextPoint } from '../domain/pointFilter';
 import { usePointCheckoutScreen } from '../hooks/usePointCheckoutScreen';
+import type { ControllerPoints } from '../infrastructure/pointRepository';
 
-export function PointCheckoutScreen({ navigation, route }: ProjectScreenProps<'PointCheckout'>) {
-  const { query, point, selectPoint, recording, canRecord } = usePointCheckoutScreen(
-    route.params.controllerId,
-    route.params.pointId,
-  );
-  const isWide = useIsWide('twoPanes');
-  const [reading, setReading] = useState('');
-
-  function record(checkStatus: Verdict['checkStatus']): void {
-    if (point) {
-      recording.run({ point, verdict: { checkStatus, observedValue: reading.trim() || null } });
-      setReading('');
-    }
-  }
+function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Point }) {
+  const navigation = useProjectNavigation();
+  const checkout = usePointCheckoutScreen(data, firstPoint);
+  const { controller, points, point, link, commands } = checkout;
+  const isWide = useIsWide();
+  const hasTwoPanes = useIsWide('twoPanes');
+  const [isListOpen, setIsListOpen] = useState(false);
+  const isListOnly = isListOpen && !hasTwoPanes;
 
   return (
     <ProjectScreen
-      title={`${query.data?.controller.name ?? ''} · Point checkout`}
-      onBack={navigation.goBack}
+      title={isWide ? `${controller.name} · Point checkout` : controller.name}
+      subtitle={
+        isWide
+          ? joinDetails(`Device ${controller.deviceInstance}`, controller.location)
+          : `Point ${points.indexOf(point) + 1} of ${points.length}`
+      }
+      onBack={isListOnly ? () => setIsListOpen(false) : navigation.goBack}
+      status={isWide && <LinkBadge status={link.status} />}
+      actions={
+        <>
+          <IconButton
+            label="Audit controller"
+            icon={ScanSearch}
+            onPress={() => navigation.navigate('ControllerAudit', { controllerId: controller.id })}
+          />
+          {!hasTwoPanes && (
+            <IconButton
+              label="All points"
+              icon={List}
+              variant={isListOpen ? 'primary' : 'secondary'}
+              onPress={() => setIsListOpen(!isListOpen)}
+            />
+          )}
+        </>
+      }
     >
-      <QueryBoundary query={query}>
-        {data => (
-          <View className="flex-1 flex-row gap-4">
-            {isWide && (
-              <Card className="w-96">
-                <FlashList
-                  data={data?.points}
-                  renderItem={({ item }) => (
-                    <Pressable
-                      role="button"
-                      className="min-h-12 justify-center"
-                      onPress={() => selectPoint(item.id)}
-                    >
-                      <Text>{`${item.name}, ${CHECK_STATUS_LABELS[item.checkStatus]}`}</Text>
-                    </Pressable>
-                  )}
-                />
-              </Card>
-            )}
-            <Card className="flex-1 gap-4">
-              <Text variant="title">{point?.description ?? point?.name}</Text>
-              <TextField
-                label="What does your instrument read?"
-                size="large"
-                suffix={point?.units}
-                value={reading}
-                onChangeText={setReading}
-              />
-              <ErrorBanner message={recording.errorMessage} />
-              {canRecord && (
-                <View className="mt-auto flex-row gap-3">
-                  <Button
-                    label="Fail"
-                    icon={X}
-                    variant="destructiveOutline"
-                    size="large"
-                    className="flex-1"
-                    onPress={() => record('fail')}
-                  />
-                  <Button
-                    label="Pass"
-                    icon={Check}
-                    variant="success"
-                    size="large"
-                    className="flex-1"
-                    onPress={() => record('pass')}
-                  />
-                </View>
-              )}
-            </Card>
-          </View>
+      <HeldCommandBanner commands={commands} />
+      {!hasTwoPanes && !isListOpen && <CheckoutProgress points={points} hasLabels={isWide} />}
+      <View className="flex-1 flex-row gap-4">
+        {(hasTwoPanes || isListOpen) && (
+          <PointListCard
+            checkout={checkout}
+            className={hasTwoPanes ? 'w-1/3' : 'flex-1'}
+            onChosen={() => setIsListOpen(false)}
+          />
         )}
-      </QueryBoundary>
+        {!isListOnly && <PointPane key={point.id} checkout={checkout} />}
+      </View>
     </ProjectScreen>
+  );
+}
+
+export function PointCheckoutScreen({ navigation, route }: ProjectScreenProps<'PointCheckout'>) {
+  const { controllerId, pointId } = route.params;
+  return (
+    <ControllerBoundary controllerId={controllerId} title="Point checkout">
+      {data => {
+        const { controller, points } = data;
+        const firstPoint =
+          points.find(({ id }) => id === pointId) ??
+          findNextPoint(points, 'all') ??
+          findNextPoint(points, 'failed') ??
+          points[0];
+        return firstPoint ? (
+          <Checkout key={`${controllerId} ${pointId}`} data={data} firstPoint={firstPoint} />
+        ) : (
+          <ProjectScreen title={controller.name} onBack={navigation.goBack}>
+            <StateMessage
+              icon={ListX}
+              title="No points yet"
+              message="Import its point list. With no export, a lead can add the device’s own objects from an audit."
+            >
+              <Button
+                label="Audit controller"
+                icon={ScanSearch}
+                onPress={() => navigation.navigate('ControllerAudit', { controllerId })}
+              />
+            </StateMessage>
+          </ProjectScreen>
+        );
+      }}
+    </ControllerBoundary>
   );
 }

@@ -57,6 +57,8 @@ export const pointChecks = sqliteTable(
     steps: text({ mode: 'json' }).$type<StrokeStep[]>(),
     /** False if the verdict lost a conflict. */
     isApplied: integer({ mode: 'boolean' }).notNull().default(true),
+    /** True if this entry undoes its base, and holds the values that it restored. */
+    isUndo: integer({ mode: 'boolean' }).notNull().default(false),
     checkedById: text().notNull(),
     checkedAt: text().notNull(),
   },

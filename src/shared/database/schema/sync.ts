@@ -9,7 +9,7 @@ export const syncOperations = sqliteTable(
     sequence: integer().primaryKey({ autoIncrement: true }),
     id: text().notNull().unique(),
     projectId: text().notNull(),
-    /** "<table>.<create|update|delete>" */
+    /** "<table>.<action>", such as "points.create". */
     kind: text().notNull(),
     recordId: text().notNull(),
     changedAt: text().notNull(),

@@ -1,0 +1,60 @@
+import { setWifi, withBacnetNetwork } from './support/bacnet';
+import {
+  expect,
+  getField,
+  getText,
+  openProject,
+  pressButton,
+  seedScenario,
+  takeScreenshot,
+  test,
+} from './support/fixtures';
+import { openPointCheckout, READING_LABEL, selectPoint } from './support/points';
+
+test('point checkout states', async ({ openDevice }) => {
+  test.slow();
+  const page = await openDevice((await seedScenario('demo')).lead);
+  await openProject(page);
+  await openPointCheckout(page, 'AHU-3');
+  await pressButton(page, 'Find this wire');
+  await expect(getText(page, 'Now warm, short or trip the device')).toBeVisible();
+  await withBacnetNetwork(
+    page,
+    network => void (network.getDevice(3001).getObject('AI:1').value = 80),
+  );
+  await expect(getText(page, 'AI:1 moved, not AI:4')).toBeVisible();
+  await takeScreenshot(page, 'point-find-wire');
+  await pressButton(page, 'Close');
+  await getField(page, READING_LABEL).fill('55.0');
+  await takeScreenshot(page, 'point-checkout');
+  await pressButton(page, 'Pass');
+
+  await selectPoint(page, 'MA-T');
+  await expect(getText(page, /^Fault/)).toBeVisible();
+  await takeScreenshot(page, 'point-faulted');
+  await pressButton(page, 'Pass');
+  await takeScreenshot(page, 'point-pass-note');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'History');
+  await takeScreenshot(page, 'point-history');
+  await pressButton(page, 'Close');
+
+  await selectPoint(page, 'CHW-V');
+  await pressButton(page, 'Stroke test');
+  await pressButton(page, 'Start test');
+  await pressButton(page, 'Yes');
+  await expect(getText(page, 'Is the equipment at 50 %?')).toBeVisible();
+  await takeScreenshot(page, 'point-stroke-test');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Audit controller');
+  await takeScreenshot(page, 'audit-start');
+  await pressButton(page, 'Audit floor L3');
+  await expect(getText(page, /^14 of 14 controllers/)).toBeVisible({ timeout: 90_000 });
+  await takeScreenshot(page, 'audit-findings');
+  await pressButton(page, 'Back');
+
+  await setWifi(page, false);
+  await selectPoint(page, 'SF-STS');
+  await takeScreenshot(page, 'point-no-link');
+});

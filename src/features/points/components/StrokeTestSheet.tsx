@@ -1,0 +1,145 @@
+import { useMachine } from '@xstate/react';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { ConfirmCommandSheet, HeldCommandBanner, type CommandSlot } from '@/features/bacnet';
+import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
+import { Button, Panel, Sheet, Text } from '@/shared/ui';
+
+import { completeSteps, listStrokePositions, strokeMachine } from '../domain/strokeMachine';
+import type { PointCheckout } from '../hooks/usePointCheckoutScreen';
+import { StrokeStepList } from './StrokeStepList';
+
+interface StrokeTestSheetProps {
+  checkout: PointCheckout;
+  liveValue: string | null;
+  onClose: () => void;
+}
+
+function RunningTest({
+  checkout: { point, commands, editDraft },
+  slot,
+  liveValue,
+  onClose,
+}: StrokeTestSheetProps & { slot: CommandSlot }) {
+  const [state, send] = useMachine(strokeMachine, {
+    input: {
+      positions: listStrokePositions(point),
+      command: value => commands.command(point, value, slot),
+      release: () => commands.release(point),
+    },
+  });
+  const { positions, steps, errorMessage } = state.context;
+  const position = positions[steps.length];
+  const isHeld = commands.heldCommands.some(
+    ({ target }) => formatObjectIdentifier(target) === formatObjectIdentifier(point),
+  );
+  const isFinished = state.matches('finished');
+  const isStopped = state.matches('interrupted');
+
+  function finish(): void {
+    if (steps.length > 0) {
+      editDraft({ steps: completeSteps(state.context) });
+    }
+    onClose();
+  }
+  const finishFromEffect = useEffectEvent(finish);
+  const { release } = state.context;
+
+  // However the sheet goes away, the output goes back.
+  useEffect(() => () => void release(), [release]);
+  useEffect(() => (isHeld ? undefined : send({ type: 'released' })), [isHeld, send]);
+  useEffect(() => (isFinished ? finishFromEffect() : undefined), [isFinished]);
+
+  const answerProps = {
+    size: 'large',
+    className: 'flex-1',
+    isDisabled: state.matches('commanding'),
+  } as const;
+  return (
+    <Sheet
+      title={`Stroke test on ${point.name}`}
+      subtitle={position ? `Step ${steps.length + 1} of ${positions.length}` : 'Optional last step'}
+      errorMessage={errorMessage}
+      onClose={finish}
+      footer={
+        isStopped ? (
+          <Button label="End test" className="flex-1" onPress={finish} />
+        ) : (
+          <>
+            {!position && (
+              <Button
+                label="Skip"
+                variant="secondary"
+                {...answerProps}
+                onPress={() => send({ type: 'skip' })}
+              />
+            )}
+            <Button
+              label="No"
+              icon={X}
+              variant="destructiveOutline"
+              {...answerProps}
+              onPress={() => send({ type: 'answer', isConfirmed: false, liveValue })}
+            />
+            <Button
+              label="Yes"
+              icon={Check}
+              variant="success"
+              {...answerProps}
+              onPress={() => send({ type: 'answer', isConfirmed: true, liveValue })}
+            />
+          </>
+        )
+      }
+    >
+      <HeldCommandBanner commands={commands} />
+      {!isStopped && (
+        <Panel className="gap-1 py-5">
+          <Text className="text-center font-bold text-2xl">
+            {!position
+              ? 'Did it go to its fail position?'
+              : state.matches('commanding')
+                ? `Commanding ${position.label}…`
+                : `Is the equipment at ${position.label}?`}
+          </Text>
+          <Text tone="muted" className="text-center">
+            {position
+              ? `Controller reads ${liveValue ?? '—'}`
+              : 'The output is back in the controller’s hands. Remove the actuator’s power or signal, then restore it.'}
+          </Text>
+        </Panel>
+      )}
+      {steps.length > 0 && (
+        <View>
+          <StrokeStepList steps={steps} />
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+/** Confirms the command, then leads through each position of the output. */
+export function StrokeTestSheet(props: StrokeTestSheetProps) {
+  const { point, commands } = props.checkout;
+  const confirmedSlot = useRef<CommandSlot | null>(null);
+  const [slot, setSlot] = useState<CommandSlot | null>(null);
+  if (slot) {
+    return <RunningTest {...props} slot={slot} />;
+  }
+  return (
+    <ConfirmCommandSheet
+      commands={commands}
+      point={point}
+      valueText={listStrokePositions(point)
+        .map(({ label }) => label)
+        .join(', then ')}
+      confirmLabel="Start test"
+      onConfirm={async chosenSlot => void (confirmedSlot.current = chosenSlot)}
+      // The confirmation also closes itself after a confirm.
+      onClose={() => (confirmedSlot.current ? setSlot(confirmedSlot.current) : props.onClose())}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type { Point } from '@/shared/database/schema/points';
+import { isPhysicalPoint } from '@/shared/domain/objectTypes';
+
+export const POINT_FILTERS = {
+  all: { label: 'All points', matches: () => true },
+  unchecked: { label: 'Unchecked', matches: point => point.checkStatus === 'unchecked' },
+  failed: { label: 'Failed', matches: point => point.checkStatus === 'fail' },
+  physical: { label: 'Physical I/O', matches: point => isPhysicalPoint(point.objectType) },
+} satisfies Record<string, { label: string; matches: (point: Point) => boolean }>;
+
+export type PointFilter = keyof typeof POINT_FILTERS;
+
+/** Returns the next point to check after currentId, wrapping around: a failed one when retesting, else an unchecked one. */
+export function findNextPoint(
+  points: Point[],
+  filter: PointFilter,
+  currentId?: string,
+): Point | undefined {
+  const currentIndex = points.findIndex(point => point.id === currentId);
+  const candidates = [
+    ...points.slice(currentIndex + 1),
+    ...points.slice(0, Math.max(currentIndex, 0)),
+  ];
+  const status = filter === 'failed' ? 'fail' : 'unchecked';
+  return candidates.find(
+    point => point.checkStatus === status && POINT_FILTERS[filter].matches(point),
+  );
+}

@@ -1,0 +1,70 @@
+import { useEffect, useState } from 'react';
+
+import { useLiveReadings, useNow } from '@/features/bacnet';
+import { useProject } from '@/features/projects';
+import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
+import { truncateText } from '@/shared/domain/text';
+
+import { assessEvidence } from '../domain/assessment';
+import { findTolerance, formatTolerance } from '../domain/tolerance';
+import { MAX_VALUE_LENGTH, type Verdict } from '../domain/verdict';
+import type { PointCheckout } from './usePointCheckoutScreen';
+
+const TREND_SAMPLE_COUNT = 60;
+
+export type PointEvidence = ReturnType<typeof usePointEvidence>;
+
+/** The current point's live value, its assessment, and the verdict actions that record them. Mount it per point. */
+export function usePointEvidence({ point, draft, link, recording, send }: PointCheckout) {
+  const { project } = useProject();
+  const now = useNow();
+  const reading = useLiveReadings(link.connection, [point]).get(formatObjectIdentifier(point));
+  const [trend, setTrend] = useState<number[]>([]);
+  useEffect(() => {
+    const value = reading?.value;
+    if (value != null) {
+      setTrend(values => [...values, value].slice(-TREND_SAMPLE_COUNT));
+    }
+  }, [reading]);
+
+  const tolerance = findTolerance(point, project.tolerances);
+  const toleranceText = tolerance && formatTolerance(tolerance, point.units);
+  const evidence = {
+    point,
+    reading,
+    tolerance,
+    observedText: draft.observedText.trim(),
+    steps: draft.steps,
+  };
+
+  function recordVerdict(checkStatus: Verdict['checkStatus'], fields: Partial<Verdict> = {}): void {
+    // Assessed again at the tap: the screen's clock stops while the app is suspended.
+    const { liveValue } = assessEvidence({ ...evidence, now: Date.now() });
+    recording.run({
+      checkStatus,
+      observedValue: evidence.observedText || null,
+      liveValue: liveValue && truncateText(liveValue, MAX_VALUE_LENGTH),
+      tolerance: toleranceText,
+      steps: draft.steps,
+      note: draft.note.trim() || null,
+      ...fields,
+    });
+  }
+
+  const assessment = assessEvidence({ ...evidence, now });
+  return {
+    reading,
+    now,
+    trend,
+    toleranceText,
+    assessment,
+    recordVerdict,
+    requestPass(): void {
+      if (assessment.concern && draft.note.trim() === '') {
+        send({ type: 'askPassNote', concern: assessment.concern });
+      } else {
+        recordVerdict('pass');
+      }
+    },
+  };
+}

@@ -34,7 +34,7 @@ test('acceptance 5: Fail creates a punch item linked to the point', async ({ ope
   await pressButton(page, 'Close');
   await openPunchItem(page, 'OA-T failed checkout');
   await expect(getText(page, /Failed point/).first()).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Point OA-T|^OA-T/ }).last()).toBeVisible();
+  await expect(page.getByRole('region', { name: 'Punch item' }).getByRole('button', { name: 'OA-T', exact: true })).toBeVisible();
 });
 
 test('acceptance 6: Pass resolves the automatic punch item', async ({ openDevice }) => {

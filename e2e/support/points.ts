@@ -6,7 +6,6 @@ import { expect, pressButton } from './fixtures';
 export async function openPointCheckout(page: Page, controllerName: string) {
   await page.getByRole('radio', { name: 'Points', exact: true }).click();
   await pressButton(page, new RegExp(`^${controllerName}, `));
-  await pressButton(page, 'Point checkout');
   await expect(page.getByRole('button', { name: 'Pass', exact: true })).toBeVisible();
 }
 

@@ -2,10 +2,9 @@ import { z } from 'zod';
 
 import type { ChecklistItemTemplate } from '@/shared/database/schema/checklists';
 import { optionalText, requiredText } from '@/shared/domain/formFields';
-
 import { parseNumber } from '@/shared/domain/numbers';
 
-import { type ItemType } from './answers';
+import type { ItemType } from './answers';
 
 export const MAX_ITEMS_PER_TEMPLATE = 100;
 export const MAX_TEMPLATE_NAME_LENGTH = 120;

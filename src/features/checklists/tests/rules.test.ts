@@ -1,7 +1,6 @@
 import type { InstallStatus } from '@/shared/database/schema/controllers';
-import {
 import { parseNumber } from '@/shared/domain/numbers';
-
+import {
   deriveDefaultItemId,
   deriveDefaultTemplateId,
   deriveResponseId,

@@ -8,7 +8,7 @@ import { ProjectScreen } from '@/features/projects';
 import { useRootNavigation, type ProjectScreenProps } from '@/shared/navigation/routes';
 import { IconButton, QueryBoundary, useIsWide } from '@/shared/ui';
 
-import { FloorGridCard } from '../components/FloorGridCard';
+import { FloorGridCard, type GridMode } from '../components/FloorGridCard';
 import { NoControllersCard } from '../components/NoControllersCard';
 import { ProjectMenu } from '../components/ProjectMenu';
 import { SummaryCards } from '../components/SummaryCards';
@@ -21,7 +21,8 @@ export function DashboardScreen({ navigation }: ProjectScreenProps<'Overview'>) 
   const hasTwoPanes = useIsWide('twoPanes');
   const gapClass = useIsWide() ? 'gap-4' : 'gap-3';
   const openController = useCallback(
-    (controllerId: string) => navigation.navigate('ControllerDetail', { controllerId }),
+    (controllerId: string, mode: GridMode) =>
+      navigation.navigate(mode === 'points' ? 'PointCheckout' : 'ControllerDetail', { controllerId }),
     [navigation],
   );
 

@@ -343,6 +343,27 @@ CREATE TABLE `server_rows` (
 	PRIMARY KEY(`record_id`, `table_name`)
 );
 --> statement-breakpoint
+CREATE TABLE `settled_operations` (
+	`settled_at_ms` integer NOT NULL,
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`project_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`record_id` text NOT NULL,
+	`changed_at` text NOT NULL,
+	`prerequisite_ids` text NOT NULL,
+	`state` text DEFAULT 'pending' NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`last_error` text,
+	`summary` text NOT NULL,
+	`link` text,
+	`intended_status` text,
+	`payload_length` integer NOT NULL,
+	`payload` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `settled_operations_id_unique` ON `settled_operations` (`id`);--> statement-breakpoint
+CREATE INDEX `settled_operations_time` ON `settled_operations` (`settled_at_ms`);--> statement-breakpoint
 CREATE TABLE `sync_operations` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
@@ -369,4 +390,10 @@ CREATE TABLE `sync_state` (
 	`cursor` text,
 	`clock_offset_ms` integer DEFAULT 0 NOT NULL,
 	`last_synced_at` text
+);
+--> statement-breakpoint
+CREATE TABLE `unconfirmed_rows` (
+	`table_name` text NOT NULL,
+	`record_id` text NOT NULL,
+	PRIMARY KEY(`table_name`, `record_id`)
 );

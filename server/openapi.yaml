@@ -41,6 +41,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /api/documents:
     post:
       operationId: uploadDocument
@@ -80,6 +86,12 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
           content:
             application/json:
               schema:
@@ -150,6 +162,12 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
           content:
             application/json:
               schema:
@@ -245,6 +263,12 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
           content:
             application/json:
               schema:
@@ -356,6 +380,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /api/reports/{report_id}:
     get:
       operationId: getReport
@@ -445,6 +475,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Report'
           description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
         '401':
           content:
             application/json:
@@ -471,6 +507,12 @@ paths:
                 $ref: '#/components/schemas/Session'
           description: ''
         '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
           content:
             application/json:
               schema:
@@ -508,6 +550,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /api/sync:
     get:
       operationId: pullChanges
@@ -516,7 +564,7 @@ paths:
         name: since
         schema:
           type: string
-        description: The cursor of the previous reply.
+        description: The cursor of the previous pull.
       tags:
       - sync
       security:
@@ -540,8 +588,20 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
     post:
       operationId: pushOperations
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: The cursor of the previous pull.
       tags:
       - sync
       requestBody:
@@ -566,6 +626,12 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
           content:
             application/json:
               schema:

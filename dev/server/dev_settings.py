@@ -21,7 +21,7 @@ if TEST_INSTANCE_NAME:
     os.environ["REDIS_KEY_PREFIX"] = TEST_INSTANCE_NAME
 
 from config.settings import *  # noqa: E402, F403
-from config.settings import DATABASES, INSTALLED_APPS, MIDDLEWARE  # noqa: E402
+from config.settings import DATABASES, INSTALLED_APPS, MIDDLEWARE, RATE_LIMITS  # noqa: E402
 
 PREVIEW_URL = os.environ.get("PREVIEW_URL", "http://localhost:8082")
 
@@ -31,6 +31,8 @@ CORS_ALLOWED_ORIGINS = [PREVIEW_URL]
 # The preview watches its sign-in popup, which needs the opener link.
 SECURE_CROSS_ORIGIN_OPENER_POLICY = None
 SECURE_SSL_REDIRECT = SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = False
+# Tests, benchmarks and checks exceed the production limits.
+RATE_LIMITS = dict.fromkeys(RATE_LIMITS, (1_000_000, 60))
 WHITENOISE_AUTOREFRESH = WHITENOISE_USE_FINDERS = True
 
 if TEST_INSTANCE_NAME:

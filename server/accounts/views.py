@@ -14,6 +14,7 @@ from rest_framework.views import APIView
 from accounts.authentication import get_request_user
 from accounts.serializers import RefreshSessionSerializer, SessionSerializer
 from accounts.services import create_session, refresh_session
+from common.rate_limits import consume_address_rate_limit
 from common.serializers import ErrorSerializer
 
 
@@ -35,9 +36,10 @@ class CreateSessionView(APIView):
         operation_id="createSession",
         auth=[],
         request=None,
-        responses={200: SessionSerializer, 403: ErrorSerializer},
+        responses={200: SessionSerializer, 403: ErrorSerializer, 429: ErrorSerializer},
     )
     def post(self, request: Request) -> Response:
+        consume_address_rate_limit("session", request._request)
         return Response(SessionSerializer(create_session(user=get_request_user(request))).data)
 
 
@@ -52,9 +54,10 @@ class RefreshSessionView(APIView):
     @extend_schema(
         operation_id="refreshSession",
         request=RefreshSessionSerializer,
-        responses={200: SessionSerializer, 400: ErrorSerializer, 401: ErrorSerializer},
+        responses={200: SessionSerializer, **dict.fromkeys([400, 401, 429], ErrorSerializer)},
     )
     def post(self, request: Request) -> Response:
+        consume_address_rate_limit("session", request._request)
         serializer = RefreshSessionSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
         return Response(SessionSerializer(refresh_session(**serializer.validated_data)).data)

@@ -6,6 +6,7 @@ from rest_framework.views import APIView
 from accounts.authentication import get_request_user
 from assistant.serializers import AnswerSerializer, QuestionSerializer
 from assistant.services import ask_question
+from common.rate_limits import consume_rate_limit
 from common.serializers import ErrorSerializer
 
 
@@ -13,10 +14,12 @@ class AssistantView(APIView):
     @extend_schema(
         operation_id="askQuestion",
         request=QuestionSerializer,
-        responses={200: AnswerSerializer, **dict.fromkeys([400, 401, 403], ErrorSerializer)},
+        responses={200: AnswerSerializer, **dict.fromkeys([400, 401, 403, 429], ErrorSerializer)},
     )
     def post(self, request: Request) -> Response:
         serializer = QuestionSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
-        message = ask_question(user=get_request_user(request), **serializer.validated_data)
+        user = get_request_user(request)
+        consume_rate_limit("question", key=user.id)
+        message = ask_question(user=user, **serializer.validated_data)
         return Response(AnswerSerializer(message).data)

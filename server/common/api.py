@@ -1,12 +1,27 @@
 from collections.abc import Mapping
-from typing import Any
+from typing import IO, Any
 
 import orjson
 from django.core.exceptions import ValidationError as DjangoValidationError
-from rest_framework.exceptions import ValidationError
+from rest_framework.exceptions import ParseError, ValidationError
+from rest_framework.parsers import JSONParser
 from rest_framework.renderers import JSONRenderer
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
+
+from common.rate_limits import RateLimitError
+
+
+class OrjsonParser(JSONParser):
+    """Unlike the standard library, orjson refuses lone surrogates, which no response could quote."""
+
+    def parse(
+        self, stream: IO[Any], media_type: str | None = None, parser_context: Mapping[str, Any] | None = None
+    ) -> Any:
+        try:
+            return orjson.loads(stream.read())
+        except orjson.JSONDecodeError as error:
+            raise ParseError(f"The request body is not valid JSON: {error}") from None
 
 
 class OrjsonRenderer(JSONRenderer):
@@ -40,6 +55,11 @@ def _flatten_errors(detail: object, *, path: list[str]) -> list[str]:
 
 def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response | None:
     """Give every error response the body {"detail": message}."""
+    if isinstance(error, RateLimitError):
+        headers = {"Retry-After": str(error.retry_after_seconds)}
+        return Response({"detail": error.message}, status=429, headers=headers)
+    if isinstance(error, RecursionError):
+        return Response({"detail": "The request body is nested too deeply."}, status=400)
     if isinstance(error, ValidationError | DjangoValidationError):
         return Response({"detail": describe_validation_error(error)}, status=400)
     return exception_handler(error, context)

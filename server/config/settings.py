@@ -5,6 +5,7 @@ from pathlib import Path
 
 import django_stubs_ext
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 django_stubs_ext.monkeypatch()
 env = environ.Env()
@@ -14,6 +15,10 @@ FONT_DIRECTORY = BASE_DIR.parent / "assets" / "fonts"
 
 SECRET_KEY = env("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+if not SECRET_KEY:
+    raise ImproperlyConfigured("SECRET_KEY must not be empty.")
+if not ALLOWED_HOSTS:
+    raise ImproperlyConfigured("ALLOWED_HOSTS must name at least one host.")
 
 INSTALLED_APPS = [
     "accounts",
@@ -98,6 +103,7 @@ CACHES = {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
         "LOCATION": REDIS_URL,
         "KEY_PREFIX": REDIS_KEY_PREFIX,
+        "OPTIONS": {"socket_connect_timeout": 1, "socket_timeout": 1},
     }
 }
 CHANNEL_LAYERS = {
@@ -167,12 +173,25 @@ SIMPLE_JWT = {
     "CHECK_REVOKE_TOKEN": True,
 }
 
+# Scope to (uses, seconds). allauth limits passwords, emailed codes and resets itself.
+RATE_LIMITS = {
+    # For each IP address. A site's devices can share one.
+    "session": (300, 60),
+    "invitation_link": (30, 60),
+    # For each user.
+    "invitation": (100, 3600),
+    "question": (30, 60),
+    "photo_upload": (300, 60),
+    "document_indexing": (100, 3600),
+    "report": (100, 3600),
+}
+
 # API
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["common.api.OrjsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["common.api.OrjsonRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "common.api.handle_api_exception",
@@ -196,7 +215,13 @@ ASSISTANT_MODEL_TIMEOUT_SECONDS = env.float("ASSISTANT_MODEL_TIMEOUT_SECONDS", d
 
 # Transport security
 
+# uvicorn applies X-Forwarded-Proto and X-Forwarded-For, and only from the proxies in FORWARDED_ALLOW_IPS.
+# SECURE_PROXY_SSL_HEADER stays unset, because it would trust the header from any address.
 SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = [r"^api/health$"]
+SECURE_HSTS_SECONDS = env.int("SECURE_HSTS_SECONDS", default=365 * 24 * 3600)
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
 SESSION_COOKIE_SECURE = True
 CSRF_COOKIE_SECURE = True
 CONTENT_SECURITY_POLICY = {
@@ -215,5 +240,5 @@ LOGGING = {
     "disable_existing_loggers": False,
     "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
-    "root": {"handlers": ["console"], "level": "WARNING"},
+    "root": {"handlers": ["console"], "level": env("LOG_LEVEL", default="WARNING")},
 }

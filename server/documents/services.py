@@ -8,6 +8,7 @@ from django.db import transaction
 from kombu.exceptions import OperationalError
 
 from accounts.models import User
+from common.rate_limits import consume_rate_limit
 from documents.indexing.store import delete_index, record_index_failure
 from documents.models import MAX_FILE_MEGABYTES, MAX_TITLE_LENGTH, Document, IndexFailure, IndexState
 from documents.tasks import index_document_task
@@ -24,6 +25,7 @@ def upload_document(*, project_id: UUID, user: User, title: str, file: File[byte
     """Store `file` and queue its indexing. Opens its own changes, so the copy runs without the lock."""
     with open_member_change(project_id=project_id, user=user) as change:
         change.require(Action.MANAGE_DOCUMENTS)
+    consume_rate_limit("document_indexing", key=user.id)
     _validate_pdf_file(file)
     document = Document(
         project_id=project_id, title=_clean_title(title), byte_count=file.size, uploaded_by=user
@@ -50,6 +52,7 @@ def rename_document(change: MemberChange, *, document_id: UUID, title: str, chan
 def restart_indexing(change: MemberChange, *, document_id: UUID) -> None:
     change.require(Action.MANAGE_DOCUMENTS)
     document = change.get_record(Document, document_id)
+    consume_rate_limit("document_indexing", key=change.user.id)
     document.index_state = IndexState.PENDING
     document.index_failure = None
     change.save(document)

@@ -21,10 +21,8 @@ from documents.serializers import (
     UploadDocumentSerializer,
     UploadedDocumentSerializer,
 )
-from documents.services import FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES, restart_indexing, upload_document
+from documents.services import restart_indexing, upload_document
 from projects.changes import open_member_change
-
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 
 class UploadDocumentView(APIView):
@@ -33,11 +31,12 @@ class UploadDocumentView(APIView):
     @extend_schema(
         operation_id="uploadDocument",
         request=UploadDocumentSerializer,
-        responses={201: UploadedDocumentSerializer, **dict.fromkeys([400, 401, 403, 413], ErrorSerializer)},
+        responses={
+            201: UploadedDocumentSerializer,
+            **dict.fromkeys([400, 401, 403, 413, 429], ErrorSerializer),
+        },
     )
     def post(self, request: Request) -> Response:
-        if int(request.headers.get("Content-Length") or 0) > MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES:
-            return Response({"detail": FILE_TOO_LARGE_MESSAGE}, status=413)
         serializer = UploadDocumentSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
         document = upload_document(user=get_request_user(request), **serializer.validated_data)
@@ -77,7 +76,7 @@ class RestartIndexingView(APIView):
     @extend_schema(
         operation_id="restartIndexing",
         request=None,
-        responses={204: None, **dict.fromkeys([401, 403, 404], ErrorSerializer)},
+        responses={204: None, **dict.fromkeys([401, 403, 404, 429], ErrorSerializer)},
     )
     def post(self, request: Request, document_id: UUID) -> Response:
         user = get_request_user(request)

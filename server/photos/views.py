@@ -13,6 +13,7 @@ from rest_framework_simplejwt.authentication import JWTAuthentication
 
 from accounts.authentication import get_request_user
 from common.files import stream_stored_file
+from common.rate_limits import consume_rate_limit
 from common.serializers import ErrorSerializer
 from photos.images import MAX_EDGE, render_annotated_image
 from photos.models import REMOTE_URL_PREFIX
@@ -20,8 +21,6 @@ from photos.selectors import get_member_photo
 from photos.serializers import UploadedPhotoSerializer, UploadPhotoSerializer
 from photos.services import store_photo_file
 
-MAX_UPLOAD_MEGABYTES = 15
-MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024
 IMAGE_RESPONSES = {(200, "image/jpeg"): OpenApiTypes.BINARY, 401: ErrorSerializer, 404: ErrorSerializer}
 
 
@@ -31,17 +30,18 @@ class UploadPhotoView(APIView):
     @extend_schema(
         operation_id="uploadPhoto",
         request=UploadPhotoSerializer,
-        responses={200: UploadedPhotoSerializer, **dict.fromkeys([400, 401, 403, 404, 413], ErrorSerializer)},
+        responses={
+            200: UploadedPhotoSerializer,
+            **dict.fromkeys([400, 401, 403, 404, 413, 429], ErrorSerializer),
+        },
     )
     def post(self, request: Request) -> Response:
-        if int(request.headers.get("Content-Length") or 0) > MAX_UPLOAD_BYTES:
-            return Response({"detail": f"This photo is larger than {MAX_UPLOAD_MEGABYTES} MB."}, status=413)
+        user = get_request_user(request)
+        consume_rate_limit("photo_upload", key=user.id)
         serializer = UploadPhotoSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
         photo_id = serializer.validated_data["id"]
-        store_photo_file(
-            user=get_request_user(request), photo_id=photo_id, file=serializer.validated_data["file"]
-        )
+        store_photo_file(user=user, photo_id=photo_id, file=serializer.validated_data["file"])
         return Response(UploadedPhotoSerializer({"remote_url": f"{REMOTE_URL_PREFIX}{photo_id}"}).data)
 
 

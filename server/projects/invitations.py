@@ -8,6 +8,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User
+from common.rate_limits import consume_rate_limit
 from projects.changes import MemberChange, open_system_change
 from projects.models import Invitation, ProjectMember, Role
 from projects.permissions import Action
@@ -31,6 +32,7 @@ def invite_member(
         raise ValidationError(
             f"A project can have up to {MAX_PENDING_INVITATION_COUNT} open invitations. Cancel one first."
         )
+    consume_rate_limit("invitation", key=change.user.id)
     change.delete_many(list(invitations.filter(email=email)))
     invitation = Invitation(
         id=invitation_id or uuid4(),

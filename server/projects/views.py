@@ -7,11 +7,13 @@ from django.views.decorators.debug import sensitive_post_parameters
 from django.views.decorators.http import require_http_methods
 
 from accounts.models import User
+from common.rate_limits import limit_by_address
 from projects.forms import NewAccountForm
 from projects.invitations import accept_invitation, find_open_invitation
 
 
 @never_cache
+@limit_by_address("invitation_link")
 @sensitive_post_parameters("password")
 @require_http_methods(["GET", "HEAD", "POST"])
 def show_invitation(request: HttpRequest, token: str) -> HttpResponse:

@@ -7,6 +7,7 @@ from django.core.exceptions import ValidationError
 from django.db import transaction
 
 from checkout.models import Controller
+from common.rate_limits import consume_rate_limit
 from projects.changes import MemberChange
 from projects.permissions import Action
 from reports.dispatch import dispatch_report
@@ -55,6 +56,7 @@ def retry_report(change: MemberChange, *, report_id: UUID) -> Report:
 
 
 def _queue_report(change: MemberChange, report: Report) -> Report:
+    consume_rate_limit("report", key=change.user.id)
     change.save(report)
     transaction.on_commit(partial(dispatch_report, report.id))
     return report

@@ -24,7 +24,7 @@ class ReportListView(APIView):
     @extend_schema(
         operation_id="requestReport",
         request=ReportRequestSerializer,
-        responses={202: ReportSerializer, 400: ErrorSerializer, 401: ErrorSerializer, 403: ErrorSerializer},
+        responses={202: ReportSerializer, **dict.fromkeys([400, 401, 403, 429], ErrorSerializer)},
     )
     def post(self, request: Request) -> Response:
         serializer = ReportRequestSerializer(data=request.data)
@@ -46,7 +46,9 @@ class ReportDetailView(APIView):
 
 class ReportRetryView(APIView):
     @extend_schema(
-        operation_id="retryReport", request=None, responses={202: ReportSerializer, **LOOKUP_ERRORS}
+        operation_id="retryReport",
+        request=None,
+        responses={202: ReportSerializer, 429: ErrorSerializer, **LOOKUP_ERRORS},
     )
     def post(self, request: Request, report_id: UUID) -> Response:
         user = get_request_user(request)

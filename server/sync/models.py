@@ -1,3 +1,5 @@
+import uuid
+
 from django.db import models
 
 from accounts.models import User
@@ -17,3 +19,14 @@ class OperationReceipt(models.Model):
 
     def __str__(self) -> str:
         return f"Receipt {self.id}"
+
+
+class ServerEpoch(models.Model):
+    """One row for each restore from a backup. Cursors carry the newest row's value."""
+
+    # Random, because a counter would repeat if one backup were restored twice.
+    value = models.UUIDField(default=uuid.uuid4, editable=False)
+    created_at = models.DateTimeField(auto_now_add=True)
+
+    def __str__(self) -> str:
+        return f"Epoch {self.value}"

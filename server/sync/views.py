@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.core.exceptions import ValidationError
 from django.utils import timezone
 from django.utils.decorators import method_decorator
@@ -12,7 +14,7 @@ from accounts.authentication import get_request_user
 from accounts.serializers import AccountSerializer
 from common.serializers import ErrorSerializer
 from portal.services import record_last_sync
-from sync.cursor import decode_cursor, encode_cursor
+from sync.cursor import decode_cursor, encode_cursor, get_server_epoch
 from sync.selectors import get_pull_page
 from sync.serializers import (
     OperationResultSerializer,
@@ -22,26 +24,26 @@ from sync.serializers import (
 )
 from sync.services import push_operations
 
-MAX_PUSH_BYTES = 2 * 1024 * 1024
 MAX_PUSH_OPERATION_COUNT = 500
+CURSOR_PARAMETER = OpenApiParameter("since", str, description="The cursor of the previous pull.")
 
 
 @method_decorator([never_cache, gzip_page], name="dispatch")
 class SyncView(APIView):
     @extend_schema(
         operation_id="pullChanges",
-        parameters=[OpenApiParameter("since", str, description="The cursor of the previous reply.")],
-        responses={200: PullResponseSerializer, 400: ErrorSerializer, 401: ErrorSerializer},
+        parameters=[CURSOR_PARAMETER],
+        responses={200: PullResponseSerializer, **dict.fromkeys([400, 401, 409], ErrorSerializer)},
     )
     def get(self, request: Request) -> Response:
         user = get_request_user(request)
-        cursor = request.query_params.get("since")
-        page = get_pull_page(user=user, known_versions=decode_cursor(cursor) if cursor else {})
+        server_epoch = get_server_epoch()
+        page = get_pull_page(user=user, known_versions=_read_cursor(request, server_epoch=server_epoch))
         record_last_sync(user=user, synced_at=timezone.now())
         # Rows are already in their JSON shape; PullResponseSerializer would only copy them, slowly.
         return Response(
             {
-                "cursor": encode_cursor(page.versions),
+                "cursor": encode_cursor(page.versions, server_epoch=server_epoch),
                 "hasMore": page.has_more,
                 "serverTime": timezone.now(),
                 "account": AccountSerializer(user).data,
@@ -55,16 +57,12 @@ class SyncView(APIView):
     @extend_schema(
         operation_id="pushOperations",
         request=PushSerializer,
-        responses={
-            200: PushResponseSerializer,
-            400: ErrorSerializer,
-            401: ErrorSerializer,
-            413: ErrorSerializer,
-        },
+        parameters=[CURSOR_PARAMETER],
+        responses={200: PushResponseSerializer, **dict.fromkeys([400, 401, 409, 413], ErrorSerializer)},
     )
     def post(self, request: Request) -> Response:
-        if int(request.headers.get("Content-Length") or 0) > MAX_PUSH_BYTES:
-            return Response({"detail": f"The request body exceeds {MAX_PUSH_BYTES} bytes."}, status=413)
+        # After a restore, new operations must wait for the lost ones that they build on.
+        _read_cursor(request, server_epoch=get_server_epoch())
         raw_operations = request.data.get("operations") if isinstance(request.data, dict) else None
         if not isinstance(raw_operations, list):
             raise ValidationError("operations must be a list.")
@@ -72,3 +70,8 @@ class SyncView(APIView):
             return Response({"detail": f"operations exceeds {MAX_PUSH_OPERATION_COUNT} items."}, status=413)
         results = push_operations(user=get_request_user(request), raw_operations=raw_operations)
         return Response({"results": OperationResultSerializer(results, many=True).data})
+
+
+def _read_cursor(request: Request, *, server_epoch: UUID) -> dict[UUID, int]:
+    cursor = request.query_params.get("since")
+    return decode_cursor(cursor, server_epoch=server_epoch) if cursor else {}

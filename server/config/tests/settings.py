@@ -9,11 +9,12 @@ os.environ.setdefault("REDIS_URL", "redis://127.0.0.1:6379/0")
 os.environ["REDIS_KEY_PREFIX"] = f"ringout-test-{os.getpid()}"
 
 from config.settings import *  # noqa: F403
-from config.settings import DATABASES, STORAGES
+from config.settings import DATABASES, RATE_LIMITS, STORAGES
 
 DATABASES["default"]["TEST"] = {"NAME": f"ringout_test_{os.getpid()}"}
 STORAGES["default"] = {"BACKEND": "django.core.files.storage.InMemoryStorage"}
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+RATE_LIMITS = dict.fromkeys(RATE_LIMITS, (1_000_000, 60))
 SECURE_SSL_REDIRECT = False
 WHITENOISE_AUTOREFRESH = True
 ASSISTANT_MODEL_URL = ""

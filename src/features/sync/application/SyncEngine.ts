@@ -9,6 +9,7 @@ import { calculateRetryDelayMs, MAX_BATCH_OPERATION_COUNT, selectBatch } from '.
 import { listQueueEntries } from '../infrastructure/queueRepository';
 import { pullChanges } from './pullChanges';
 import { pushOperations } from './pushOperations';
+import { beginRecovery, isEpochMismatch } from './recoverFromRestore';
 
 const SYNC_INTERVAL_MS = 60_000;
 
@@ -104,10 +105,14 @@ export class SyncEngine {
   }
 
   private async runSync(): Promise<void> {
-    const { database, api } = this.options;
     try {
-      await pushOperations(database, api);
-      const account = await pullChanges(database, api);
+      const account = await this.pushAndPull().catch(async error => {
+        if (!isEpochMismatch(error)) {
+          throw error;
+        }
+        await this.options.database.runTransaction(beginRecovery);
+        return this.pushAndPull();
+      });
       this.failureCount = 0;
       this.isOffline.setValue(false);
       this.errorMessage.setValue(null);
@@ -115,6 +120,12 @@ export class SyncEngine {
     } catch (error) {
       this.recordFailure(error);
     }
+  }
+
+  private async pushAndPull(): Promise<ApiSchemas['Account']> {
+    const { database, api } = this.options;
+    await pushOperations(database, api);
+    return pullChanges(database, api);
   }
 
   private recordFailure(error: unknown): void {

@@ -10,6 +10,7 @@ import {
   removePendingChanges,
 } from '../infrastructure/recordRepository';
 import { getSyncState, updateSyncState } from '../infrastructure/syncStateRepository';
+import { continueRecovery, retainAcknowledgedOperations } from './recoverFromRestore';
 
 type PullResponse = ApiSchemas['PullResponse'];
 
@@ -25,9 +26,10 @@ export async function pullChanges(database: Database, api: Api): Promise<PullRes
 
     await database.runTransaction(async transaction => {
       await applyPage(transaction, page);
+      await continueRecovery(transaction, page);
       await updateSyncState(transaction, { cursor: page.cursor, clockOffsetMs });
       if (!page.hasMore) {
-        await settleAcknowledgedOperations(transaction);
+        await settleAcknowledgedOperations(transaction, page.serverTime);
         await updateSyncState(transaction, { lastSyncedAt: page.serverTime });
       }
     });
@@ -52,10 +54,14 @@ async function applyPage(transaction: Queryable, page: PullResponse): Promise<vo
 }
 
 /** The server's rows now hold the result of every acknowledged operation, so its local changes can go. */
-async function settleAcknowledgedOperations(transaction: Queryable): Promise<void> {
+async function settleAcknowledgedOperations(
+  transaction: Queryable,
+  serverTime: string,
+): Promise<void> {
   const ids = await listAcknowledgedIds(transaction);
   if (ids.length > 0) {
     await removePendingChanges(transaction, ids);
+    await retainAcknowledgedOperations(transaction, serverTime);
     await deleteOperations(transaction, ids);
   }
 }

@@ -11,6 +11,8 @@ import {
   recordFailedAttempt,
   updateOperations,
 } from '../infrastructure/queueRepository';
+import { getSyncState } from '../infrastructure/syncStateRepository';
+import { isEpochMismatch } from './recoverFromRestore';
 
 type OperationResult = ApiSchemas['OperationResult'];
 
@@ -26,12 +28,19 @@ export async function pushOperations(database: Database, api: Api): Promise<void
     }
     const ids = batch.map(entry => entry.id);
     const operations = await listWireOperations(database.reader, ids);
+    const { cursor } = await getSyncState(database.reader);
     try {
       const { results } = await api.send(client =>
-        client.POST('/api/sync', { body: { operations } }),
+        client.POST('/api/sync', {
+          params: { query: { since: cursor ?? undefined } },
+          body: { operations },
+        }),
       );
       await database.runTransaction(transaction => storeResults(transaction, batch, results));
     } catch (error) {
+      if (isEpochMismatch(error)) {
+        throw error;
+      }
       if (!(error instanceof ApiError) || error.isRetryable) {
         throw await countAttempt({ database, api, ids, error });
       }

@@ -3,9 +3,8 @@ import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlit
 
 import type { RecordLink } from '@/shared/domain/RecordLink';
 
-export const syncOperations = sqliteTable(
-  'sync_operations',
-  {
+function createOperationColumns() {
+  return {
     sequence: integer().primaryKey({ autoIncrement: true }),
     id: text().notNull().unique(),
     projectId: text().notNull(),
@@ -26,11 +25,26 @@ export const syncOperations = sqliteTable(
     payloadLength: integer().notNull(),
     // Last, so that SQLite reads the other columns without the payload's overflow pages.
     payload: text({ mode: 'json' }).notNull(),
-  },
-  table => [
-    index('sync_operations_record').on(table.recordId),
-    index('sync_operations_state').on(table.state),
-  ],
+  };
+}
+
+export const syncOperations = sqliteTable('sync_operations', createOperationColumns(), table => [
+  index('sync_operations_record').on(table.recordId),
+  index('sync_operations_state').on(table.state),
+]);
+
+/** Operations that have left the queue, kept to resend if the server is restored from a backup. */
+export const settledOperations = sqliteTable(
+  'settled_operations',
+  { settledAtMs: integer().notNull(), ...createOperationColumns() },
+  table => [index('settled_operations_time').on(table.settledAtMs)],
+);
+
+/** After a restore: the local rows that the restored server has not sent yet. */
+export const unconfirmedRows = sqliteTable(
+  'unconfirmed_rows',
+  { tableName: text().notNull(), recordId: text().notNull() },
+  table => [primaryKey({ columns: [table.tableName, table.recordId] })],
 );
 
 /** What each queued operation did to local rows, in order. */

@@ -2,6 +2,7 @@ import pytest
 
 from checkout.tests.factories import PointFactory
 from punch.models import PunchItem
+from punch.tests.requests import build_status_change
 from sync.tests.requests import build_operation, build_verdict, push_operations
 
 
@@ -71,3 +72,16 @@ def test_undo_loses_to_a_later_verdict(point, technician, lead):
     [result] = push_operations(technician, build_undo(verdict))
 
     assert result["outcome"] == "conflict"
+
+
+def test_move_from_a_status_that_undo_did_not_restore_is_a_conflict(point, technician, lead):
+    fail = build_verdict(point, "fail")
+    push_operations(technician, fail)
+    item = PunchItem.objects.get()
+    push_operations(lead, build_status_change(item, "in_progress"))
+    passed = build_verdict(point, "pass", base=fail)
+    undo = build_undo(passed)
+
+    results = push_operations(technician, passed, undo, build_status_change(item, "in_progress", base=undo))
+
+    assert results[-1]["outcome"] == "conflict"

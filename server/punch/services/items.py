@@ -7,6 +7,7 @@ from uuid import UUID
 
 from django.core.exceptions import ValidationError
 
+from checkout.models import PointCheck
 from projects.changes import MemberChange, set_newer_fields
 from projects.permissions import Action
 from projects.statuses import StatusConflict
@@ -75,10 +76,9 @@ def change_punch_status(
 ) -> StatusConflict | None:
     """Set `to_status` if `base_operation_id` is the item's current `status_operation_id`."""
     item = change.get_record(PunchItem, punch_item_id)
-    if base_operation_id != item.status_operation_id:
-        return StatusConflict(server_status=item.status, changed_by_id=get_status_author_id(item=item))
-
     action = get_punch_transitions(from_status=item.status).get(to_status)
+    if base_operation_id != item.status_operation_id or (action is None and _is_set_by_undo(item)):
+        return StatusConflict(server_status=item.status, changed_by_id=get_status_author_id(item=item))
     if action is None:
         raise ValidationError(
             f"This punch item is {item.get_status_display().lower()}, so it can't move to that status."
@@ -97,6 +97,12 @@ def change_punch_status(
         is_automatic=False,
     )
     return None
+
+
+def _is_set_by_undo(item: PunchItem) -> bool:
+    """An Undo restores the status in the server's history, which can differ from what its device showed."""
+    operation_id = item.status_operation_id
+    return operation_id is not None and PointCheck.objects.filter(id=operation_id, is_undo=True).exists()
 
 
 def _has_open_automatic_sibling(item: PunchItem) -> bool:

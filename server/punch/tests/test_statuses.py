@@ -3,12 +3,8 @@ import pytest
 from checkout.tests.factories import PointFactory
 from punch.models import PunchStatusChange
 from punch.tests.factories import PunchItemFactory
-from sync.tests.requests import build_operation, push_operations
-
-
-def build_status_change(item, to_status, *, base=None):
-    payload = {"punchItemId": str(item.id), "baseOperationId": base and base["id"], "toStatus": to_status}
-    return build_operation("punchStatusChanges.create", item.project_id, payload)
+from punch.tests.requests import build_status_change
+from sync.tests.requests import push_operations
 
 
 def test_lifecycle_is_recorded_in_history(project, lead):

@@ -29,10 +29,14 @@ class ProjectChange:
 
     def get_record(self, model: type[RecordT], record_id: UUID) -> RecordT:
         """Return this project's record. An ID from another project is treated as missing."""
-        record = model.objects.filter(project=self.project, id=record_id).first()
-        if record is None:
+        return self.get_records(model, [record_id])[record_id]
+
+    def get_records(self, model: type[RecordT], record_ids: Sequence[UUID]) -> dict[UUID, RecordT]:
+        """Return this project's records by ID. Raise ValidationError if any is missing."""
+        records = model.objects.filter(project=self.project).in_bulk(record_ids)
+        if records.keys() != set(record_ids):
             raise ValidationError(f"This {model._meta.verbose_name} is no longer in the project.")
-        return record
+        return records
 
     def save(self, record: VersionedModel) -> None:
         self._assign_version(record)
@@ -65,6 +69,7 @@ class ProjectChange:
 
     def _assign_version(self, record: VersionedModel) -> None:
         self.project.latest_version += 1
+        self.project.table_versions[record._meta.db_table] = self.project.latest_version
         record.version = self.project.latest_version
         record.updated_at = timezone.now()
 
@@ -106,7 +111,9 @@ def _lock_project(project_id: UUID) -> Iterator[Project]:
         initial_version = project.latest_version
         yield project
         if project.latest_version != initial_version:
-            Project.objects.filter(id=project_id).update(latest_version=project.latest_version)
+            Project.objects.filter(id=project_id).update(
+                latest_version=project.latest_version, table_versions=project.table_versions
+            )
             transaction.on_commit(partial(notify_project_changed, project_id))
 
 

@@ -48,6 +48,8 @@ class Project(VersionedModel):
     tolerances = models.JSONField(default=dict, blank=True)
     # The highest version assigned to any row of this project.
     latest_version = models.BigIntegerField(default=0, editable=False)
+    # Database table name to the highest version assigned in it, so that a pull skips unchanged tables.
+    table_versions = models.JSONField(default=dict, editable=False)
 
     def __str__(self) -> str:
         return self.name

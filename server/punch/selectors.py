@@ -1,13 +1,20 @@
+from collections.abc import Sequence
 from uuid import UUID
+
+from django.db.models import QuerySet
 
 from punch.models import OPEN_PUNCH_STATUSES, PunchItem, PunchSource, PunchStatusChange
 from punch.rules import derive_status_change_id
 
 
-def find_open_automatic_item(*, point_id: UUID) -> PunchItem | None:
+def list_open_automatic_items(*, point_ids: Sequence[UUID]) -> QuerySet[PunchItem]:
     return PunchItem.objects.filter(
-        point_id=point_id, source=PunchSource.POINT_FAIL, status__in=OPEN_PUNCH_STATUSES
-    ).first()
+        point_id__in=point_ids, source=PunchSource.POINT_FAIL, status__in=OPEN_PUNCH_STATUSES
+    )
+
+
+def find_open_automatic_item(*, point_id: UUID) -> PunchItem | None:
+    return list_open_automatic_items(point_ids=[point_id]).first()
 
 
 def get_status_author_id(*, item: PunchItem) -> UUID:

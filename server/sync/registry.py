@@ -44,12 +44,15 @@ class Operation:
 
 OperationHandler = Callable[[MemberChange, Operation], StatusConflict | None]
 HandlerT = TypeVar("HandlerT", bound=OperationHandler)
+BatchHandler = Callable[[MemberChange, Sequence[Operation]], list[StatusConflict | None]]
 
 
 @dataclass(frozen=True)
 class OperationType:
     payload_serializer: type[CamelCaseSerializer]
-    apply: OperationHandler
+    apply: BatchHandler
+    # If false, `apply` receives one operation at a time.
+    is_batched: bool
 
 
 SYNCED_TABLES: dict[str, SyncedTable] = {}
@@ -94,7 +97,28 @@ def register_operation(
     """
 
     def register_handler(handler: HandlerT) -> HandlerT:
-        OPERATION_TYPES[kind] = OperationType(payload_serializer=payload_serializer, apply=handler)
+        OPERATION_TYPES[kind] = OperationType(
+            payload_serializer=payload_serializer,
+            apply=lambda change, operations: [handler(change, operation) for operation in operations],
+            is_batched=False,
+        )
+        return handler
+
+    return register_handler
+
+
+def register_batch_operation(
+    kind: str, payload_serializer: type[CamelCaseSerializer]
+) -> Callable[[BatchHandler], BatchHandler]:
+    """Like `register_operation`, for a handler that applies consecutive operations of `kind` together.
+
+    If the handler raises, its writes are rolled back and it is called again for each operation alone.
+    """
+
+    def register_handler(handler: BatchHandler) -> BatchHandler:
+        OPERATION_TYPES[kind] = OperationType(
+            payload_serializer=payload_serializer, apply=handler, is_batched=True
+        )
         return handler
 
     return register_handler

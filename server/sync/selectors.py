@@ -26,30 +26,34 @@ class PullPage:
 def get_pull_page(*, user: User, known_versions: dict[UUID, int]) -> PullPage:
     """Return the next rows after `known_versions`. The last page completes one consistent snapshot."""
     with open_consistent_read():
-        latest_versions = dict(
-            list_member_projects(user=user).order_by("id").values_list("id", "latest_version")
-        )
+        projects = {
+            project.id: project
+            for project in list_member_projects(user=user)
+            .order_by("id")
+            .only("latest_version", "table_versions")
+        }
         page = PullPage(
-            versions={project_id: known_versions.get(project_id, 0) for project_id in latest_versions},
-            revoked_project_ids=[
-                project_id for project_id in known_versions if project_id not in latest_versions
-            ],
+            versions={project_id: known_versions.get(project_id, 0) for project_id in projects},
+            revoked_project_ids=[project_id for project_id in known_versions if project_id not in projects],
         )
-        for project_id, latest_version in latest_versions.items():
-            while page.versions[project_id] < latest_version:
+        for project in projects.values():
+            while page.versions[project.id] < project.latest_version:
                 if page.row_count >= PAGE_ROW_COUNT:
                     page.has_more = True
                     return page
-                last_version = min(page.versions[project_id] + PAGE_ROW_COUNT, latest_version)
-                _add_version_window(page, user=user, project_id=project_id, last_version=last_version)
+                _add_version_window(page, user=user, project=project)
         return page
 
 
-def _add_version_window(page: PullPage, *, user: User, project_id: UUID, last_version: int) -> None:
+def _add_version_window(page: PullPage, *, user: User, project: Project) -> None:
+    known_version = page.versions[project.id]
+    last_version = min(known_version + PAGE_ROW_COUNT, project.latest_version)
     for table_name, table in SYNCED_TABLES.items():
+        if project.table_versions.get(table.model._meta.db_table, 0) <= known_version:
+            continue
         filters: dict[str, Any] = {
-            "id" if table.model is Project else "project_id": project_id,
-            "version__gt": page.versions[project_id],
+            "id" if table.model is Project else "project_id": project.id,
+            "version__gt": known_version,
             "version__lte": last_version,
         }
         if table.owner_field:
@@ -62,4 +66,4 @@ def _add_version_window(page: PullPage, *, user: User, project_id: UUID, last_ve
                 page.deletions.append({"table": table_name, "id": values[0]})
             else:
                 page.rows.setdefault(table_name, []).append(dict(zip(json_names, values, strict=True)))
-    page.versions[project_id] = last_version
+    page.versions[project.id] = last_version

@@ -12,6 +12,7 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
 from accounts.serializers import AccountSerializer
+from common.database import retry_after_connection_loss
 from common.serializers import ErrorSerializer
 from portal.services import record_last_sync
 from sync.cursor import decode_cursor, encode_cursor, get_server_epoch
@@ -29,6 +30,10 @@ CURSOR_PARAMETER = OpenApiParameter("since", str, description="The cursor of the
 
 
 @method_decorator([never_cache, gzip_page], name="dispatch")
+# Receipts make a push idempotent. `initial` authenticates, which reads the user.
+@method_decorator(retry_after_connection_loss, name="initial")
+@method_decorator(retry_after_connection_loss, name="get")
+@method_decorator(retry_after_connection_loss, name="post")
 class SyncView(APIView):
     @extend_schema(
         operation_id="pullChanges",

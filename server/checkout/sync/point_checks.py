@@ -1,13 +1,15 @@
+from collections.abc import Sequence
+
 from rest_framework import serializers
 
 from checkout.models import CheckStatus, PointCheck
-from checkout.services.point_checks import record_point_check
+from checkout.services.point_checks import Verdict, record_point_checks
 from checkout.services.undo_point_check import undo_point_check
 from common.serializers import CamelCaseSerializer, OptionalTextField
 from projects.changes import MemberChange
 from projects.statuses import StatusConflict
 from punch.serializers import DefectSerializer
-from sync.registry import Operation, register_operation, register_table
+from sync.registry import Operation, register_batch_operation, register_operation, register_table
 
 
 class StrokeStepSerializer(serializers.Serializer[None]):
@@ -55,11 +57,15 @@ class CreatePointCheckSerializer(CamelCaseSerializer):
     defect = DefectSerializer(required=False)
 
 
-@register_operation("pointChecks.create", CreatePointCheckSerializer)
-def apply_create_point_check(change: MemberChange, operation: Operation) -> StatusConflict | None:
-    return record_point_check(
-        change, operation_id=operation.id, checked_at=operation.changed_at, **operation.payload
-    )
+@register_batch_operation("pointChecks.create", CreatePointCheckSerializer)
+def apply_create_point_checks(
+    change: MemberChange, operations: Sequence[Operation]
+) -> list[StatusConflict | None]:
+    verdicts = [
+        Verdict(operation_id=operation.id, checked_at=operation.changed_at, **operation.payload)
+        for operation in operations
+    ]
+    return record_point_checks(change, verdicts)
 
 
 class UndoPointCheckSerializer(CamelCaseSerializer):

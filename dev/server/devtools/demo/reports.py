@@ -6,7 +6,7 @@ from uuid import uuid4
 from django.utils import timezone
 
 from checkout.models import Point
-from checkout.services.point_checks import record_point_check
+from checkout.services.point_checks import Verdict, record_point_checks
 from devtools.demo.building import add_building
 from devtools.demo.team import Team
 from projects.changes import open_member_change, open_system_change
@@ -45,14 +45,16 @@ def add_reports(project: Project, team: Team) -> None:
 
 
 def _record_verdicts(project: Project, team: Team, points: list[Point]) -> None:
+    verdicts = [
+        Verdict(
+            operation_id=uuid4(),
+            checked_at=timezone.now(),
+            point_id=point.id,
+            base_operation_id=None,
+            observed_value=point.expected_value,
+            **VERDICTS_BY_POINT_NAME.get(point.name, {"check_status": "pass"}),
+        )
+        for point in points
+    ]
     with open_member_change(project_id=project.id, user=team["technician"]) as change:
-        for point in points:
-            record_point_check(
-                change,
-                operation_id=uuid4(),
-                checked_at=timezone.now(),
-                point_id=point.id,
-                base_operation_id=None,
-                observed_value=point.expected_value,
-                **VERDICTS_BY_POINT_NAME.get(point.name, {"check_status": "pass"}),
-            )
+        record_point_checks(change, verdicts)

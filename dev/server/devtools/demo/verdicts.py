@@ -7,7 +7,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from checkout.models import Point
-from checkout.services.point_checks import record_point_check
+from checkout.services.point_checks import Verdict, record_point_checks
 from devtools.demo.team import Team
 from projects.changes import open_member_change
 from projects.models import Project
@@ -31,16 +31,18 @@ def add_verdicts(project: Project, team: Team) -> None:
         ("technician2", 0, handover_index),
         ("technician", handover_index, len(points)),
     ]:
+        verdicts = [
+            Verdict(
+                operation_id=uuid4(),
+                checked_at=timezone.now() - timedelta(hours=2) * (len(points) - index),
+                point_id=points[index].id,
+                base_operation_id=None,
+                **_choose_verdict(points[index]),
+            )
+            for index in range(start_index, stop_index)
+        ]
         with open_member_change(project_id=project.id, user=team[login]) as change:
-            for index in range(start_index, stop_index):
-                record_point_check(
-                    change,
-                    operation_id=uuid4(),
-                    checked_at=timezone.now() - timedelta(hours=2) * (len(points) - index),
-                    point_id=points[index].id,
-                    base_operation_id=None,
-                    **_choose_verdict(points[index]),
-                )
+            record_point_checks(change, verdicts)
 
 
 def _choose_verdict(point: Point) -> dict[str, object]:

@@ -14,6 +14,7 @@ import type {
 } from '@/shared/navigation/routes';
 import { CoveredEdgeContext, useIsWide } from '@/shared/ui';
 
+import { FocusedQueries } from './FocusedQueries';
 import { PROJECT_SCREENS } from './projectScreens';
 import { ProjectTabBar } from './ProjectTabBar';
 import { PROJECT_TABS } from './projectTabs';
@@ -30,7 +31,7 @@ function TabStack({ rootScreen }: { rootScreen: keyof ProjectStackParams }) {
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
         <CoveredEdgeContext value={isWide ? 'left' : route.name === rootScreen ? 'bottom' : null}>
-          {children}
+          <FocusedQueries>{children}</FocusedQueries>
         </CoveredEdgeContext>
       )}
     >

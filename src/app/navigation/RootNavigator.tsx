@@ -7,6 +7,7 @@ import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 import type { RootStackParams } from '@/shared/navigation/routes';
 import { useActiveColorScheme, useColors } from '@/shared/ui';
 
+import { FocusedQueries } from './FocusedQueries';
 import { ProjectNavigator } from './ProjectNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -23,7 +24,10 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <FocusedQueries>{children}</FocusedQueries>}
+      >
         <Stack.Screen name="Projects" component={ProjectsScreen} />
         <Stack.Screen
           name="Project"

@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getTableName, type Table } from 'drizzle-orm';
-import { useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
 import { createRequiredContext } from '@/shared/react/createRequiredContext';
 
@@ -22,6 +22,9 @@ declare module '@tanstack/react-query' {
 const [DatabaseContext, useDatabase] = createRequiredContext<Database>('DatabaseProvider');
 
 export { useDatabase };
+
+/** While false, the database queries below keep their data, and read again once it is true. */
+export const QueriesEnabledContext = createContext(true);
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -83,6 +86,7 @@ export function useDatabaseQuery<Result>({
   return useQuery({
     queryKey,
     queryFn: () => read(reader),
+    enabled: use(QueriesEnabledContext),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     meta: { tableNames: tables.map(getTableName) },
   });

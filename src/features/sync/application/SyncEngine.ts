@@ -5,8 +5,8 @@ import { Emitter, ObservableValue, type Unsubscribe } from '@/shared/domain/Emit
 import { getUserMessage } from '@/shared/domain/UserFacingError';
 import type { Services } from '@/shared/platform/Services';
 
-import { calculateRetryDelayMs, MAX_BATCH_OPERATION_COUNT, selectBatch } from '../domain/queue';
-import { listQueueEntries } from '../infrastructure/queueRepository';
+import { calculateRetryDelayMs } from '../domain/queue';
+import { readNextBatch } from '../infrastructure/queueRepository';
 import { pullChanges } from './pullChanges';
 import { pushOperations } from './pushOperations';
 import { beginRecovery, isEpochMismatch } from './recoverFromRestore';
@@ -79,8 +79,8 @@ export class SyncEngine {
   }
 
   private async syncIfQueued(): Promise<void> {
-    const entries = await listQueueEntries(this.options.database.reader);
-    if (selectBatch(entries, MAX_BATCH_OPERATION_COUNT).length > 0) {
+    const batch = await readNextBatch(this.options.database.reader, 1);
+    if (batch.length > 0) {
       this.requestSync();
     }
   }

@@ -3,11 +3,11 @@ import { ApiError, ServerUnreachableError } from '@/shared/api/errors';
 import type { Database, Queryable } from '@/shared/database/Database';
 
 import { describeConflict } from '../domain/conflictNotice';
-import { MAX_BATCH_OPERATION_COUNT, selectBatch, type QueueEntry } from '../domain/queue';
+import { MAX_BATCH_OPERATION_COUNT, type QueueEntry } from '../domain/queue';
 import { addNotice, findMemberName } from '../infrastructure/noticeRepository';
 import {
-  listQueueEntries,
   listWireOperations,
+  readNextBatch,
   recordFailedAttempt,
   updateOperations,
 } from '../infrastructure/queueRepository';
@@ -22,7 +22,7 @@ const TIMEOUT_MESSAGE = 'The server took too long to answer.';
 export async function pushOperations(database: Database, api: Api): Promise<void> {
   let maxCount = MAX_BATCH_OPERATION_COUNT;
   for (;;) {
-    const batch = selectBatch(await listQueueEntries(database.reader), maxCount);
+    const batch = await readNextBatch(database.reader, maxCount);
     if (batch.length === 0) {
       return;
     }

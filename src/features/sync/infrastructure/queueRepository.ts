@@ -5,7 +5,7 @@ import type { Queryable } from '@/shared/database/Database';
 import { syncOperations, type SyncOperation } from '@/shared/database/schema/sync';
 
 import type { WireOperation } from '../domain/operations';
-import { MAX_ATTEMPTS, type QueueEntry } from '../domain/queue';
+import { MAX_ATTEMPTS, selectBatch, type QueueEntry } from '../domain/queue';
 
 const { payload, ...ENTRY_COLUMNS } = getTableColumns(syncOperations);
 const IS_UNSENT = inArray(syncOperations.state, ['pending', 'failed']);
@@ -15,13 +15,24 @@ export interface UnsentCounts {
   failedCount: number;
 }
 
-/** Returns pending and failed operations, oldest first. */
-export function listQueueEntries(reader: Queryable): Promise<QueueEntry[]> {
+function selectQueueEntries(reader: Queryable) {
   return reader
     .select(ENTRY_COLUMNS)
     .from(syncOperations)
     .where(IS_UNSENT)
     .orderBy(syncOperations.sequence);
+}
+
+/** Returns pending and failed operations, oldest first. */
+export function listQueueEntries(reader: Queryable): Promise<QueueEntry[]> {
+  return selectQueueEntries(reader);
+}
+
+/** Returns the entries to push next. It reads past the oldest maxCount only if one of them failed. */
+export async function readNextBatch(reader: Queryable, maxCount: number): Promise<QueueEntry[]> {
+  const oldestEntries = await selectQueueEntries(reader).limit(maxCount);
+  const hasFailure = oldestEntries.some(entry => entry.state === 'failed');
+  return selectBatch(hasFailure ? await listQueueEntries(reader) : oldestEntries, maxCount);
 }
 
 export async function countUnsentOperations(reader: Queryable): Promise<UnsentCounts> {

@@ -1,6 +1,6 @@
-import { execFileSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
+
+import { findChromiumPath } from '../dev/testing/findChromiumPath';
 
 const TABLET = { width: 1280, height: 800 };
 const PHONE = { width: 390, height: 844 };
@@ -25,11 +25,7 @@ export default defineConfig({
     baseURL: process.env.PREVIEW_URL,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath:
-        process.env.CHROMIUM_PATH ??
-        execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-    },
+    launchOptions: { executablePath: findChromiumPath() },
   },
   projects: [
     { name: 'tests', testMatch: '*.test.ts', use: { viewport: TABLET } },

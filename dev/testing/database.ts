@@ -4,8 +4,9 @@ import type { Database } from '@/shared/database/Database';
 import { openDatabase } from '@/shared/database/openDatabase';
 import type { SqliteConnection } from '@/shared/platform/sqlite';
 
-export function openNodeConnection(filePath = ':memory:'): SqliteConnection {
-  const sqlite = new BetterSqlite(filePath);
+/** source is a file path, or the bytes of a database file to copy into memory. */
+export function openNodeConnection(source: string | Buffer = ':memory:'): SqliteConnection {
+  const sqlite = new BetterSqlite(source);
   return {
     async execute(statement, parameters) {
       const prepared = sqlite.prepare<unknown[], unknown[]>(statement);

@@ -1,4 +1,7 @@
-"""A half-finished campus. Every count is proportional to `controller_count`."""
+"""The seeded, half-finished campus of the benchmarks and the load test.
+
+Every count is proportional to `controller_count`.
+"""
 
 from datetime import timedelta
 from random import Random
@@ -6,7 +9,7 @@ from random import Random
 from django.utils import timezone
 
 from accounts.models import User
-from checkout.models import Controller, InstallReview, Point, PointCheck
+from checkout.models import ChecklistTemplate, Controller, InstallReview, Point, PointCheck
 from projects.changes import open_system_change
 from projects.models import Project, Role
 from projects.tests.factories import add_member, create_test_project
@@ -25,13 +28,16 @@ def create_campus(lead: User, *, controller_count: int) -> Project:
     project = create_test_project(lead, name=f"Campus of {controller_count}")
     technician_count = controller_count // CONTROLLERS_PER_TECHNICIAN
     technicians = [add_member(project, Role.TECHNICIAN) for _ in range(technician_count)]
+    template = ChecklistTemplate.objects.filter(project=project).earliest("version")
     controllers, reviews, points, checks, items = [], [], [], [], []
     for index in range(controller_count):
         technician = technicians[index % technician_count]
         due_at = timezone.now() + timedelta(days=(index / controller_count - 0.55) * SCHEDULE_DAYS)
         controller = Controller(
             project=project,
+            external_id=f"VAV-{index}",
             name=f"VAV-{index}",
+            checklist_template=template,
             device_instance=index,
             floor=f"L{index // CONTROLLERS_PER_FLOOR + 1}",
             location=f"Room {100 + index}",
@@ -53,6 +59,7 @@ def create_campus(lead: User, *, controller_count: int) -> Project:
             point = Point(
                 project=project,
                 controller=controller,
+                external_id=f"VAV-{index}.ZN-T-{instance}",
                 name=f"ZN-T-{instance}",
                 description="Zone temperature",
                 object_type="AI",

@@ -10,7 +10,7 @@ from django.utils import timezone
 from accounts.models import User
 from common.rate_limits import consume_rate_limit
 from projects.changes import MemberChange, open_system_change
-from projects.models import Invitation, ProjectMember, Role
+from projects.models import Invitation, ProjectMember
 from projects.permissions import Action
 from projects.services import set_member_role
 from projects.tasks import deliver_invitation
@@ -67,8 +67,5 @@ def accept_invitation(*, invitation: Invitation, display_name: str = "", passwor
         user = User.objects.filter(email=invitation.email).first()
         if user is None:
             user = User.objects.create_user(invitation.email, password, display_name=display_name)
-        if invitation.role == Role.LEAD:
-            user.can_create_projects = True
-            user.save(update_fields=["can_create_projects"])
         if not ProjectMember.objects.filter(project=change.project, user=user).exists():
             set_member_role(change, user=user, role=invitation.role)

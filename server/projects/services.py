@@ -29,7 +29,10 @@ def create_project(
 
 
 def set_member_role(change: ProjectChange, *, user: User, role: str) -> ProjectMember:
-    """Add `user` to the project, or change their role. The caller checks permission."""
+    """Add `user` to the project, or change their role. The caller checks permission.
+
+    A lead of any project can create projects.
+    """
     member = ProjectMember.with_deleted.filter(project=change.project, user=user).first()
     if member is None:
         # The app derives the same ID for the creator of a project made offline.
@@ -41,6 +44,9 @@ def set_member_role(change: ProjectChange, *, user: User, role: str) -> ProjectM
     member.role = role
     member.is_deleted = False
     change.save(member)
+    if role == Role.LEAD and not user.can_create_projects:
+        user.can_create_projects = True
+        user.save(update_fields=["can_create_projects"])
     transaction.on_commit(partial(notify_access_changed, user.id))
     return member
 

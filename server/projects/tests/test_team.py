@@ -102,3 +102,10 @@ def test_removed_member_loses_the_project(project, lead, technician):
     push_operations(lead, build_member_operation("delete", technician, {}))
 
     assert pull_changes(technician, cursor)["revokedProjectIds"] == [str(project.id)]
+
+
+def test_member_promoted_to_lead_can_create_projects(project, lead, technician):
+    push_operations(lead, build_member_operation("update", technician, {"role": "lead"}))
+
+    technician.refresh_from_db()
+    assert technician.can_create_projects

@@ -3,6 +3,7 @@ import { DocumentCache } from '@/features/documents';
 import { PhotoUploader } from '@/features/photos';
 import { startLiveUpdates, startNoticeAnnouncements, SyncEngine } from '@/features/sync';
 import { addAssignmentNotices } from '@/features/punch';
+import { removeOrphanedReports } from '@/features/reports';
 import { Api } from '@/shared/api/Api';
 import type { Database } from '@/shared/database/Database';
 import { openDatabase } from '@/shared/database/openDatabase';
@@ -41,6 +42,11 @@ export async function openAccountRuntime(
   syncEngine.completions.subscribe(() =>
     addAssignmentNotices(database, accountId).catch(error =>
       services.crashReporter.reportError(error, 'punch'),
+    ),
+  );
+  syncEngine.completions.subscribe(() =>
+    removeOrphanedReports({ database, fileStore: services.fileStore }).catch(error =>
+      services.crashReporter.reportError(error, 'reports'),
     ),
   );
   syncEngine.start();

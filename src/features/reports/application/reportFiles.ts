@@ -6,7 +6,16 @@ import type { FileStore } from '@/shared/platform/files';
 
 import type { HistoryEntry } from '../domain/reportHistory';
 import { fetchReport } from '../infrastructure/reportApi';
-import { deleteDeviceReportRow } from '../infrastructure/reportRepository';
+import {
+  deleteLocalReportRow,
+  insertDownloadedReport,
+  listOrphanedReportIds,
+} from '../infrastructure/reportRepository';
+
+interface ReportStorage {
+  database: Database;
+  fileStore: FileStore;
+}
 
 const REPORTS_DIRECTORY = 'reports';
 
@@ -16,7 +25,7 @@ export function getReportPath(reportId: string): string {
 
 /** Returns the URI of the report's PDF. A ready report never changes, so it is downloaded only once. */
 export async function loadReportUri(
-  { api, fileStore }: { api: Api; fileStore: FileStore },
+  { api, database, fileStore }: ReportStorage & { api: Api },
   report: Pick<HistoryEntry, 'id' | 'origin'>,
 ): Promise<string> {
   const path = getReportPath(report.id);
@@ -26,6 +35,7 @@ export async function loadReportUri(
         'This report’s file is no longer on the device. Generate it again.',
       );
     }
+    await database.runTransaction(transaction => insertDownloadedReport(transaction, report.id));
     const { status } = await downloadReport(api, fileStore, report.id).catch(error => {
       throw error instanceof ApiError
         ? error
@@ -52,10 +62,17 @@ async function downloadReport(
   });
 }
 
-export async function deleteDeviceReport(
-  { database, fileStore }: { database: Database; fileStore: FileStore },
+export async function deleteLocalReport(
+  { database, fileStore }: ReportStorage,
   reportId: string,
 ): Promise<void> {
   await fileStore.remove(getReportPath(reportId));
-  await database.runTransaction(transaction => deleteDeviceReportRow(transaction, reportId));
+  await database.runTransaction(transaction => deleteLocalReportRow(transaction, reportId));
+}
+
+/** Removes the PDFs of deleted reports and revoked projects. Call it after a completed sync. */
+export async function removeOrphanedReports(storage: ReportStorage): Promise<void> {
+  for (const reportId of await listOrphanedReportIds(storage.database.reader)) {
+    await deleteLocalReport(storage, reportId);
+  }
 }

@@ -8,7 +8,7 @@ import { useProjectNavigation } from '@/shared/navigation/routes';
 import { useServices } from '@/shared/platform/Services';
 import { useAction } from '@/shared/react/useAction';
 
-import { deleteDeviceReport, loadReportUri } from '../application/reportFiles';
+import { deleteLocalReport, loadReportUri } from '../application/reportFiles';
 import { useHistoryQuery } from './useReportQueries';
 import { useShareReport } from './useShareReport';
 
@@ -23,7 +23,7 @@ export function useReportViewerScreen(reportId: string) {
 
   const fileQuery = useQuery({
     queryKey: ['reports', 'file', reportId],
-    queryFn: entry ? () => loadReportUri({ api, fileStore }, entry) : skipToken,
+    queryFn: entry ? () => loadReportUri({ api, database, fileStore }, entry) : skipToken,
     // The file can be removed between visits.
     gcTime: 0,
   });
@@ -37,7 +37,7 @@ export function useReportViewerScreen(reportId: string) {
     reload: () => void fileQuery.refetch(),
     sharing: useAction(useShareReport()),
     deletion: useAction(
-      () => deleteDeviceReport({ database, fileStore }, reportId),
+      () => deleteLocalReport({ database, fileStore }, reportId),
       navigation.goBack,
     ),
     isConfirmingDelete,

@@ -1,5 +1,6 @@
 import { useProject } from '@/features/projects';
 import { useApi } from '@/shared/api/ApiContext';
+import { useDatabase } from '@/shared/database/DatabaseContext';
 import { useServices } from '@/shared/platform/Services';
 
 import { loadReportUri } from '../application/reportFiles';
@@ -8,10 +9,11 @@ import { getFileName, type HistoryEntry } from '../domain/reportHistory';
 export function useShareReport(): (entry: HistoryEntry) => Promise<void> {
   const { project } = useProject();
   const api = useApi();
+  const database = useDatabase();
   const { fileStore, share } = useServices();
   return async entry =>
     share.shareFile({
-      uri: await loadReportUri({ api, fileStore }, entry),
+      uri: await loadReportUri({ api, database, fileStore }, entry),
       fileName: getFileName(entry, project.name),
       mimeType: 'application/pdf',
     });

@@ -1,9 +1,14 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, notInArray } from 'drizzle-orm';
 
 import type { Queryable } from '@/shared/database/Database';
 import { controllers } from '@/shared/database/schema/controllers';
-import { projectMembers } from '@/shared/database/schema/projects';
-import { type DeviceReport, deviceReports, reports } from '@/shared/database/schema/reports';
+import { projectMembers, projects } from '@/shared/database/schema/projects';
+import {
+  type DeviceReport,
+  deviceReports,
+  downloadedReports,
+  reports,
+} from '@/shared/database/schema/reports';
 import { sortNaturally } from '@/shared/domain/text';
 
 import type { HistoryEntry } from '../domain/reportHistory';
@@ -78,9 +83,27 @@ export async function insertDeviceReport(
   await transaction.insert(deviceReports).values(report);
 }
 
-export async function deleteDeviceReportRow(
+export async function insertDownloadedReport(transaction: Queryable, id: string): Promise<void> {
+  await transaction.insert(downloadedReports).values({ id }).onConflictDoNothing();
+}
+
+/** Lists the reports with a PDF on this device whose row or project has left the device. */
+export async function listOrphanedReportIds(reader: Queryable): Promise<string[]> {
+  const downloadedRows = await reader
+    .select({ id: downloadedReports.id })
+    .from(downloadedReports)
+    .where(notInArray(downloadedReports.id, reader.select({ id: reports.id }).from(reports)));
+  const deviceRows = await reader
+    .select({ id: deviceReports.id })
+    .from(deviceReports)
+    .where(notInArray(deviceReports.projectId, reader.select({ id: projects.id }).from(projects)));
+  return [...downloadedRows, ...deviceRows].map(row => row.id);
+}
+
+export async function deleteLocalReportRow(
   transaction: Queryable,
   reportId: string,
 ): Promise<void> {
   await transaction.delete(deviceReports).where(eq(deviceReports.id, reportId));
+  await transaction.delete(downloadedReports).where(eq(downloadedReports.id, reportId));
 }

@@ -26,5 +26,10 @@ export const deviceReports = sqliteTable('device_reports', {
   pageCount: integer().notNull(),
 });
 
+/** The server reports whose PDF this account has downloaded. They never sync. */
+export const downloadedReports = sqliteTable('downloaded_reports', {
+  id: text().primaryKey(),
+});
+
 export type Report = typeof reports.$inferSelect;
 export type DeviceReport = typeof deviceReports.$inferSelect;

@@ -1,0 +1,1 @@
+export { removeOrphanedReports } from './application/reportFiles';

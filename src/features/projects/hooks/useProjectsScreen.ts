@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { useAccount } from '@/features/auth';
-import { useIsOffline, useLastSyncedAt } from '@/features/sync';
+import { useIsOffline, useLastSyncedAt, useSyncEngine } from '@/features/sync';
+import { ServerUnreachableError } from '@/shared/api/errors';
 import { useDatabaseQuery } from '@/shared/database/DatabaseContext';
 import { controllers } from '@/shared/database/schema/controllers';
 import { points } from '@/shared/database/schema/points';
@@ -9,6 +10,8 @@ import { projects } from '@/shared/database/schema/projects';
 import { punchItems } from '@/shared/database/schema/punch';
 import { matchesSearch } from '@/shared/domain/text';
 import { useOpenProject, useRootNavigation } from '@/shared/navigation/routes';
+import { useAction } from '@/shared/react/useAction';
+import { useObservableValue } from '@/shared/react/useObservableValue';
 
 import { listProjectSummaries } from '../infrastructure/projectRepository';
 
@@ -16,6 +19,8 @@ export function useProjectsScreen() {
   const account = useAccount();
   const navigation = useRootNavigation();
   const openProject = useOpenProject();
+  const syncEngine = useSyncEngine();
+  const syncErrorMessage = useObservableValue(syncEngine.errorMessage);
   const isOffline = useIsOffline();
   const lastSyncedAt = useLastSyncedAt();
   const [searchText, setSearchText] = useState('');
@@ -32,7 +37,9 @@ export function useProjectsScreen() {
     matchingProjects:
       query.data?.filter(project => matchesSearch(searchText, project.name, project.siteName)) ??
       [],
-    isAwaitingFirstSync: !lastSyncedAt && !isOffline,
+    isAwaitingFirstSync: !lastSyncedAt,
+    syncErrorMessage: isOffline ? new ServerUnreachableError().message : syncErrorMessage,
+    retrySync: useAction(() => syncEngine.syncNow()),
     searchText,
     setSearchText,
     isCreating: creationPurpose !== null,

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import Building from 'lucide-react-native/icons/building';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -26,9 +27,25 @@ import { useProjectsScreen } from '../hooks/useProjectsScreen';
 
 type ViewModel = ReturnType<typeof useProjectsScreen>;
 
+function FirstSync({ viewModel: { syncErrorMessage, retrySync } }: { viewModel: ViewModel }) {
+  if (syncErrorMessage === null) {
+    return <LoadingState label="Getting your projects…" />;
+  }
+  return (
+    <StateMessage
+      icon={CloudAlert}
+      tone="destructive"
+      title="Couldn’t get your projects"
+      message={syncErrorMessage}
+    >
+      <Button label="Try again" isLoading={retrySync.isPending} onPress={retrySync.run} />
+    </StateMessage>
+  );
+}
+
 function NoProjects({ viewModel }: { viewModel: ViewModel }) {
   if (viewModel.isAwaitingFirstSync) {
-    return <LoadingState label="Getting your projects…" />;
+    return <FirstSync viewModel={viewModel} />;
   }
   if (!viewModel.account.canCreateProjects) {
     return (

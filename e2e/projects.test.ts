@@ -3,11 +3,13 @@ import {
   expect,
   getField,
   getText,
+  pressButton,
   PROJECT_NAME,
   seedScenario,
   test,
   waitUntilSynced,
 } from './support/fixtures';
+import { startProjectImport } from './support/importing';
 
 test('acceptance 1: a lead starts from an empty account', async ({ openDevice }) => {
   const { lead } = await seedScenario('accounts');
@@ -38,4 +40,17 @@ test('search finds a project by its site', async ({ openDevice }) => {
   await getField(page, 'Search projects').fill('harbor');
 
   await expect(getText(page, PROJECT_NAME)).toBeVisible();
+});
+
+test('a screen that opens with its project hides a phone’s tabs until Back', async ({
+  openDevice,
+}) => {
+  const page = await openDevice((await seedScenario('accounts')).lead);
+  await page.setViewportSize({ width: 390, height: 844 });
+
+  await startProjectImport(page);
+
+  await expect(page.getByRole('tab', { name: 'Overview' })).toBeHidden();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('tab', { name: 'Overview' })).toBeVisible();
 });

@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Settings from 'lucide-react-native/icons/settings';
 import { Pressable, ScrollView, View } from 'react-native';
 
+import type { ProjectDestination } from '@/shared/navigation/routes';
 import { Icon, Logo, mergeClasses, Text, useIsWide } from '@/shared/ui';
 
 import { PROJECT_TABS } from './projectTabs';
@@ -44,6 +45,12 @@ function TabButton({ label, icon, isSelected, onPress }: TabButtonProps) {
       </Text>
     </Pressable>
   );
+}
+
+/** Until a tab's stack first changes, its state is only in the params that useOpenProject passed. */
+function getFocusedScreenName(tabRoute: Route<string>): string | undefined {
+  const params = tabRoute.params as ProjectDestination | undefined;
+  return getFocusedRouteNameFromRoute(tabRoute) ?? params?.state?.routes.at(-1)?.name;
 }
 
 /** A rail in wide windows. In narrow ones, bottom tabs that give way to any pushed screen. */
@@ -95,7 +102,7 @@ export function ProjectTabBar({ state, navigation, insets }: BottomTabBarProps) 
   }
 
   const selectedRoute = state.routes[state.index];
-  const focusedScreen = selectedRoute && getFocusedRouteNameFromRoute(selectedRoute);
+  const focusedScreen = selectedRoute && getFocusedScreenName(selectedRoute);
   if (focusedScreen && focusedScreen !== PROJECT_TABS[state.index]?.rootScreen) {
     return null;
   }

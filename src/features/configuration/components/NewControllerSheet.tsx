@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { requiredInteger, requiredText } from '@/shared/domain/formFields';
 import { Button, FormTextField, Sheet } from '@/shared/ui';
 
 import {
@@ -17,25 +18,12 @@ interface NewControllerSheetProps {
 }
 
 function createSchema(usedInstances: number[]) {
-  const maxLength = MAX_CONTROLLER_LENGTHS.name;
   return z.object({
-    name: z
-      .string()
-      .trim()
-      .min(1, 'Enter a name.')
-      .max(maxLength, `Use at most ${maxLength} characters.`),
-    deviceInstance: z
-      .string()
-      .trim()
-      .refine(
-        text => /^\d+$/.test(text) && Number(text) <= MAX_INSTANCE,
-        `Enter a whole number from 0 to ${MAX_INSTANCE}.`,
-      )
-      .transform(Number)
-      .refine(
-        instance => !usedInstances.includes(instance),
-        'Another controller has this device instance.',
-      ),
+    name: requiredText(MAX_CONTROLLER_LENGTHS.name, 'Enter a name.'),
+    deviceInstance: requiredInteger(MAX_INSTANCE).refine(
+      instance => !usedInstances.includes(instance),
+      'Another controller has this device instance.',
+    ),
   });
 }
 

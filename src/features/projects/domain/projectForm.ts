@@ -1,8 +1,12 @@
 import { z } from 'zod';
 
+import { limitText, requiredText } from '@/shared/domain/formFields';
+
+const MAX_NAME_LENGTH = 120;
+
 export const projectFormSchema = z.object({
-  name: z.string().trim().min(1, 'Enter a project name.').max(120, 'Use at most 120 characters.'),
-  siteName: z.string().trim().max(120, 'Use at most 120 characters.'),
+  name: requiredText(MAX_NAME_LENGTH, 'Enter a project name.'),
+  siteName: limitText(MAX_NAME_LENGTH),
 });
 
 export type ProjectFormValues = z.infer<typeof projectFormSchema>;

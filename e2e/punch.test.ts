@@ -9,6 +9,7 @@ import {
   test,
   waitUntilSynced,
 } from './support/fixtures';
+import { removeMember } from './support/members';
 import { addPhoto, getPhotoTiles, PHOTO_FILE, pickFiles } from './support/photos';
 import {
   chooseOption,
@@ -120,4 +121,35 @@ test('punch: a lead closes the resolved items among those selected', async ({ op
 
   await chooseOption(page, 'Status', 'Resolved');
   await expect(getText(page, 'No items match')).toBeVisible();
+});
+
+test('punch: an edit reaches a teammate', async ({ openDevice }) => {
+  const { technician, lead } = await seedScenario('empty');
+  const page = await openPunchList(await openDevice(technician));
+  await startPunchItem(page, 'Cover is lose');
+  await submitPunchItem(page);
+
+  await pressButton(page, 'Edit item');
+  await getField(page, 'Title').fill('Cover is loose');
+  await page.getByRole('radio', { name: 'Critical' }).click();
+  await pressButton(page, 'Save');
+
+  const leadPage = await openPunchList(await openDevice(lead));
+  await expect(getPunchRows(leadPage)).toHaveText([/^Cover is loose#1.*Critical/]);
+});
+
+test('punch: a lead finds the items of a removed member', async ({ openDevice }) => {
+  const { lead, technician, projectId } = await seedScenario('empty');
+  const page = await openPunchList(await openDevice(lead));
+  await startPunchItem(page, 'Label is missing');
+  await chooseOption(page, 'Assignee', 'Marcus Okafor');
+  await submitPunchItem(page);
+  await startPunchItem(page, 'Cover is cracked');
+  await submitPunchItem(page);
+  await waitUntilSynced(page);
+  await removeMember(projectId, technician);
+
+  await chooseOption(page, 'Assignee', 'Marcus Okafor (removed)');
+
+  await expect(getPunchRows(page)).toHaveText([/^Label is missing/]);
 });

@@ -18,7 +18,7 @@ const STATUS_OPTIONS: Option<ControllerFilters['status']>[] = [
 export function ControllerFilterBar({ model }: { model: ControllersModel }) {
   const { controllers, filters, changeFilters, hasTwoPanes } = model;
   const { id: userId } = useAccount();
-  const { members } = useMembers();
+  const { members, removedMemberOptions } = useMembers();
   const floorOptions = useMemo(
     () => [
       { value: undefined, label: 'All floors' },
@@ -33,6 +33,7 @@ export function ControllerFilterBar({ model }: { model: ControllersModel }) {
     ...members
       .filter(member => member.userId !== userId && member.role !== 'manager')
       .map(member => ({ value: member.userId, label: member.displayName })),
+    ...removedMemberOptions,
   ];
 
   return (

@@ -8,6 +8,7 @@ import {
   type Role,
 } from '@/shared/database/schema/projects';
 import { createRequiredContext } from '@/shared/react/createRequiredContext';
+import type { Option } from '@/shared/ui';
 
 import type { ProjectAction } from '../domain/permissions';
 import { listMembers } from '../infrastructure/projectRepository';
@@ -23,6 +24,8 @@ export const [ProjectContext, useProject] = createRequiredContext<ProjectAccess>
 interface Members {
   /** Current members, by name. */
   members: ProjectMember[];
+  /** For assignee filters: a removed member keeps their assignments until a lead changes them. */
+  removedMemberOptions: Option<string>[];
   /** Also names removed members. */
   getMemberName: (userId: string) => string;
 }
@@ -37,6 +40,9 @@ export function useMembers(): Members {
   return useMemo(
     () => ({
       members: data?.filter(member => !member.isRemoved) ?? [],
+      removedMemberOptions: (data ?? [])
+        .filter(member => member.isRemoved)
+        .map(member => ({ value: member.userId, label: `${member.displayName} (removed)` })),
       getMemberName: userId =>
         data?.find(member => member.userId === userId)?.displayName ?? 'Team member',
     }),

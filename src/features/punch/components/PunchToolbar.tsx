@@ -2,6 +2,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { useMembers } from '@/features/projects';
 import { formatCount } from '@/shared/domain/text';
 import { Button, SearchField, Select, Sheet, useIsWide, type Option } from '@/shared/ui';
 
@@ -42,7 +43,11 @@ function FilterSelects({
   onSortOrderChange,
   variant,
 }: PunchToolbarProps & { variant: 'field' | 'filter' }) {
-  const assigneeOptions = [{ value: ANY, label: 'All assignees' }, ...useAssigneeOptions()];
+  const assigneeOptions = [
+    { value: ANY, label: 'All assignees' },
+    ...useAssigneeOptions(),
+    ...useMembers().removedMemberOptions,
+  ];
   const controllerOptions = [{ value: ANY, label: 'All controllers' }, ...useControllerOptions()];
   return (
     <>

@@ -70,3 +70,17 @@ test('team: a lead edits, closes and reopens the project', async ({ openDevice }
   await expect(getText(page, '127.0.0.9:47809')).toBeVisible();
   await expect(getText(page, 'Active')).toBeVisible();
 });
+
+test('team: a closed project’s team is read-only', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('empty')).lead);
+  await openProject(page);
+  await openMenuRow(page, 'Project settings');
+  await pressButton(page, 'Close project');
+  await pressButton(page, 'Yes, close it');
+  await pressButton(page, 'Back');
+
+  await openMenuRow(page, 'Team');
+
+  await expect(getText(page, 'Marcus Okafor')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Invite$|@/ })).toHaveCount(0);
+});

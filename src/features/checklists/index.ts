@@ -1,3 +1,4 @@
+export { buildTemplateDraft } from './application/editTemplates';
 export { MAX_COMMENT_LENGTH, reviewInstalls } from './application/reviewInstalls';
 export { ChecklistRow } from './components/ChecklistRow';
 export { ChecklistProgressBar } from './components/EntryStatus';

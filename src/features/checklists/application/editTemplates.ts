@@ -1,6 +1,12 @@
 import { v4 as uuidV4 } from 'uuid';
 
-import { commitOperations, createRecord, deleteRecord, updateRecord } from '@/features/sync';
+import {
+  commitOperations,
+  createRecord,
+  deleteRecord,
+  type OperationDraft,
+  updateRecord,
+} from '@/features/sync';
 import type { Database } from '@/shared/database/Database';
 import type { ChecklistItemTemplate } from '@/shared/database/schema/checklists';
 import { pickChangedFields } from '@/shared/domain/changedFields';
@@ -17,32 +23,34 @@ interface NewTemplate {
 }
 
 /** Returns the new template's ID. */
-export async function createTemplate(
-  database: Database,
-  { projectId, name, copiedItems }: NewTemplate,
-): Promise<string> {
+export async function createTemplate(database: Database, template: NewTemplate): Promise<string> {
   const templateId = uuidV4();
+  await commitOperations(database, [buildTemplateDraft(templateId, template)]);
+  return templateId;
+}
+
+export function buildTemplateDraft(
+  templateId: string,
+  { projectId, name, copiedItems }: NewTemplate,
+): OperationDraft {
   const items = copiedItems.map((item, order) => ({
     ...pickItemFields(item),
     id: uuidV4(),
     order,
   }));
-  await commitOperations(database, [
-    {
-      kind: 'checklistTemplates.create',
-      projectId,
-      recordId: templateId,
-      summary: `Add template ${name}`,
-      payload: { name, items },
-      changes: [
-        createRecord('checklistTemplates', { id: templateId, projectId, name }),
-        ...items.map(item =>
-          createRecord('checklistItemTemplates', { ...item, projectId, templateId }),
-        ),
-      ],
-    },
-  ]);
-  return templateId;
+  return {
+    kind: 'checklistTemplates.create',
+    projectId,
+    recordId: templateId,
+    summary: `Add template ${name}`,
+    payload: { name, items },
+    changes: [
+      createRecord('checklistTemplates', { id: templateId, projectId, name }),
+      ...items.map(item =>
+        createRecord('checklistItemTemplates', { ...item, projectId, templateId }),
+      ),
+    ],
+  };
 }
 
 export function renameTemplate(

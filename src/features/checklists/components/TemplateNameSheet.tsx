@@ -4,12 +4,12 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useDatabase } from '@/shared/database/DatabaseContext';
+import { MAX_TEMPLATE_NAME_LENGTH } from '@/shared/domain/configurationLimits';
 import { requiredText } from '@/shared/domain/formFields';
 import { useAction } from '@/shared/react/useAction';
 import { Button, FormTextField, Select, Sheet } from '@/shared/ui';
 
 import { createTemplate } from '../application/editTemplates';
-import { MAX_TEMPLATE_NAME_LENGTH } from '../domain/itemForm';
 import type { TemplateOverview } from '../infrastructure/listTemplateOverviews';
 
 const nameFormSchema = z.object({ name: requiredText(MAX_TEMPLATE_NAME_LENGTH, 'Enter a name.') });

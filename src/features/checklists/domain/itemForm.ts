@@ -7,7 +7,6 @@ import { parseNumber } from '@/shared/domain/numbers';
 import type { ItemType } from './answers';
 
 export const MAX_ITEMS_PER_TEMPLATE = 100;
-export const MAX_TEMPLATE_NAME_LENGTH = 120;
 
 export const ITEM_TYPE_LABELS: Record<ItemType, string> = {
   check: 'Checkbox',

@@ -1,18 +1,13 @@
 import { v4 as uuidV4 } from 'uuid';
 
-import { chooseTemplate } from '@/features/checklists';
-import {
-  createRecord,
-  enqueueOperations,
-  type OperationDraft,
-  updateRecord,
-} from '@/features/sync';
+import { buildTemplateDraft, chooseTemplate } from '@/features/checklists';
+import { enqueueOperations, updateRecord } from '@/features/sync';
 import type { Queryable } from '@/shared/database/Database';
 import { groupBy } from '@/shared/domain/collections';
 import { formatCount } from '@/shared/domain/text';
 
 import { type ControllerRow, splitIntoPayloads } from '../domain/importRows';
-import { getItemFields, planTemplateCopies, type TemplateCopy } from '../domain/reuse';
+import { planTemplateCopies } from '../domain/reuse';
 import { listControllers, listTemplates } from '../infrastructure/configurationRepository';
 
 interface TemplateCopyRequest {
@@ -35,7 +30,14 @@ export async function copyTemplates(
   const newCopies = copies.filter(copy => !copy.existingId);
   await enqueueOperations(
     transaction,
-    newCopies.map(copy => buildTemplateDraft(projectId, copy)),
+    newCopies.map(({ id, name, source }) =>
+      buildTemplateDraft(id, {
+        projectId,
+        name,
+        // Documents belong to their project.
+        copiedItems: source.items.map(item => ({ ...item, documentId: null, documentPage: null })),
+      }),
+    ),
   );
 
   const sourceControllers = await listControllers(transaction, templateSource.id);
@@ -66,28 +68,4 @@ export async function copyTemplates(
     }
   }
   return newCopies.length;
-}
-
-function buildTemplateDraft(
-  projectId: string,
-  { id, name, source }: TemplateCopy & { id: string },
-): OperationDraft {
-  const items = source.items.map((item, order) => ({
-    ...getItemFields(item),
-    id: uuidV4(),
-    order,
-  }));
-  return {
-    kind: 'checklistTemplates.create',
-    projectId,
-    recordId: id,
-    summary: `Copy checklist ${name}`,
-    payload: { name, items },
-    changes: [
-      createRecord('checklistTemplates', { id, projectId, name }),
-      ...items.map(item =>
-        createRecord('checklistItemTemplates', { ...item, projectId, templateId: id }),
-      ),
-    ],
-  };
 }

@@ -2,14 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { MAX_CONTROLLER_LENGTHS, MAX_INSTANCE } from '@/shared/domain/configurationLimits';
 import { requiredInteger, requiredText } from '@/shared/domain/formFields';
 import { Button, FormTextField, Sheet } from '@/shared/ui';
 
-import {
-  type ControllerFields,
-  MAX_CONTROLLER_LENGTHS,
-  MAX_INSTANCE,
-} from '../domain/configuration';
+import type { ControllerFields } from '../domain/configuration';
 
 interface NewControllerSheetProps {
   usedInstances: number[];

@@ -1,4 +1,10 @@
 import type { ObjectType } from '@/shared/database/schema/points';
+import {
+  MAX_CONTROLLER_LENGTHS,
+  MAX_INSTANCE,
+  MAX_NETWORK_NUMBER,
+  MAX_POINT_LENGTHS,
+} from '@/shared/domain/configurationLimits';
 
 import {
   InvalidRowError,
@@ -13,14 +19,7 @@ import {
 } from './cellValues';
 import { type Column, COLUMNS, type ColumnMapping } from './columns';
 import type { Companions } from './companions';
-import {
-  type ControllerFields,
-  MAX_CONTROLLER_LENGTHS,
-  MAX_INSTANCE,
-  MAX_NETWORK_NUMBER,
-  MAX_POINT_LENGTHS,
-  type PointFields,
-} from './configuration';
+import type { ControllerFields, PointFields } from './configuration';
 import type { TableLayout } from './layout';
 import { type ObjectKind, parseObjectKind, splitObjectId } from './parseObjectType';
 import { parseStateTexts, requireValidStateTexts } from './parseStateTexts';

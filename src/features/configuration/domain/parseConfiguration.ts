@@ -1,9 +1,10 @@
 import { UserFacingError } from '@/shared/domain/UserFacingError';
+import { MAX_INSTANCE } from '@/shared/domain/configurationLimits';
 
 import { InvalidRowError, parseInteger } from './cellValues';
 import { describeMissingColumns, hasColumn } from './columns';
 import { type Companions, getCompanionKind, readCompanions } from './companions';
-import { type ImportedConfiguration, MAX_INSTANCE } from './configuration';
+import type { ImportedConfiguration } from './configuration';
 import { ConfigurationBuilder, type KnownController } from './ConfigurationBuilder';
 import { detectLayout, getHeaderSignature, type SavedMappings, type TableLayout } from './layout';
 import {

@@ -1,5 +1,6 @@
+import { MAX_STATE_COUNT, MAX_STATE_TEXT_LENGTH } from '@/shared/domain/configurationLimits';
+
 import { InvalidRowError, unescapeNiagaraName } from './cellValues';
-import { MAX_STATE_COUNT, MAX_STATE_TEXT_LENGTH } from './configuration';
 import { isNiagaraFacets } from './parseUnits';
 import { removeInvalidCharacters } from './table';
 

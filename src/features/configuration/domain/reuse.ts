@@ -1,11 +1,10 @@
 import type { ChecklistItemTemplate, ChecklistTemplate } from '@/shared/database/schema/checklists';
+import { MAX_TEMPLATE_NAME_LENGTH } from '@/shared/domain/configurationLimits';
 import { truncateText } from '@/shared/domain/text';
 
 import type { ImportedConfiguration } from './configuration';
 import { getControllerFields, getPointFields } from './exportConfiguration';
 import type { ProjectConfiguration } from './planImport';
-
-const MAX_TEMPLATE_NAME_LENGTH = 120;
 
 export interface TemplateWithItems extends ChecklistTemplate {
   /** In their order, without removed items. */
@@ -46,7 +45,7 @@ export function convertProjectToSource(
 }
 
 /** Leaves out the document page, since documents belong to their project. */
-export function getItemFields(item: ChecklistItemTemplate) {
+function getItemFields(item: ChecklistItemTemplate) {
   const { label, type, unit, isRequired, instructions, minValue, maxValue } = item;
   return { label, type, unit, isRequired, instructions, minValue, maxValue };
 }

@@ -1,5 +1,6 @@
+import { MAX_CONTROLLER_LENGTHS, MAX_POINT_LENGTHS } from '@/shared/domain/configurationLimits';
+
 import fieldLengths from '../../../../contract/configuration-field-lengths.json';
-import { MAX_CONTROLLER_LENGTHS, MAX_POINT_LENGTHS } from '../domain/configuration';
 import { getHeaderSignature, listSampleValues } from '../domain/layout';
 import { classifyTables, parseConfiguration } from '../domain/parseConfiguration';
 import { readTables } from '../domain/readTables';

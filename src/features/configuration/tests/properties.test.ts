@@ -2,10 +2,11 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 
 import type { ObjectType } from '@/shared/database/schema/points';
+import { MAX_INSTANCE } from '@/shared/domain/configurationLimits';
 import { OBJECT_TYPES } from '@/shared/domain/objectTypes';
 import { UserFacingError } from '@/shared/domain/UserFacingError';
 
-import { getObjectKey, MAX_INSTANCE } from '../domain/configuration';
+import { getObjectKey } from '../domain/configuration';
 import {
   exportConfiguration,
   getControllerFields,

@@ -3,6 +3,14 @@ import { z } from 'zod';
 import type { Controller } from '@/shared/database/schema/controllers';
 import type { ObjectType, Point } from '@/shared/database/schema/points';
 import {
+  MAX_CONTROLLER_LENGTHS,
+  MAX_INSTANCE,
+  MAX_NETWORK_NUMBER,
+  MAX_POINT_LENGTHS,
+  MAX_STATE_COUNT,
+  MAX_STATE_TEXT_LENGTH,
+} from '@/shared/domain/configurationLimits';
+import {
   isIpAddress,
   optionalInteger,
   optionalText,
@@ -11,23 +19,20 @@ import {
 } from '@/shared/domain/formFields';
 import { OBJECT_TYPES } from '@/shared/domain/objectTypes';
 
-const MAX_INSTANCE = 4194302;
-const MAX_NETWORK_NUMBER = 65534;
-
 export const controllerFormSchema = z.object({
-  name: requiredText(255, 'Enter a name.'),
+  name: requiredText(MAX_CONTROLLER_LENGTHS.name, 'Enter a name.'),
   deviceInstance: requiredInteger(MAX_INSTANCE),
-  model: optionalText(120),
-  equipmentType: optionalText(120),
-  floor: optionalText(64),
-  location: optionalText(255),
-  ipAddress: optionalText(64).refine(
+  model: optionalText(MAX_CONTROLLER_LENGTHS.model),
+  equipmentType: optionalText(MAX_CONTROLLER_LENGTHS.equipmentType),
+  floor: optionalText(MAX_CONTROLLER_LENGTHS.floor),
+  location: optionalText(MAX_CONTROLLER_LENGTHS.location),
+  ipAddress: optionalText(MAX_CONTROLLER_LENGTHS.ipAddress).refine(
     text => text === null || isIpAddress(text),
     'Enter an address such as 10.0.4.21.',
   ),
   networkNumber: optionalInteger(MAX_NETWORK_NUMBER),
-  macAddress: optionalText(64),
-  labelCode: optionalText(120),
+  macAddress: optionalText(MAX_CONTROLLER_LENGTHS.macAddress),
+  labelCode: optionalText(MAX_CONTROLLER_LENGTHS.labelCode),
 });
 
 export type ControllerFormValues = z.input<typeof controllerFormSchema>;
@@ -49,15 +54,15 @@ export function getControllerFormValues(controller: Controller | null): Controll
 }
 
 export const pointFormSchema = z.object({
-  name: requiredText(255, 'Enter a name.'),
-  description: optionalText(500),
+  name: requiredText(MAX_POINT_LENGTHS.name, 'Enter a name.'),
+  description: optionalText(MAX_POINT_LENGTHS.description),
   objectType: z.enum(Object.keys(OBJECT_TYPES) as ObjectType[]),
   objectInstance: requiredInteger(MAX_INSTANCE),
-  units: optionalText(64),
-  expectedValue: optionalText(120),
-  tolerance: optionalText(32),
-  terminal: optionalText(64),
-  signalType: optionalText(120),
+  units: optionalText(MAX_POINT_LENGTHS.units),
+  expectedValue: optionalText(MAX_POINT_LENGTHS.expectedValue),
+  tolerance: optionalText(MAX_POINT_LENGTHS.tolerance),
+  terminal: optionalText(MAX_POINT_LENGTHS.terminal),
+  signalType: optionalText(MAX_POINT_LENGTHS.signalType),
   // One state per line.
   stateTexts: z
     .string()
@@ -69,10 +74,10 @@ export const pointFormSchema = z.object({
             .split('\n')
             .map(line => line.trim()),
     )
-    .pipe(z.array(z.string()).max(256, 'Use at most 256 states.'))
+    .pipe(z.array(z.string()).max(MAX_STATE_COUNT, `Use at most ${MAX_STATE_COUNT} states.`))
     .refine(
-      lines => lines.every(line => line.length <= 120),
-      'Use at most 120 characters for each state.',
+      lines => lines.every(line => line.length <= MAX_STATE_TEXT_LENGTH),
+      `Use at most ${MAX_STATE_TEXT_LENGTH} characters for each state.`,
     )
     .transform(lines => (lines.length > 0 ? lines : null)),
   isProtected: z.boolean(),

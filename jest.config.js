@@ -4,7 +4,6 @@ const ES_MODULE_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
-  'gifted-charts-core',
   'lucide-react-native',
   'nativewind',
   'uuid',

@@ -297,6 +297,10 @@ CREATE TABLE `device_reports` (
 	`page_count` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `downloaded_reports` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `reports` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,

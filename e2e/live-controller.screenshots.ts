@@ -46,7 +46,7 @@ test('Live controller: values and commands', async ({ openDevice }) => {
   await pressButton(page, 'Back');
   await expect(getText(page, 'Value still commanded')).toBeVisible();
   await takeScreenshot(page, 'live-unreleased');
-  await pressButton(page, 'Review');
+  await page.getByRole('alert').getByRole('button', { name: 'Review' }).click();
   await takeScreenshot(page, 'live-unreleased-review');
 });
 

@@ -4,6 +4,7 @@ import { findChromiumPath } from '../dev/testing/findChromiumPath';
 
 const TABLET = { width: 1280, height: 800 };
 const PHONE = { width: 390, height: 844 };
+const SCREENSHOT_STEP_TIMEOUT_MS = 60_000;
 
 const SCREENSHOT_VARIANTS = {
   'tablet-light': { viewport: TABLET, colorScheme: 'light' },
@@ -11,6 +12,7 @@ const SCREENSHOT_VARIANTS = {
   'portrait-light': { viewport: { width: 800, height: 1280 }, colorScheme: 'light' },
   'phone-light': { viewport: PHONE, colorScheme: 'light' },
   'phone-dark': { viewport: PHONE, colorScheme: 'dark' },
+  'phone-large-text': { viewport: PHONE, colorScheme: 'light', fontScale: 1.4 },
 } as const;
 const selectedVariants = process.env.VARIANTS?.split(',') ?? Object.keys(SCREENSHOT_VARIANTS);
 
@@ -31,6 +33,13 @@ export default defineConfig({
     { name: 'tests', testMatch: '*.test.ts', use: { viewport: TABLET } },
     ...Object.entries(SCREENSHOT_VARIANTS)
       .filter(([name]) => selectedVariants.includes(name))
-      .map(([name, use]) => ({ name: `screenshots-${name}`, testMatch: '*.screenshots.ts', use })),
+      .map(([name, use]) => ({
+        name: `screenshots-${name}`,
+        testMatch: '*.screenshots.ts',
+        // Each script downloads the demo project and visits many screens.
+        timeout: 300_000,
+        expect: { timeout: SCREENSHOT_STEP_TIMEOUT_MS },
+        use: { ...use, actionTimeout: SCREENSHOT_STEP_TIMEOUT_MS },
+      })),
   ],
 });

@@ -80,3 +80,16 @@ test('portal sign-in and error pages', async ({ page }) => {
     await takePageScreenshot(page, name);
   }
 });
+
+test('portal denied page', async ({ openPortal }) => {
+  const { technician, projectId } = await seedScenario('empty');
+  const page = await openPortal(technician, `/projects/${projectId}/`);
+  // A technician is offered no form that the server refuses, so the sign-out form is redirected.
+  await page.locator('form[action$="logout/"]').evaluate((form: HTMLFormElement) => {
+    form.action = 'settings/status';
+    form.insertAdjacentHTML('beforeend', '<input name="status" value="closed">');
+    form.submit();
+  });
+  await expect(page.getByText('You can’t do that here')).toBeVisible();
+  await takePageScreenshot(page, 'denied');
+});

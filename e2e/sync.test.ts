@@ -12,17 +12,9 @@ import {
   waitUntilSynced,
 } from './support/fixtures';
 import { addTechnician, removeMember } from './support/members';
-import { openPointCheckout, recordVerdict } from './support/points';
+import { openCheckoutOffline, recordVerdict } from './support/points';
 
 const DAY_MS = 86_400_000;
-
-async function openCheckoutOffline(openDevice, session) {
-  const page = await openDevice(session);
-  await openProject(page);
-  await openPointCheckout(page, 'AHU-1');
-  await setOffline(page, true);
-  return page;
-}
 
 /** Leaves the device in Settings with one Pass that the server rejected. */
 async function openRejectedVerdict(openDevice, { technician, projectId }) {

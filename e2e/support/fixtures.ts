@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { seedScenario as seedOnServer } from '../../dev/testing/seedScenario';
+import { applyFontScale } from './fontScale';
 
 export { expect };
 
@@ -13,14 +14,23 @@ export function seedScenario(name) {
   return seedOnServer(SERVER_URL, name);
 }
 
-export const test = baseTest.extend<{ openDevice: (session?: object) => Promise<Page> }>({
+interface DeviceFixtures {
+  fontScale: number;
+  openDevice: (session?: object) => Promise<Page>;
+}
+
+export const test = baseTest.extend<DeviceFixtures>({
+  fontScale: [1, { option: true }],
   /** Opens the app with its own storage, signed in with session if one is given. Fails on a crash. */
-  openDevice: async ({ browser }, use) => {
+  openDevice: async ({ browser, fontScale }, use) => {
     const contexts = [];
     const crashes = [];
     await use(async session => {
       const context = await browser.newContext();
       contexts.push(context);
+      if (fontScale !== 1) {
+        await applyFontScale(context, fontScale);
+      }
       const page = await context.newPage();
       page.on('pageerror', error => crashes.push(error.stack));
       page.on(

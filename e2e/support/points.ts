@@ -1,12 +1,20 @@
 import type { Page } from '@playwright/test';
 
-import { expect, pressButton } from './fixtures';
+import { expect, openProject, pressButton, setOffline } from './fixtures';
 
 /** Opens a controller's point checkout from the dashboard. */
 export async function openPointCheckout(page: Page, controllerName: string) {
   await page.getByRole('radio', { name: 'Points', exact: true }).click();
   await pressButton(page, new RegExp(`^${controllerName}, `));
   await expect(page.getByRole('button', { name: 'Pass', exact: true })).toBeVisible();
+}
+
+export async function openCheckoutOffline(openDevice, session) {
+  const page = await openDevice(session);
+  await openProject(page);
+  await openPointCheckout(page, 'AHU-1');
+  await setOffline(page, true);
+  return page;
 }
 
 /** Records a verdict on the current point, and leaves no sheet open. */

@@ -32,7 +32,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupP
           >
             <View
               className={mergeClasses(
-                'rounded-full border px-4 py-2',
+                'min-w-12 items-center rounded-full border px-4 py-2',
                 isSelected ? 'border-primary-solid bg-primary-solid' : 'border-border bg-card',
               )}
             >

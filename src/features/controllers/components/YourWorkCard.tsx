@@ -27,7 +27,7 @@ export function YourWorkCard({ isFilling }: { isFilling: boolean }) {
     read: reader => getUserWork(reader, projectId, userId),
   });
   return (
-    <Card className={mergeClasses('gap-3 pb-3', isFilling && 'w-[376px]')}>
+    <Card className={mergeClasses('gap-3 pb-3', isFilling && 'w-[360px]')}>
       <Text variant="heading">Your work</Text>
       <QueryBoundary query={query}>
         {work =>

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import { ProjectScreen } from '@/features/projects';
 import { useProjectNavigation } from '@/shared/navigation/routes';
+import { useHardwareBack } from '@/shared/navigation/useHardwareBack';
 import { Button, IconButton, MenuRow, QueryBoundary, Sheet, StateMessage } from '@/shared/ui';
 
 import { ControllerDetail } from '../components/ControllerDetail';
@@ -24,6 +25,7 @@ export function ControllersScreen() {
   const model = useControllersScreen();
   const navigation = useProjectNavigation();
   const { can, sheet, setSheet } = model;
+  useHardwareBack(model.isSelecting, () => model.setSelecting(false));
   const closeSheet = () => setSheet(null);
   const planningProps = {
     controllers: model.selection.selectedItems,

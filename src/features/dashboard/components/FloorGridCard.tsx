@@ -61,7 +61,7 @@ const MODE_OPTIONS = [
 ] as const;
 
 const FLOOR_LABEL_WIDTH = 40;
-const MIN_CELL_WIDTH = 46;
+const MIN_CELL_WIDTH = 48;
 const ROW_HEIGHT = 58;
 const MAX_VISIBLE_ROW_COUNT = 7.5;
 

@@ -43,7 +43,7 @@ export function DocumentsScreen() {
     >
       {isOffline && (
         <Banner
-          tone="neutral"
+          tone="warning"
           icon={CloudOff}
           message={`You are offline. Saved documents still open and search.${canManage ? ' Uploading needs a connection.' : ''}`}
         />

@@ -9,6 +9,7 @@ import { ProjectScreen } from '@/features/projects';
 import type { Point } from '@/shared/database/schema/points';
 import { joinDetails } from '@/shared/domain/text';
 import { useProjectNavigation, type ProjectScreenProps } from '@/shared/navigation/routes';
+import { useHardwareBack } from '@/shared/navigation/useHardwareBack';
 import { Button, IconButton, StateMessage, useIsWide } from '@/shared/ui';
 
 import { CheckoutProgress } from '../components/CheckoutProgress';
@@ -27,6 +28,8 @@ function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Po
   const hasTwoPanes = useIsWide('twoPanes');
   const [isListOpen, setIsListOpen] = useState(false);
   const isListOnly = isListOpen && !hasTwoPanes;
+  const closeList = (): void => setIsListOpen(false);
+  useHardwareBack(isListOnly, closeList);
 
   return (
     <ProjectScreen
@@ -36,7 +39,7 @@ function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Po
           ? joinDetails(`Device ${controller.deviceInstance}`, controller.location)
           : `Point ${points.indexOf(point) + 1} of ${points.length}`
       }
-      onBack={isListOnly ? () => setIsListOpen(false) : navigation.goBack}
+      onBack={isListOnly ? closeList : navigation.goBack}
       status={isWide && <LinkBadge status={link.status} />}
       actions={
         <>
@@ -63,7 +66,7 @@ function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Po
           <PointListCard
             checkout={checkout}
             className={hasTwoPanes ? 'w-1/3' : 'flex-1'}
-            onChosen={() => setIsListOpen(false)}
+            onChosen={closeList}
           />
         )}
         {!isListOnly && <PointPane key={point.id} checkout={checkout} />}

@@ -7,6 +7,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { View } from 'react-native';
 
 import { ProjectScreen } from '@/features/projects';
+import { useHardwareBack } from '@/shared/navigation/useHardwareBack';
 import {
   Banner,
   Button,
@@ -128,6 +129,7 @@ function PunchPanes({ model }: ModelProps) {
 export function PunchListScreen() {
   const model = usePunchListScreen();
   const { unfinishedDraft, formTarget } = model;
+  useHardwareBack(model.selection.selectedIds !== null, model.selection.stop);
   return (
     <ProjectScreen
       title="Punch list"

@@ -2,6 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { Pressable } from 'react-native';
 
 import { formatNumber, joinDetails } from '@/shared/domain/text';
@@ -9,9 +10,16 @@ import { useRootNavigation } from '@/shared/navigation/routes';
 import { useObservableValue } from '@/shared/react/useObservableValue';
 import { Badge, type BadgeProps } from '@/shared/ui';
 
-import { useIsOffline, useSyncEngine, useUnsentCounts } from '../hooks/useSyncStatus';
+import { useIsOffline, useLastSyncedAt, useSyncEngine, useUnsentCounts } from '../hooks/useSyncStatus';
 
-function describeStatus(pendingCount: number, hasError: boolean, isOffline: boolean): BadgeProps {
+interface SyncStatus {
+  pendingCount: number;
+  hasError: boolean;
+  isOffline: boolean;
+  hasSynced: boolean;
+}
+
+function describeStatus({ pendingCount, hasError, isOffline, hasSynced }: SyncStatus): BadgeProps {
   const offlineLabel = isOffline && 'Offline';
   if (hasError) {
     return {
@@ -23,6 +31,9 @@ function describeStatus(pendingCount: number, hasError: boolean, isOffline: bool
   if (pendingCount > 0) {
     const label = joinDetails(offlineLabel, `${formatNumber(pendingCount)} pending`);
     return { tone: 'warning', icon: isOffline ? CloudOff : CloudUpload, label };
+  }
+  if (!hasSynced) {
+    return isOffline ? { icon: CloudOff, label: 'Offline' } : { icon: RefreshCw, label: 'Syncing' };
   }
   return {
     tone: 'neutral',
@@ -37,14 +48,16 @@ export function SyncBadge() {
   const counts = useUnsentCounts();
   const isOffline = useIsOffline();
   const errorMessage = useObservableValue(useSyncEngine().errorMessage);
-  if (!counts) {
+  const lastSyncedAt = useLastSyncedAt();
+  if (!counts || lastSyncedAt === undefined) {
     return null;
   }
-  const status = describeStatus(
-    counts.pendingCount,
-    counts.failedCount > 0 || errorMessage !== null,
+  const status = describeStatus({
+    pendingCount: counts.pendingCount,
+    hasError: counts.failedCount > 0 || errorMessage !== null,
     isOffline,
-  );
+    hasSynced: lastSyncedAt !== null,
+  });
 
   return (
     <Pressable

@@ -12,17 +12,12 @@ import {
   test,
 } from './support/fixtures';
 
-function isPhone(): boolean {
-  return test.info().project.name.includes('phone');
-}
-
-async function takeLoadedScreenshot(page: Page, name: string) {
-  await getText(page, 'Loading…').first().waitFor({ state: 'hidden' });
-  await takeScreenshot(page, name);
+function isSinglePane(): boolean {
+  return !test.info().project.name.includes('tablet');
 }
 
 async function pressHeaderAction(page: Page, name: string | RegExp) {
-  if (isPhone()) {
+  if (isSinglePane()) {
     await pressButton(page, 'More actions');
   }
   await pressButton(page, name);
@@ -31,15 +26,15 @@ async function pressHeaderAction(page: Page, name: string | RegExp) {
 test('install checkout as a technician', async ({ openDevice }) => {
   const page = await openDevice((await seedScenario('many-installs')).technician);
   await openProject(page);
-  await takeLoadedScreenshot(page, 'install-your-work');
+  await takeScreenshot(page, 'install-your-work');
   await openTab(page, 'Controllers');
-  await takeLoadedScreenshot(page, 'controllers');
+  await takeScreenshot(page, 'controllers');
   await getField(page, 'Name, device instance or label').fill('chiller');
-  await takeLoadedScreenshot(page, 'controllers-no-match');
+  await takeScreenshot(page, 'controllers-no-match');
   await getField(page, 'Name, device instance or label').fill('VAV-3-1');
   await openController(page, 'VAV-3-13');
-  await takeLoadedScreenshot(page, 'controller-returned');
-  if (isPhone()) {
+  await takeScreenshot(page, 'controller-returned');
+  if (isSinglePane()) {
     await pressButton(page, 'Back');
   }
   await openController(page, 'VAV-3-12');
@@ -49,22 +44,22 @@ test('install checkout as a technician', async ({ openDevice }) => {
   await getText(page, '1 problem').waitFor();
   await pressButton(page, 'Submit');
   await getText(page, 'Required: enter a number.').waitFor();
-  await takeLoadedScreenshot(page, 'controller-blocked');
+  await takeScreenshot(page, 'controller-blocked');
   await page.getByRole('heading', { name: 'History' }).scrollIntoViewIfNeeded();
-  await takeLoadedScreenshot(page, 'controller-records');
+  await takeScreenshot(page, 'controller-records');
   await pressButton(page, 'Resume guide');
   await getField(page, 'What do you read?').fill('24,1');
-  await takeLoadedScreenshot(page, 'guide-number');
+  await takeScreenshot(page, 'guide-number');
   await pressButton(page, 'Next');
   await getText(page, 'Step 8 of 12').waitFor();
-  await takeLoadedScreenshot(page, 'guide-check');
+  await takeScreenshot(page, 'guide-check');
   for (const [index, name] of ['Done', 'Done', 'Done', 'Next', 'Next'].entries()) {
     await getText(page, `Step ${8 + index} of 12`).waitFor();
     await pressButton(page, name);
   }
   await pressButton(page, 'Submit');
   await getText(page, /^Answer 2 required items/).waitFor();
-  await takeLoadedScreenshot(page, 'guide-review');
+  await takeScreenshot(page, 'guide-review');
 });
 
 test('install checkout as a lead', async ({ openDevice }) => {
@@ -73,45 +68,45 @@ test('install checkout as a lead', async ({ openDevice }) => {
   await pressButton(page, 'Select');
   await page.getByRole('checkbox', { name: /^AHU-5/ }).click();
   await page.getByRole('checkbox', { name: /^AHU-4/ }).click();
-  await takeLoadedScreenshot(page, 'controllers-select');
+  await takeScreenshot(page, 'controllers-select');
   await pressButton(page, 'Assign 2');
-  await takeLoadedScreenshot(page, 'controllers-assign');
+  await takeScreenshot(page, 'controllers-assign');
   await pressButton(page, 'Close');
   await pressButton(page, 'Cancel');
   await pressHeaderAction(page, 'Add controller');
   await pressButton(page, 'Save controller');
-  await takeLoadedScreenshot(page, 'controller-form');
+  await takeScreenshot(page, 'controller-form');
   await pressButton(page, 'Close');
 
   await pressHeaderAction(page, /^Review \(/);
   await page.getByRole('checkbox', { name: 'Select all' }).click();
-  await takeLoadedScreenshot(page, 'review');
+  await takeScreenshot(page, 'review');
   await pressButton(page, 'Back');
 
   await pressHeaderAction(page, 'Templates');
   await pressButton(page, 'VAV box');
-  await takeLoadedScreenshot(page, 'template');
+  await takeScreenshot(page, 'template');
   await pressButton(page, 'Supply voltage');
-  await takeLoadedScreenshot(page, 'template-item');
+  await takeScreenshot(page, 'template-item');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
-  if (isPhone()) {
+  if (isSinglePane()) {
     await pressButton(page, 'Back');
   }
 
   await pressButton(page, 'Scan label');
   await page.getByText('Point the camera').waitFor();
   await scanCode(page, 'MT-9999');
-  await takeLoadedScreenshot(page, 'scan-no-match');
+  await takeScreenshot(page, 'scan-no-match');
   await pressButton(page, 'Back');
   await page.evaluate(() => localStorage.setItem('camera', 'denied'));
   await pressButton(page, 'Scan label');
-  await takeLoadedScreenshot(page, 'scan-denied');
+  await takeScreenshot(page, 'scan-denied');
   await getField(page, 'Device instance or label code').fill('1001');
   await pressButton(page, 'Find');
-  await takeLoadedScreenshot(page, 'controller-approved');
+  await takeScreenshot(page, 'controller-approved');
   await pressButton(page, 'Edit points');
-  await takeLoadedScreenshot(page, 'controller-points');
+  await takeScreenshot(page, 'controller-points');
   await pressButton(page, 'Edit SA-T');
-  await takeLoadedScreenshot(page, 'point-form');
+  await takeScreenshot(page, 'point-form');
 });

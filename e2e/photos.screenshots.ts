@@ -26,6 +26,8 @@ test('photos: strip, viewer, markup and uploads', async ({ openDevice }) => {
   await drawMark(page, [0.45, 0.5], [0.57, 0.7]);
   await takeScreenshot(page, 'photos-markup');
   await pressButton(page, 'Done');
+  await expect(page.getByRole('button', { name: 'Mark up' })).toBeVisible();
+  await expect(page.getByTestId('image-viewport').getByTestId('photo-mark')).toHaveCount(2);
   await takeScreenshot(page, 'photos-viewer');
   await pressButton(page, 'Close photo');
   await takeScreenshot(page, 'photos-strip');

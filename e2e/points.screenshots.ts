@@ -9,13 +9,15 @@ import {
   takeScreenshot,
   test,
 } from './support/fixtures';
-import { openPointCheckout, READING_LABEL, selectPoint } from './support/points';
+import { openPointCheckout, READING_LABEL, recordVerdict, selectPoint } from './support/points';
 
 test('point checkout states', async ({ openDevice }) => {
-  test.slow();
   const page = await openDevice((await seedScenario('demo')).lead);
   await openProject(page);
+  await pressButton(page, 'Dismiss');
   await openPointCheckout(page, 'AHU-3');
+  await getField(page, READING_LABEL).fill('55.0');
+  await expect(getText(page, 'Within tolerance')).toBeVisible();
   await pressButton(page, 'Find this wire');
   await expect(getText(page, 'Now warm, short or trip the device')).toBeVisible();
   await withBacnetNetwork(
@@ -25,9 +27,13 @@ test('point checkout states', async ({ openDevice }) => {
   await expect(getText(page, 'AI:1 moved, not AI:4')).toBeVisible();
   await takeScreenshot(page, 'point-find-wire');
   await pressButton(page, 'Close');
-  await getField(page, READING_LABEL).fill('55.0');
+  await withBacnetNetwork(page, network => {
+    network.getDevice(3001).getObject('AI:1').value = 48.2;
+    Object.assign(network.getDevice(3001).getObject('AI:4'), { value: 55.4, driftAmplitude: 0 });
+  });
+  await expect(getText(page, 'Controller is 0.4 °F higher')).toBeVisible();
   await takeScreenshot(page, 'point-checkout');
-  await pressButton(page, 'Pass');
+  await recordVerdict(page, 'Pass');
 
   await selectPoint(page, 'MA-T');
   await expect(getText(page, /^Fault/)).toBeVisible();

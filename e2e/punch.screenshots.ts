@@ -14,8 +14,8 @@ test('punch list', async ({ openDevice }) => {
   const { lead } = await seedScenario('demo');
   const page = await openPunchList(await openDevice(lead));
   await expect(getPunchRows(page).first()).toBeVisible();
-  await takeScreenshot(page, 'punch-list');
   await pressButton(page, 'Dismiss');
+  await takeScreenshot(page, 'punch-list');
 
   await pressButton(page, 'Select');
   await page.getByRole('checkbox', { name: 'Select all' }).click();

@@ -92,6 +92,7 @@ export function setOffline(page: Page, isOffline: boolean) {
 
 /** Writes build/screenshots/VARIANT/NAME.png. */
 export async function takeScreenshot(page: Page, name: string) {
+  await getText(page, 'Loading…').first().waitFor({ state: 'hidden' });
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(400); // Sheets fade in.
   const variant = test.info().project.name.replace('screenshots-', '');

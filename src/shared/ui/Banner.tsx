@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { mergeClasses } from './mergeClasses';
@@ -15,10 +15,13 @@ interface BannerProps {
   message: string;
   /** Buttons. They move under the text where the banner is narrow. */
   children?: ReactNode;
+  /** Makes the text a button. */
+  onPress?: () => void;
   className?: string;
 }
 
-export function Banner({ tone, icon, title, message, children, className }: BannerProps) {
+export function Banner({ tone, icon, title, message, children, onPress, className }: BannerProps) {
+  const TextArea = onPress ? Pressable : View;
   const { surfaceClass, textClass, color } = TONES[tone];
   return (
     <View
@@ -29,7 +32,7 @@ export function Banner({ tone, icon, title, message, children, className }: Bann
         className,
       )}
     >
-      <View className="min-w-52 flex-1 flex-row items-center gap-3 py-1.5 pr-2.5">
+      <TextArea role={onPress && 'button'} onPress={onPress} className="min-w-52 flex-1 flex-row items-center gap-3 py-1.5 pr-2.5">
         <Icon icon={icon} color={color} />
         <View className="flex-1">
           {title !== undefined && (
@@ -37,8 +40,8 @@ export function Banner({ tone, icon, title, message, children, className }: Bann
           )}
           <Text className={mergeClasses('text-sm', textClass)}>{message}</Text>
         </View>
-      </View>
-      {children && <View className="flex-row gap-1.5">{children}</View>}
+      </TextArea>
+      {children && <View className="shrink flex-row flex-wrap justify-end gap-1.5">{children}</View>}
     </View>
   );
 }

@@ -22,7 +22,7 @@ import {
   type BadgeProps,
 } from '@/shared/ui';
 
-import { buildFloorRows } from '../domain/floorGrid';
+import { buildFloorRows, getColumnCount } from '../domain/floorGrid';
 
 export type GridMode = 'install' | 'points';
 
@@ -104,7 +104,8 @@ export function FloorGridCard({ controllers, isFilling, onOpen }: FloorGridCardP
   const [mode, setMode] = useState<GridMode>('install');
   const [gridWidth, setGridWidth] = useState(0);
   const cellAreaWidth = gridWidth - FLOOR_LABEL_WIDTH;
-  const columnCount = Math.max(1, Math.floor(cellAreaWidth / MIN_CELL_WIDTH));
+  const maxColumnCount = Math.max(1, Math.floor(cellAreaWidth / MIN_CELL_WIDTH));
+  const columnCount = getColumnCount(controllers, maxColumnCount);
   const rows = useMemo(() => buildFloorRows(controllers, columnCount), [controllers, columnCount]);
   const { legend, getBadge } = MODES[mode];
 

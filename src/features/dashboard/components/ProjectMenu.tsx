@@ -43,13 +43,13 @@ export function ProjectMenu({ onClose }: { onClose: () => void }) {
     {
       icon: SlidersHorizontal,
       label: 'Project settings',
-      description: 'Name, site, BACnet network and status',
+      description: 'Name, BACnet network and status',
       onPress: () => navigation.navigate('ProjectSettings'),
     },
     {
       icon: Settings,
       label: 'Settings',
-      description: 'Sync, storage, appearance and sign-out',
+      description: 'Sync, appearance and sign-out',
       onPress: () => rootNavigation.navigate('Settings'),
     },
   ];

@@ -8,6 +8,13 @@ export interface GridRow<Item> {
   items: Item[];
 }
 
+/** The columns that split the largest floor into even rows, so that no row holds a short remainder. */
+export function getColumnCount(items: { floor: string | null }[], maxColumnCount: number): number {
+  const floorSizes = [...groupBy(items, item => item.floor).values()].map(group => group.length);
+  const largestSize = Math.max(maxColumnCount, ...floorSizes);
+  return Math.ceil(largestSize / Math.ceil(largestSize / maxColumnCount));
+}
+
 /** Lays controllers out like the building: the top floor first, and those without a floor last. */
 export function buildFloorRows<Item extends { floor: string | null }>(
   items: Item[],

@@ -6,6 +6,7 @@ import { useProject } from '@/features/projects';
 import { useDatabaseQuery } from '@/shared/database/DatabaseContext';
 import { punchItems } from '@/shared/database/schema/punch';
 import { formatCount, joinDetails } from '@/shared/domain/text';
+import { useIsWide } from '@/shared/ui';
 
 import { calculateProjectTotals } from '../domain/projectTotals';
 import { getPunchSummary } from '../infrastructure/punchSummaryRepository';
@@ -25,13 +26,15 @@ export function useDashboardScreen() {
     [controllersQuery.data],
   );
 
+  // Narrower headers have no room for the counts, which the summary cards repeat.
+  const hasCounts = useIsWide('twoPanes') && controllersQuery.data !== undefined;
   return {
     project,
     can,
     subtitle: joinDetails(
       project.siteName,
-      formatCount(totals.controllerCount, 'controller'),
-      formatCount(totals.pointCount, 'point'),
+      hasCounts && formatCount(totals.controllerCount, 'controller'),
+      hasCounts && formatCount(totals.pointCount, 'point'),
     ),
     controllersQuery,
     totals,

@@ -1,4 +1,4 @@
-import { buildFloorRows } from '../domain/floorGrid';
+import { buildFloorRows, getColumnCount } from '../domain/floorGrid';
 
 function listFloorLabels(floors, columnCount) {
   return buildFloorRows(
@@ -14,3 +14,16 @@ it('puts the top floor first and controllers without a floor last', () => {
 it('labels only the first row of a floor that wraps', () => {
   expect(listFloorLabels(['L1', 'L1', 'L1'], 2)).toEqual(['L1', null]);
 });
+
+it.each([
+  { floorSize: 14, maxColumnCount: 12, expected: 7 },
+  { floorSize: 14, maxColumnCount: 14, expected: 14 },
+  { floorSize: 3, maxColumnCount: 12, expected: 12 },
+])(
+  'uses $expected of $maxColumnCount columns for a floor of $floorSize',
+  ({ floorSize, maxColumnCount, expected }) => {
+    const items = Array.from({ length: floorSize }, () => ({ floor: 'L1' }));
+
+    expect(getColumnCount(items, maxColumnCount)).toBe(expected);
+  },
+);

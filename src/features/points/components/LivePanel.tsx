@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { Pressable, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 
@@ -9,7 +10,7 @@ import {
   type LinkStatus,
 } from '@/features/bacnet';
 import { OBJECT_TYPES } from '@/shared/domain/objectTypes';
-import { Button, Card, Panel, Text, useColors, useIsWide } from '@/shared/ui';
+import { Button, Card, Icon, Panel, Text, useColors, useIsWide } from '@/shared/ui';
 
 import type { PointCheckout } from '../hooks/usePointCheckoutScreen';
 import type { PointEvidence } from '../hooks/usePointEvidence';
@@ -56,7 +57,7 @@ function LiveValue({
   const isStale = reading?.value != null && assessment.liveValue === null;
   return (
     <View className="gap-1">
-      <View className="flex-row justify-between gap-2">
+      <View className="flex-row flex-wrap justify-between gap-x-2">
         <Text variant="overline">Live from controller</Text>
         {reading && (
           <Text
@@ -66,8 +67,8 @@ function LiveValue({
         )}
       </View>
       {reading?.value == null ? (
-        <View className="flex-row items-center gap-3 pt-1">
-          <Text tone="muted" className="flex-1 text-[15px]">
+        <View className="flex-row flex-wrap items-center gap-3 pt-1">
+          <Text tone="muted" className="min-w-40 flex-1 text-[15px]">
             {reading?.error ? `— ${reading.error}` : LINK_MESSAGES[link.status]}
           </Text>
           {['notFound', 'failed', 'clash', 'denied'].includes(link.status) && (
@@ -113,14 +114,10 @@ function DesignValues({ checkout: { point, canEditTolerance, send }, evidence }:
           onPress={() => send({ type: 'openTool', tool: 'tolerance' })}
           className="min-h-12 flex-1 justify-center active:opacity-70"
         >
-          <Text variant="overline">
-            Tolerance
-            {canEditTolerance && (
-              <Text className="font-semibold text-xs normal-case text-accent-foreground underline">
-                {'  Edit'}
-              </Text>
-            )}
-          </Text>
+          <View className="flex-row items-center gap-2">
+            <Text variant="overline">Tolerance</Text>
+            {canEditTolerance && <Icon icon={Pencil} color="primary" size={14} />}
+          </View>
           <Text className={valueClass}>{evidence.toleranceText ?? '—'}</Text>
         </Pressable>
       )}
@@ -137,12 +134,16 @@ export function LivePanel(props: LivePanelProps) {
   if (useIsWide()) {
     return (
       <View className="flex-row gap-4">
-        <Panel className="flex-[8]">
-          <LiveValue {...props} />
-        </Panel>
-        <Panel className="flex-[5] gap-2">
-          <DesignValues {...props} />
-        </Panel>
+        <View className="flex-[8]">
+          <Panel className="grow">
+            <LiveValue {...props} />
+          </Panel>
+        </View>
+        <View className="flex-[5]">
+          <Panel className="grow gap-2">
+            <DesignValues {...props} />
+          </Panel>
+        </View>
       </View>
     );
   }

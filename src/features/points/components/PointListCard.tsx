@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -8,7 +9,7 @@ import type { Point } from '@/shared/database/schema/points';
 import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
 import { formatCount } from '@/shared/domain/text';
 import { useAction } from '@/shared/react/useAction';
-import { Button, Card, CheckMark, mergeClasses, Select, StateMessage, Text } from '@/shared/ui';
+import { Button, Card, CheckMark, Icon, mergeClasses, Select, StateMessage, Text } from '@/shared/ui';
 
 import { POINT_FILTERS, type PointFilter } from '../domain/pointFilter';
 import { CHECK_STATUS_LABELS, formatPointValue } from '../domain/verdict';
@@ -46,7 +47,11 @@ function PointRow({ point, valueText, isCurrent, isSelected, onPress }: PointRow
       )}
     >
       {isSelected !== undefined && <CheckMark isChecked={isSelected} />}
-      <CheckStatusIcon status={point.checkStatus} />
+      {isCurrent && point.checkStatus === 'unchecked' ? (
+        <Icon icon={CircleDot} color="primary" size={24} />
+      ) : (
+        <CheckStatusIcon status={point.checkStatus} />
+      )}
       <View className="flex-1">
         <View className="flex-row items-baseline gap-1.5">
           <Text numberOfLines={1} className="shrink font-semibold text-[15px]">
@@ -133,6 +138,7 @@ export function PointListCard({ checkout, className, onChosen }: PointListCardPr
             <Button
               label={selectedIds ? 'Cancel' : 'Select'}
               variant="plain"
+              className="-mr-4"
               onPress={() => setSelectedIds(selectedIds ? null : [])}
             />
           )}

@@ -10,7 +10,7 @@ import type { Point } from '@/shared/database/schema/points';
 import { formatDateTime } from '@/shared/domain/dates';
 import { formatObjectIdentifier, OBJECT_TYPES } from '@/shared/domain/objectTypes';
 import { joinDetails } from '@/shared/domain/text';
-import { Button, Card, Text, useIsWide } from '@/shared/ui';
+import { Button, Card, IconButton, Text, useIsWide } from '@/shared/ui';
 
 import type { CheckoutTool } from '../domain/checkoutMachine';
 import { listStrokePositions } from '../domain/strokeMachine';
@@ -86,6 +86,7 @@ export function PointPane({ checkout }: { checkout: PointCheckout }) {
   const evidence = usePointEvidence(checkout);
   const isWide = useIsWide();
   const Frame = isWide ? Card : View;
+  const HistoryButton = isWide || !canRecord ? Button : IconButton;
 
   return (
     <Frame className={isWide ? 'flex-1 gap-2 p-6' : 'flex-1 gap-2'}>
@@ -122,17 +123,18 @@ export function PointPane({ checkout }: { checkout: PointCheckout }) {
           <ObservationField checkout={checkout} comparison={evidence.assessment.comparison} />
         )}
         {draft.note !== '' && <Text variant="caption">{`Note: ${draft.note}`}</Text>}
-        <View className="flex-row flex-wrap gap-3">
+        <View className={isWide ? 'flex-row flex-wrap gap-3' : 'flex-row flex-wrap gap-2'}>
           {!isWide && <LiveToolButton checkout={checkout} />}
           {canRecord && (
             <Button
               label={draft.note ? 'Edit note' : 'Add note'}
               icon={StickyNote}
               variant="secondary"
+              className={isWide ? '' : 'grow px-3'}
               onPress={() => send({ type: 'openTool', tool: 'note' })}
             />
           )}
-          <Button
+          <HistoryButton
             label="History"
             icon={History}
             variant="secondary"

@@ -2,7 +2,7 @@ import List from 'lucide-react-native/icons/list';
 import ListX from 'lucide-react-native/icons/list-x';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { HeldCommandBanner, LinkBadge } from '@/features/bacnet';
 import { ProjectScreen } from '@/features/projects';
@@ -20,20 +20,27 @@ import { findNextPoint } from '../domain/pointFilter';
 import { usePointCheckoutScreen } from '../hooks/usePointCheckoutScreen';
 import type { ControllerPoints } from '../infrastructure/pointRepository';
 
+// A portrait tablet of this height has room for the list above the point.
+const MIN_STACKED_HEIGHT = 1100;
+
 function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Point }) {
   const navigation = useProjectNavigation();
   const checkout = usePointCheckoutScreen(data, firstPoint);
   const { controller, points, point, link, commands } = checkout;
   const isWide = useIsWide();
   const hasTwoPanes = useIsWide('twoPanes');
+  const { height } = useWindowDimensions();
+  const isStacked = isWide && !hasTwoPanes && height >= MIN_STACKED_HEIGHT;
+  const isListPinned = hasTwoPanes || isStacked;
+  const AuditButton = hasTwoPanes ? Button : IconButton;
   const [isListOpen, setIsListOpen] = useState(false);
-  const isListOnly = isListOpen && !hasTwoPanes;
+  const isListOnly = isListOpen && !isListPinned;
   const closeList = (): void => setIsListOpen(false);
   useHardwareBack(isListOnly, closeList);
 
   return (
     <ProjectScreen
-      title={isWide ? `${controller.name} · Point checkout` : controller.name}
+      title={hasTwoPanes ? `${controller.name} · Point checkout` : controller.name}
       subtitle={
         isWide
           ? joinDetails(`Device ${controller.deviceInstance}`, controller.location)
@@ -43,12 +50,13 @@ function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Po
       status={isWide && <LinkBadge status={link.status} />}
       actions={
         <>
-          <IconButton
+          <AuditButton
             label="Audit controller"
             icon={ScanSearch}
+            variant="secondary"
             onPress={() => navigation.navigate('ControllerAudit', { controllerId: controller.id })}
           />
-          {!hasTwoPanes && (
+          {!isListPinned && (
             <IconButton
               label="All points"
               icon={List}
@@ -60,12 +68,12 @@ function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Po
       }
     >
       <HeldCommandBanner commands={commands} />
-      {!hasTwoPanes && !isListOpen && <CheckoutProgress points={points} hasLabels={isWide} />}
-      <View className="flex-1 flex-row gap-4">
-        {(hasTwoPanes || isListOpen) && (
+      {!isListPinned && !isListOpen && <CheckoutProgress points={points} hasLabels={isWide} />}
+      <View className={isStacked ? 'flex-1 gap-4' : 'flex-1 flex-row gap-4'}>
+        {(isListPinned || isListOpen) && (
           <PointListCard
             checkout={checkout}
-            className={hasTwoPanes ? 'w-1/3' : 'flex-1'}
+            className={hasTwoPanes ? 'w-1/3' : isStacked ? 'h-2/5' : 'flex-1'}
             onChosen={closeList}
           />
         )}

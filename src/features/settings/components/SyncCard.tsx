@@ -38,8 +38,8 @@ export function SyncCard() {
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-3">
+        <View className="grow">
           <Text variant="heading">Sync</Text>
           <Text variant="caption">
             {lastSyncedAt ? `Last synced ${formatDateTime(lastSyncedAt)}` : 'Not synced yet'}

@@ -1,10 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell';
+import X from 'lucide-react-native/icons/x';
 
 import { useDatabase, useDatabaseQuery } from '@/shared/database/DatabaseContext';
 import { notices } from '@/shared/database/schema/sync';
 import { useOpenRecord } from '@/shared/navigation/useOpenRecord';
 import { useAction } from '@/shared/react/useAction';
-import { Banner, Button } from '@/shared/ui';
+import { Banner, Button, IconButton, useIsWide } from '@/shared/ui';
 
 import { listUnreadNotices, updateNotices } from '../infrastructure/noticeRepository';
 
@@ -12,6 +13,7 @@ import { listUnreadNotices, updateNotices } from '../infrastructure/noticeReposi
 export function NoticeBanner() {
   const database = useDatabase();
   const openRecord = useOpenRecord();
+  const isWide = useIsWide();
   const { data: unreadNotices = [] } = useDatabaseQuery({
     queryKey: ['sync', 'notices'],
     tables: [notices],
@@ -27,24 +29,27 @@ export function NoticeBanner() {
   const { id, projectId, link } = notice;
   const remainingText = unreadNotices.length > 1 ? ` (${unreadNotices.length - 1} more)` : '';
 
+  const openNotice = link
+    ? () => {
+        markRead.run(id);
+        openRecord(projectId, link);
+      }
+    : undefined;
+  // A phone has no room for two labelled buttons beside the text, so the text opens the record.
   return (
     <Banner
       tone="primary"
       icon={Bell}
       title={notice.title}
       message={markRead.errorMessage ?? notice.body + remainingText}
+      onPress={isWide ? undefined : openNotice}
     >
-      {link && (
-        <Button
-          label="Open"
-          variant="secondary"
-          onPress={() => {
-            markRead.run(id);
-            openRecord(projectId, link);
-          }}
-        />
+      {isWide && openNotice && <Button label="Open" variant="secondary" onPress={openNotice} />}
+      {isWide ? (
+        <Button label="Dismiss" variant="secondary" onPress={() => markRead.run(id)} />
+      ) : (
+        <IconButton label="Dismiss" icon={X} variant="secondary" onPress={() => markRead.run(id)} />
       )}
-      <Button label="Dismiss" variant="secondary" onPress={() => markRead.run(id)} />
     </Banner>
   );
 }

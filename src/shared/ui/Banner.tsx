@@ -32,7 +32,11 @@ export function Banner({ tone, icon, title, message, children, onPress, classNam
         className,
       )}
     >
-      <TextArea role={onPress && 'button'} onPress={onPress} className="min-w-52 flex-1 flex-row items-center gap-3 py-1.5 pr-2.5">
+      <TextArea
+        role={onPress && 'button'}
+        onPress={onPress}
+        className="min-w-52 flex-1 flex-row items-center gap-3 py-1.5 pr-2.5"
+      >
         <Icon icon={icon} color={color} />
         <View className="flex-1">
           {title !== undefined && (
@@ -41,7 +45,9 @@ export function Banner({ tone, icon, title, message, children, onPress, classNam
           <Text className={mergeClasses('text-sm', textClass)}>{message}</Text>
         </View>
       </TextArea>
-      {children && <View className="shrink flex-row flex-wrap justify-end gap-1.5">{children}</View>}
+      {children && (
+        <View className="shrink flex-row flex-wrap justify-end gap-1.5">{children}</View>
+      )}
     </View>
   );
 }

@@ -76,7 +76,7 @@ export function ScreenHeader({
       </View>
       {!isWide && (
         <View className="min-h-2 flex-row items-center gap-2">
-          <View className="flex-1">{subtitleText}</View>
+          <View className="min-w-20 flex-1">{subtitleText}</View>
           {status}
         </View>
       )}

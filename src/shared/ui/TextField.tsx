@@ -122,6 +122,7 @@ export function SearchField({
     <View
       className={mergeClasses(
         'min-h-12 flex-row items-center gap-2 rounded-xl border border-border bg-card pl-4',
+        value === '' && 'pr-3',
         className,
       )}
     >

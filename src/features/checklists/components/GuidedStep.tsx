@@ -116,7 +116,7 @@ export function PreviousStepButton({ guide }: { guide: GuidedInstall }) {
     <IconButton
       label="Previous step"
       icon={ArrowLeft}
-      className="h-auto min-h-[60px] w-14"
+      className="h-auto min-h-[60px]"
       isDisabled={!guide.canGoBack}
       onPress={guide.goBack}
     />
@@ -135,7 +135,7 @@ function CheckButtons({ guide, entry }: GuidedStepProps) {
           icon={isWide ? TriangleAlert : undefined}
           variant="destructiveOutline"
           size="large"
-          className="flex-1 px-1"
+          className="flex-auto px-1"
           onPress={() => answer(true)}
         />
       )}
@@ -144,7 +144,7 @@ function CheckButtons({ guide, entry }: GuidedStepProps) {
         icon={Check}
         variant="success"
         size="large"
-        className="flex-1 px-1"
+        className="flex-auto px-1"
         onPress={() => answer(false)}
       />
       {isFailing(entry) ? (
@@ -152,14 +152,14 @@ function CheckButtons({ guide, entry }: GuidedStepProps) {
           label="Next"
           icon={ArrowRight}
           size="large"
-          className="flex-1 px-1"
+          className="flex-auto px-1"
           onPress={guide.goNext}
         />
       ) : (
         <IconButton
           label="Skip for now"
           icon={ArrowRight}
-          className="h-auto min-h-[60px] w-14"
+          className="h-auto min-h-[60px]"
           onPress={guide.goNext}
         />
       )}

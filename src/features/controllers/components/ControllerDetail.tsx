@@ -168,7 +168,7 @@ function InstallActions({ model }: { model: ControllerDetailModel }) {
           icon={isWide ? Footprints : undefined}
           variant={isReady ? 'secondary' : 'primary'}
           size="large"
-          className="flex-1"
+          className="flex-auto"
           onPress={() => navigation.navigate('GuidedInstall', { controllerId: controller.id })}
         />
         <Button
@@ -176,7 +176,7 @@ function InstallActions({ model }: { model: ControllerDetailModel }) {
           icon={Send}
           variant={isReady ? 'primary' : 'secondary'}
           size="large"
-          className="flex-1"
+          className="flex-auto"
           isLoading={editor.submit.isPending}
           onPress={editor.submit.run}
         />

@@ -50,7 +50,7 @@ export function ControllerRow({
           </Text>
         </Text>
         {caption !== '' && (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={2}>
             {caption}
           </Text>
         )}

@@ -11,7 +11,7 @@ import { useMembers } from '@/features/projects';
 import { formatDate } from '@/shared/domain/calendarDates';
 import { formatCount, joinDetails } from '@/shared/domain/text';
 import { useProjectNavigation } from '@/shared/navigation/routes';
-import { Badge, Button, Card, Panel, ProgressBar, Text } from '@/shared/ui';
+import { Badge, Button, Card, Panel, ProgressBar, Text, useIsWide } from '@/shared/ui';
 
 import type { ControllerDetailModel } from '../hooks/useControllerDetail';
 import { useControllerPoints } from '../hooks/useControllerPoints';
@@ -27,7 +27,7 @@ function Fact({
 }) {
   const isMissing = value === null || value === '';
   return (
-    <View className="w-1/4 min-w-[140px] pr-3">
+    <View className={useIsWide() ? 'w-1/4 min-w-[140px] pr-3' : 'w-1/2 pr-2'}>
       <Text variant="overline">{label}</Text>
       <Text
         selectable
@@ -75,7 +75,7 @@ export function ControllerSummaryCard({ model }: { model: ControllerDetailModel 
       </View>
       <View className="flex-row flex-wrap gap-3">
         <Panel className="min-w-56 flex-1 gap-2 border border-border bg-background py-3">
-          <View className="min-h-7 flex-row items-center justify-between">
+          <View className="min-h-7 flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="label">
               {summary.answeredCount} of {formatCount(summary.itemCount, 'item')} answered
             </Text>
@@ -86,7 +86,7 @@ export function ControllerSummaryCard({ model }: { model: ControllerDetailModel 
           <ChecklistProgressBar summary={summary} />
         </Panel>
         <Panel className="min-w-56 flex-1 gap-2 border border-border bg-background py-3">
-          <View className="min-h-7 flex-row items-center justify-between">
+          <View className="min-h-7 flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="label">
               {points.length === 0
                 ? 'No points yet'

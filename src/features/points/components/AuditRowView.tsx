@@ -31,9 +31,9 @@ export function AuditRowView({
       <View
         role="listitem"
         aria-label={finding.title}
-        className="flex-row items-center gap-3 py-2 pl-4"
+        className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 py-2 pl-4"
       >
-        <View className="flex-1 items-start gap-1">
+        <View className="min-w-52 flex-1 items-start gap-1">
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <Badge {...KIND_BADGES[finding.kind]} />
             <Text className="shrink font-medium text-[15px]">{finding.title}</Text>

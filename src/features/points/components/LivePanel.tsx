@@ -91,7 +91,9 @@ function LiveValue({
           <Trend values={trend} />
         </>
       )}
-      <ReadingFlags flags={reading?.flags ?? null} />
+      <View className="flex-row flex-wrap gap-1.5">
+        <ReadingFlags flags={reading?.flags ?? null} />
+      </View>
     </View>
   );
 }

@@ -9,7 +9,16 @@ import type { Point } from '@/shared/database/schema/points';
 import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
 import { formatCount } from '@/shared/domain/text';
 import { useAction } from '@/shared/react/useAction';
-import { Button, Card, CheckMark, Icon, mergeClasses, Select, StateMessage, Text } from '@/shared/ui';
+import {
+  Button,
+  Card,
+  CheckMark,
+  Icon,
+  mergeClasses,
+  Select,
+  StateMessage,
+  Text,
+} from '@/shared/ui';
 
 import { POINT_FILTERS, type PointFilter } from '../domain/pointFilter';
 import { CHECK_STATUS_LABELS, formatPointValue } from '../domain/verdict';

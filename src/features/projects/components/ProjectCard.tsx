@@ -21,7 +21,7 @@ function ProgressFigure({
   color: ColorName;
 }) {
   return (
-    <View className="flex-1 gap-1">
+    <View className="flex-1 justify-end gap-1">
       <Text variant="overline">{label}</Text>
       <Text className="font-bold text-2xl">{formatPercent(percent)}</Text>
       <ProgressBar label={label} totalCount={100} segments={[{ count: percent ?? 0, color }]} />

@@ -56,6 +56,11 @@ export function ProjectProvider({
             }
           >
             <Button label="Back to projects" onPress={navigation.popToTop} />
+            <Button
+              label="Open Settings"
+              variant="secondary"
+              onPress={() => navigation.navigate('Settings')}
+            />
           </StateMessage>
         )}
       </QueryBoundary>

@@ -21,7 +21,7 @@ export function ProjectScreen({ status, className, children, ...headerProps }: P
       <ScreenHeader
         {...headerProps}
         status={
-          <View className="flex-row items-center gap-2">
+          <View className="shrink flex-row flex-wrap items-center justify-end gap-x-2">
             {status}
             <SyncBadge />
           </View>

@@ -10,7 +10,12 @@ import { useRootNavigation } from '@/shared/navigation/routes';
 import { useObservableValue } from '@/shared/react/useObservableValue';
 import { Badge, type BadgeProps } from '@/shared/ui';
 
-import { useIsOffline, useLastSyncedAt, useSyncEngine, useUnsentCounts } from '../hooks/useSyncStatus';
+import {
+  useIsOffline,
+  useLastSyncedAt,
+  useSyncEngine,
+  useUnsentCounts,
+} from '../hooks/useSyncStatus';
 
 interface SyncStatus {
   pendingCount: number;

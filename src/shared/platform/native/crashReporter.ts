@@ -2,17 +2,28 @@ import * as Sentry from '@sentry/react-native';
 
 import type { CrashReporter } from '../system';
 
-/** Drizzle appends a failed statement's parameters, which can hold notes and document text. */
-function removeQueryParameters(message: string | undefined): string | undefined {
-  return message?.replace(/\nparams:[\s\S]*/, '');
-}
+// The engine writes these errors' messages, which name only identifiers. Any other message can
+// quote users' text or a token: SQL parameters, validation issues, parser input, file names.
+const TYPES_WITH_SAFE_MESSAGES = ['TypeError', 'ReferenceError'];
 
 function removeUserContent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
-  const values = event.exception?.values?.map(exception => ({
-    ...exception,
-    value: removeQueryParameters(exception.value),
-  }));
-  return { ...event, exception: { values }, request: undefined, extra: undefined, breadcrumbs: [] };
+  const values = event.exception?.values?.map(
+    ({ type = 'Error', value, stacktrace, mechanism }) => ({
+      type,
+      value: TYPES_WITH_SAFE_MESSAGES.includes(type) ? value : undefined,
+      stacktrace,
+      mechanism,
+    }),
+  );
+  return {
+    ...event,
+    exception: { values },
+    breadcrumbs: undefined,
+    extra: undefined,
+    message: undefined,
+    request: undefined,
+    user: undefined,
+  };
 }
 
 /** Without a dsn, Sentry is not started and nothing is sent. */

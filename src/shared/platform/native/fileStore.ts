@@ -1,7 +1,7 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import FileSystem from 'react-native-fs';
 
-import type { FileStore } from '../files';
+import type { FileStore, FileTransfer } from '../files';
 import { sendMultipartRequest } from '../sendMultipartRequest';
 
 const ROOT_DIRECTORY = `${FileSystem.DocumentDirectoryPath}/files`;
@@ -49,6 +49,27 @@ async function measureByteCount(absolutePath: string): Promise<number> {
   return byteCount;
 }
 
+/** Resolves with the HTTP status. */
+function downloadToPath(
+  { url, headers, onProgress }: FileTransfer,
+  absolutePath: string,
+): Promise<number> {
+  return new Promise((resolve, reject) => {
+    FileSystem.downloadFile({
+      fromUrl: url,
+      toFile: absolutePath,
+      headers,
+      progressInterval: 200,
+      // iOS sends progress events only if begin is also set.
+      begin: () => onProgress?.(0),
+      progress: ({ bytesWritten, contentLength }) =>
+        onProgress?.(contentLength > 0 ? bytesWritten / contentLength : 0),
+      // When iOS could resume an interrupted download, the library calls this and never settles.
+      resumable: () => reject(new Error(`The download from ${url} was interrupted.`)),
+    }).promise.then(({ statusCode }) => resolve(statusCode), reject);
+  });
+}
+
 export const fileStore: FileStore = {
   getUri: async path => `file://${resolvePath(path)}`,
   exists: path => FileSystem.exists(resolvePath(path)),
@@ -70,20 +91,10 @@ export const fileStore: FileStore = {
   remove: path => removeIfExists(resolvePath(path)),
   getByteCount: async path =>
     (await FileSystem.exists(resolvePath(path))) ? measureByteCount(resolvePath(path)) : 0,
-  async download({ url, headers, path, onProgress }) {
+  async download(transfer) {
     let status = 0;
-    await writeAtomically(path, async temporaryPath => {
-      const { promise } = FileSystem.downloadFile({
-        fromUrl: url,
-        toFile: temporaryPath,
-        headers,
-        progressInterval: 200,
-        // iOS sends progress events only if begin is also set.
-        begin: () => onProgress?.(0),
-        progress: ({ bytesWritten, contentLength }) =>
-          onProgress?.(contentLength > 0 ? bytesWritten / contentLength : 0),
-      });
-      status = (await promise).statusCode;
+    await writeAtomically(transfer.path, async temporaryPath => {
+      status = await downloadToPath(transfer, temporaryPath);
       return status === 200;
     });
     return { status };

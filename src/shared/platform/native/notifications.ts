@@ -9,6 +9,8 @@ function escapeHtml(text: string): string {
 
 export function createNotifications(platform: string): Notifications {
   const formatText = platform === 'android' ? escapeHtml : String;
+  // notifee requires this handler. A press only opens the app, which needs no code.
+  notifee.onBackgroundEvent(async () => undefined);
   return {
     async display({ id, title, body }) {
       const { authorizationStatus } = await notifee.requestPermission();
@@ -23,7 +25,7 @@ export function createNotifications(platform: string): Notifications {
         id,
         title: formatText(title),
         body: formatText(body),
-        android: { channelId, pressAction: { id: 'default' } },
+        android: { channelId, smallIcon: 'ic_logo', pressAction: { id: 'default' } },
       });
     },
   };

@@ -3,8 +3,9 @@ import { authorize } from 'react-native-app-auth';
 import type { SignInBrowser } from '../signIn';
 
 const REDIRECT_URL = 'com.ringout.app://oauth/callback';
-// AppAuth has no error code for a cancellation: Android says so in words, and iOS gives error -3.
-const CANCELLATION_PATTERN = /user cancelled|org\.openid\.appauth\.general error -3\b/i;
+// The library has no code for a cancellation. Android says so in English; iOS gives error -3 in
+// a message that is in the device's language.
+const CANCELLATION_PATTERN = /user cancelled|data intent is null|appauth\.general\D*-3\b/i;
 
 export const signInBrowser: SignInBrowser = {
   async authorize({ authorizationEndpoint, tokenEndpoint, clientId, scopes }) {

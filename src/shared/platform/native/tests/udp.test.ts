@@ -1,17 +1,11 @@
 import { EventEmitter } from 'node:events';
 
-import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { PermissionsAndroid, Platform } from 'react-native';
 import UdpSockets from 'react-native-udp';
 
-import { keepAwake } from '../native/keepAwake';
-import { udp } from '../native/udp';
+import { udp } from '../udp';
 
 jest.mock('react-native-udp', () => ({ createSocket: jest.fn() }));
-jest.mock('@sayem314/react-native-keep-awake', () => ({
-  activateKeepAwake: jest.fn(),
-  deactivateKeepAwake: jest.fn(),
-}));
 jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());
 
@@ -108,13 +102,4 @@ it.each([
   jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
 
   expect(await udp.requestAccess()).toBe(expected);
-});
-
-it.each([
-  [true, activateKeepAwake],
-  [false, deactivateKeepAwake],
-])('sets keep-awake to %s', (isEnabled, expectedFunction) => {
-  keepAwake.setEnabled(isEnabled);
-
-  expect(expectedFunction).toHaveBeenCalled();
 });

@@ -2,7 +2,7 @@ import { render } from '@testing-library/react-native';
 import { Camera, useCameraDevice, VisionCamera } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 
-import { scanner } from '../native/scanner';
+import { scanner } from '../scanner';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),

@@ -1,7 +1,7 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 
-import { photoPicker } from '../native/photoPicker';
+import { photoPicker } from '../photoPicker';
 
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),

@@ -1,6 +1,6 @@
 import FileSystem from 'react-native-fs';
 
-import { createBundledFonts } from '../native/bundledFonts';
+import { createBundledFonts } from '../bundledFonts';
 
 jest.mock('react-native-fs', () => ({
   MainBundlePath: '/Ringout.app',

@@ -1,8 +1,8 @@
 import { pick } from '@react-native-documents/picker';
 import NativeShare from 'react-native-share';
 
-import { filePicker } from '../native/filePicker';
-import { share } from '../native/share';
+import { filePicker } from '../filePicker';
+import { share } from '../share';
 
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),

@@ -1,0 +1,59 @@
+import NativeBackgroundFetch from 'react-native-background-fetch';
+
+import { backgroundFetch } from '../backgroundFetch';
+
+jest.mock('react-native-background-fetch', () => ({
+  configure: jest.fn(),
+  finish: jest.fn(),
+  registerHeadlessTask: jest.fn(),
+}));
+
+async function scheduleTask(task: () => Promise<void>) {
+  await backgroundFetch.schedule(task);
+  const [, onFetch, onTimeout] = jest.mocked(NativeBackgroundFetch.configure).mock.lastCall ?? [];
+  const [onHeadlessEvent] =
+    jest.mocked(NativeBackgroundFetch.registerHeadlessTask).mock.lastCall ?? [];
+  return { onFetch, onTimeout, onHeadlessEvent };
+}
+
+beforeEach(() => jest.resetAllMocks());
+
+it('finishes an event only after the task completes', async () => {
+  const steps: string[] = [];
+  jest.mocked(NativeBackgroundFetch.finish).mockImplementation(() => void steps.push('finish'));
+  const { onFetch } = await scheduleTask(() =>
+    Promise.resolve().then(() => void steps.push('task')),
+  );
+
+  await onFetch?.('fetch');
+
+  expect(steps).toEqual(['task', 'finish']);
+});
+
+it('finishes an event whose task fails', async () => {
+  const { onFetch } = await scheduleTask(() => Promise.reject(new Error('Offline.')));
+
+  await expect(onFetch?.('fetch')).rejects.toThrow('Offline.');
+
+  expect(NativeBackgroundFetch.finish).toHaveBeenCalledWith('fetch');
+});
+
+it('finishes an event that times out', async () => {
+  const { onTimeout } = await scheduleTask(jest.fn());
+
+  onTimeout?.('fetch');
+
+  expect(NativeBackgroundFetch.finish).toHaveBeenCalledWith('fetch');
+});
+
+it.each([
+  [false, 1],
+  [true, 0],
+])('on a headless event with timeout %p, runs the task %i times', async (timeout, runCount) => {
+  const task = jest.fn();
+  const { onHeadlessEvent } = await scheduleTask(task);
+
+  await onHeadlessEvent?.({ taskId: 'fetch', timeout });
+
+  expect(task).toHaveBeenCalledTimes(runCount);
+});

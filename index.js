@@ -1,7 +1,7 @@
 import 'react-native-get-random-values';
 import './global.css';
 
-import { AppRegistry } from 'react-native';
+import { Appearance, AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
 import { App } from './src/app/App';
@@ -9,5 +9,11 @@ import { AppRuntime } from './src/app/AppRuntime';
 import { createNativeServices } from './src/app/createNativeServices';
 
 const runtime = new AppRuntime(createNativeServices());
+
+// The keyboard, date picker and share sheet follow the appearance chosen in Settings.
+runtime.appearance.subscribe(() => {
+  const appearance = runtime.appearance.getValue();
+  Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+});
 
 AppRegistry.registerComponent(appName, () => () => <App runtime={runtime} />);

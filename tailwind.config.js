@@ -18,7 +18,8 @@ module.exports = {
       medium: 'Inter-Medium',
       semibold: 'Inter-SemiBold',
       bold: 'Inter-Bold',
-      mono: 'JetBrainsMono-Medium',
     },
+    // On devices NativeWind's preset extends mono with a system font, which only extend overrides.
+    extend: { fontFamily: { mono: 'JetBrainsMono-Medium' } },
   },
 };

@@ -1,4 +1,5 @@
 import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SessionManagerContext } from '@/features/auth';
@@ -22,18 +23,20 @@ export function App({ runtime }: { runtime: AppRuntime }) {
       <SessionManagerContext value={runtime.sessionManager}>
         <AppearanceContext value={runtime.appearance}>
           <ColorSchemeContext value={colorScheme}>
-            <SafeAreaProvider>
-              <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
-              <ThemeScope>
-                <BacnetProvider runtime={runtime.bacnet}>
-                  <ErrorBoundary crashReporter={runtime.services.crashReporter}>
-                    <ToastProvider>
-                      <SessionGate runtime={runtime} />
-                    </ToastProvider>
-                  </ErrorBoundary>
-                </BacnetProvider>
-              </ThemeScope>
-            </SafeAreaProvider>
+            <GestureHandlerRootView>
+              <SafeAreaProvider>
+                <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+                <ThemeScope>
+                  <BacnetProvider runtime={runtime.bacnet}>
+                    <ErrorBoundary crashReporter={runtime.services.crashReporter}>
+                      <ToastProvider>
+                        <SessionGate runtime={runtime} />
+                      </ToastProvider>
+                    </ErrorBoundary>
+                  </BacnetProvider>
+                </ThemeScope>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
           </ColorSchemeContext>
         </AppearanceContext>
       </SessionManagerContext>

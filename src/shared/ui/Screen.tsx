@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
 import { mergeClasses } from './mergeClasses';
@@ -14,9 +14,15 @@ export const CoveredEdgeContext = createContext<'left' | 'bottom' | null>(null);
 /** The frame of every screen: background, safe areas and room for the keyboard. */
 export function Screen({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  // The keyboard's position is in window coordinates, and a banner can move the screen down.
+  const { y: windowOffset } = useSafeAreaFrame();
   const coveredEdge = use(CoveredEdgeContext);
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={windowOffset}
+      className="flex-1 bg-background"
+    >
       <View
         className="flex-1"
         style={{

@@ -1,14 +1,14 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner, ErrorBanner } from './Banner';
 import { Button, IconButton } from './Button';
 import { mergeClasses } from './mergeClasses';
+import { ModalFrame } from './ModalFrame';
 import { Text } from './Text';
-import { ThemeScope } from './theme/theme';
 import { useIsWide } from './useIsWide';
 
 interface SheetProps {
@@ -33,83 +33,82 @@ export function Sheet({
   footer,
   children,
 }: SheetProps) {
-  const isWide = useIsWide();
-  const insets = useSafeAreaInsets();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = isDirty ? () => setIsConfirmingClose(true) : onClose;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={requestClose}
-    >
-      <ThemeScope>
-        <Pressable
-          accessible={false}
-          focusable={false}
-          onPress={requestClose}
-          className="absolute inset-0 bg-overlay/60"
-        />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
-          <View
-            pointerEvents="box-none"
-            className={mergeClasses(
-              'flex-1 items-center',
-              isWide ? 'justify-center pb-6' : 'justify-end',
-            )}
-            style={{ paddingTop: insets.top + 24 }}
-          >
-            <View
-              className={mergeClasses(
-                'w-full shrink border-border bg-card',
-                isWide ? 'max-w-xl rounded-3xl border' : 'rounded-t-3xl border-t',
-              )}
-              style={{ paddingBottom: isWide ? 0 : insets.bottom }}
-            >
-              <View className="flex-row items-start gap-2 pl-6 pr-3 pt-3">
-                <View className="flex-1 pt-2.5">
-                  <Text variant="heading" className="text-xl">
-                    {title}
-                  </Text>
-                  {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
-                </View>
-                <IconButton label="Close" icon={X} variant="plain" onPress={requestClose} />
-              </View>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                className="grow-0"
-                contentContainerClassName="gap-4 px-6 pb-6 pt-3"
-              >
-                {children}
-              </ScrollView>
-              <ErrorBanner message={errorMessage} className="mx-6 mb-4" />
-              {isConfirmingClose ? (
-                <Banner
-                  tone="warning"
-                  icon={TriangleAlert}
-                  message="Discard what you entered?"
-                  className="mx-6 mb-6"
-                >
-                  <Button
-                    label="Keep editing"
-                    variant="secondary"
-                    onPress={() => setIsConfirmingClose(false)}
-                  />
-                  <Button label="Discard" variant="destructive" onPress={onClose} />
-                </Banner>
-              ) : (
-                footer && <View className="flex-row gap-3 px-6 pb-6">{footer}</View>
-              )}
-            </View>
+    <ModalFrame label={title} onRequestClose={requestClose}>
+      <Pressable
+        accessible={false}
+        focusable={false}
+        onPress={requestClose}
+        className="absolute inset-0 bg-overlay/60"
+      />
+      <SheetSurface>
+        <View className="flex-row items-start gap-2 pl-6 pr-3 pt-3">
+          <View className="flex-1 pt-2.5">
+            <Text variant="heading" className="text-xl">
+              {title}
+            </Text>
+            {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
           </View>
-        </KeyboardAvoidingView>
-      </ThemeScope>
-    </Modal>
+          <IconButton label="Close" icon={X} variant="plain" onPress={requestClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          className="grow-0"
+          contentContainerClassName="gap-4 px-6 pb-6 pt-3"
+        >
+          {children}
+        </ScrollView>
+        <ErrorBanner message={errorMessage} className="mx-6 mb-4" />
+        {isConfirmingClose ? (
+          <Banner
+            tone="warning"
+            icon={TriangleAlert}
+            message="Discard what you entered?"
+            className="mx-6 mb-6"
+          >
+            <Button
+              label="Keep editing"
+              variant="secondary"
+              onPress={() => setIsConfirmingClose(false)}
+            />
+            <Button label="Discard" variant="destructive" onPress={onClose} />
+          </Banner>
+        ) : (
+          footer && <View className="flex-row gap-3 px-6 pb-6">{footer}</View>
+        )}
+      </SheetSurface>
+    </ModalFrame>
+  );
+}
+
+/** Positions the sheet clear of the keyboard and the modal's safe areas. */
+function SheetSurface({ children }: { children: ReactNode }) {
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
+      <View
+        pointerEvents="box-none"
+        className={mergeClasses(
+          'flex-1 items-center',
+          isWide ? 'justify-center pb-6' : 'justify-end',
+        )}
+        style={{ paddingTop: insets.top + 24 }}
+      >
+        <View
+          className={mergeClasses(
+            'w-full shrink border-border bg-card',
+            isWide ? 'max-w-xl rounded-3xl border' : 'rounded-t-3xl border-t',
+          )}
+          style={{ paddingBottom: isWide ? 0 : insets.bottom }}
+        >
+          {children}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

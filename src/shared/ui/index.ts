@@ -9,6 +9,7 @@ export { Icon } from './Icon';
 export { Logo } from './Logo';
 export { MenuRow, type MenuRowProps } from './MenuRow';
 export { mergeClasses } from './mergeClasses';
+export { ModalFrame } from './ModalFrame';
 export { ProgressBar } from './ProgressBar';
 export { ProgressRing } from './ProgressRing';
 export {

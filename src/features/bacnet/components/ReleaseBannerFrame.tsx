@@ -1,8 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatCount } from '@/shared/domain/text';
 import { Banner, Button, TONES } from '@/shared/ui';
@@ -26,8 +26,6 @@ export function ReleaseBannerFrame({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const [firstCommand] = overdueCommands;
   const isShown = firstCommand !== undefined || notice !== undefined;
-  // The banner covers the status bar's area, so screens must not pad for it again.
-  const screenInsets = useMemo(() => (isShown ? { ...insets, top: 0 } : insets), [insets, isShown]);
   if (isSheetOpen && !firstCommand) {
     setIsSheetOpen(false);
   }
@@ -63,7 +61,8 @@ export function ReleaseBannerFrame({ children }: { children: ReactNode }) {
           )}
         </View>
       )}
-      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      {/* Measures the area under the banner, so that screens do not pad for the status bar again. */}
+      <SafeAreaProvider>{children}</SafeAreaProvider>
       {isSheetOpen && (
         <UnreleasedCommandsSheet commands={overdueCommands} onClose={() => setIsSheetOpen(false)} />
       )}

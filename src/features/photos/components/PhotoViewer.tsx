@@ -6,9 +6,8 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import { Modal, StatusBar, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { formatDateTime } from '@/shared/domain/dates';
 import { joinDetails } from '@/shared/domain/text';
@@ -19,9 +18,9 @@ import {
   ConfirmSheet,
   IconButton,
   LoadingState,
+  ModalFrame,
   StateMessage,
   Text,
-  ThemeScope,
 } from '@/shared/ui';
 
 import type { OwnerPhoto } from '../domain/photos';
@@ -37,70 +36,50 @@ type ViewerModel = ReturnType<typeof usePhotoViewer>;
 /** Full screen, and dark in both themes. It is open while it is mounted. */
 export function PhotoViewer(props: PhotoViewerProps) {
   const viewer = usePhotoViewer(props);
-  const { top, right, bottom, left } = useSafeAreaInsets();
   const { image, editedMarks, confirmation, removeAction } = viewer;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label="Photo viewer"
-      onRequestClose={viewer.goBack}
-    >
-      <StatusBar barStyle="light-content" />
-      {/* Android shows a Modal outside the app's root view, so its gestures need their own. */}
-      <GestureHandlerRootView>
-        <ColorSchemeContext value="dark">
-          <ThemeScope>
-            <View
-              className="flex-1 bg-overlay"
-              style={{
-                paddingTop: top,
-                paddingRight: right,
-                paddingBottom: bottom,
-                paddingLeft: left,
-              }}
-            >
-              {image && editedMarks ? (
-                <MarkEditor
-                  image={image}
-                  marks={editedMarks}
-                  onChange={viewer.setEditedMarks}
-                  saveAction={viewer.saveMarksAction}
-                  onCancel={viewer.goBack}
-                />
-              ) : (
-                <PhotoPage {...props} viewer={viewer} />
-              )}
-            </View>
-            {confirmation === 'removePhoto' && (
-              <ConfirmSheet
-                title="Remove this photo?"
-                message="It will be removed for everyone on the project."
-                confirmLabel="Remove"
-                isDestructive
-                isPending={removeAction.isPending}
-                errorMessage={removeAction.errorMessage}
-                onConfirm={removeAction.run}
-                onClose={() => viewer.setConfirmation(null)}
+    <ColorSchemeContext value="dark">
+      <ModalFrame label="Photo viewer" onRequestClose={viewer.goBack}>
+        <StatusBar barStyle="light-content" />
+        <View className="flex-1 bg-overlay">
+          <SafeAreaView style={StyleSheet.absoluteFill}>
+            {image && editedMarks ? (
+              <MarkEditor
+                image={image}
+                marks={editedMarks}
+                onChange={viewer.setEditedMarks}
+                saveAction={viewer.saveMarksAction}
+                onCancel={viewer.goBack}
               />
+            ) : (
+              <PhotoPage {...props} viewer={viewer} />
             )}
-            {confirmation === 'discardMarks' && (
-              <ConfirmSheet
-                title="Discard your markup?"
-                message="The photo goes back to how it was."
-                confirmLabel="Discard"
-                isDestructive
-                onConfirm={viewer.closeEditor}
-                onClose={() => viewer.setConfirmation(null)}
-              />
-            )}
-          </ThemeScope>
-        </ColorSchemeContext>
-      </GestureHandlerRootView>
-    </Modal>
+          </SafeAreaView>
+        </View>
+        {confirmation === 'removePhoto' && (
+          <ConfirmSheet
+            title="Remove this photo?"
+            message="It will be removed for everyone on the project."
+            confirmLabel="Remove"
+            isDestructive
+            isPending={removeAction.isPending}
+            errorMessage={removeAction.errorMessage}
+            onConfirm={removeAction.run}
+            onClose={() => viewer.setConfirmation(null)}
+          />
+        )}
+        {confirmation === 'discardMarks' && (
+          <ConfirmSheet
+            title="Discard your markup?"
+            message="The photo goes back to how it was."
+            confirmLabel="Discard"
+            isDestructive
+            onConfirm={viewer.closeEditor}
+            onClose={() => viewer.setConfirmation(null)}
+          />
+        )}
+      </ModalFrame>
+    </ColorSchemeContext>
   );
 }
 

@@ -26,6 +26,7 @@ export const TRUSTED_PACKAGE_PATTERN = /^(react-native|react|scheduler|@sentry\/
 
 /** Each was read in its package's source: it follows a feature check, unless a comment says more. */
 export const REVIEWED_GLOBALS_BY_PACKAGE: Record<string, string[]> = {
+  // TransformStream is for its stream classes, which the app does not use.
   '@exodus/bytes': ['SharedArrayBuffer', 'TextDecoder', 'TransformStream'],
   // regeneratorRuntime is for text shaping, which ReportFont does not use.
   '@pdf-lib/fontkit': ['Atomics', 'define', 'regeneratorRuntime', 'SharedArrayBuffer'],
@@ -42,9 +43,11 @@ export const REVIEWED_GLOBALS_BY_PACKAGE: Record<string, string[]> = {
   // Workers are for the asynchronous API, which the app does not call.
   fflate: ['postMessage', 'TextDecoder', 'Worker'],
   lodash: ['define'],
+  // FileReaderSync is for parsing a File in a worker. The app parses strings.
   papaparse: ['define', 'FileReaderSync'],
   'react-hook-form': ['FileList', 'HTMLElement', 'HTMLFormElement'],
   'react-native-blob-util': ['define'],
+  // jest is for its test helpers.
   'react-native-reanimated': ['jest', 'location'],
   tslib: ['define'],
   'whatwg-fetch': ['define'],

@@ -1,6 +1,7 @@
 import NativeBackgroundFetch from 'react-native-background-fetch';
 
 import type { BackgroundFetch } from '../system';
+import { keepTimersRunning } from './backgroundTimers';
 
 const MINIMUM_INTERVAL_MINUTES = 15;
 
@@ -26,7 +27,10 @@ export const backgroundFetch: BackgroundFetch = {
         startOnBoot: true,
         enableHeadless: true,
       },
-      runTask,
+      taskId => {
+        keepTimersRunning();
+        return runTask(taskId);
+      },
       taskId => NativeBackgroundFetch.finish(taskId),
     );
   },

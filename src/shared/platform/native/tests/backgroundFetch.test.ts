@@ -1,12 +1,14 @@
 import NativeBackgroundFetch from 'react-native-background-fetch';
 
 import { backgroundFetch } from '../backgroundFetch';
+import { keepTimersRunning } from '../backgroundTimers';
 
 jest.mock('react-native-background-fetch', () => ({
   configure: jest.fn(),
   finish: jest.fn(),
   registerHeadlessTask: jest.fn(),
 }));
+jest.mock('../backgroundTimers');
 
 async function scheduleTask(task: () => Promise<void>) {
   await backgroundFetch.schedule(task);
@@ -28,6 +30,14 @@ it('finishes an event only after the task completes', async () => {
   await onFetch?.('fetch');
 
   expect(steps).toEqual(['task', 'finish']);
+});
+
+it('keeps timers running for an event that arrives while the app is paused', async () => {
+  const { onFetch } = await scheduleTask(jest.fn());
+
+  await onFetch?.('fetch');
+
+  expect(keepTimersRunning).toHaveBeenCalled();
 });
 
 it('finishes an event whose task fails', async () => {

@@ -1,6 +1,5 @@
 """The records and helpers that every kind of report starts from."""
 
-import re
 from dataclasses import dataclass
 from datetime import datetime
 from functools import partial
@@ -9,6 +8,7 @@ from zoneinfo import ZoneInfo
 
 from checkout.models import Controller
 from checkout.selectors.progress import Progress, get_progress_by_controller, get_project_progress
+from common.sorting import get_natural_sort_key
 from photos.images import render_annotated_image
 from photos.models import Photo
 from reports.content.formatting import format_time
@@ -53,11 +53,9 @@ def read_snapshot(report: Report) -> Snapshot:
 def list_report_controllers(report: Report) -> list[Controller]:
     """Return the controllers in natural name order, in which VAV-2 precedes VAV-10."""
     controllers = Controller.objects.filter(get_report_scope(report, controller_column="id"))
-    return sorted(controllers.order_by("device_instance"), key=_get_natural_sort_key)
-
-
-def _get_natural_sort_key(controller: Controller) -> str:
-    return re.sub(r"\d+", lambda digits: digits[0].zfill(12), controller.name.casefold())
+    return sorted(
+        controllers.order_by("device_instance"), key=lambda controller: get_natural_sort_key(controller.name)
+    )
 
 
 def _load_jpeg(photo: Photo) -> bytes | None:

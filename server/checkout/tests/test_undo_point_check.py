@@ -3,16 +3,12 @@ import pytest
 from checkout.tests.factories import PointFactory
 from punch.models import PunchItem
 from punch.tests.requests import build_status_change
-from sync.tests.requests import build_operation, build_verdict, push_operations
+from sync.tests.requests import build_undo, build_verdict, push_operations
 
 
 @pytest.fixture
 def point(project):
     return PointFactory(project=project)
-
-
-def build_undo(verdict):
-    return build_operation("pointChecks.undo", verdict["projectId"], {"undoneCheckId": verdict["id"]})
 
 
 def test_undo_of_first_verdict_leaves_the_point_unchecked(point, technician):

@@ -18,7 +18,6 @@ _CHECK_VERBS: dict[str, str] = {
     CheckStatus.PASS: "passed",
     CheckStatus.FAIL: "failed",
     CheckStatus.NA: "set N/A on",
-    CheckStatus.UNCHECKED: "cleared",
 }
 _PUNCH_VERBS: dict[str, str] = {
     PunchStatus.OPEN: "opened",
@@ -87,17 +86,23 @@ def _describe_checks(checks: QuerySet[PointCheck]) -> list[Event]:
     return [
         Event(
             occurred_at=check.checked_at,
-            kind=check.check_status,
+            kind=CheckStatus.UNCHECKED if check.is_undo else check.check_status,
             author_name=check.checked_by.display_name,
             verb="undid a verdict on" if check.is_undo else _CHECK_VERBS[check.check_status],
             subject=f"{check.point.name} on {check.point.controller.name}",
             url=_get_controller_url(check.project_id, check.point.controller_id),
-            detail=check.note or check.na_reason
-            if check.is_applied
-            else "Not applied: someone else’s verdict reached the server first.",
+            detail=_get_check_detail(check),
         )
         for check in checks.select_related("checked_by", "point__controller")
     ]
+
+
+def _get_check_detail(check: PointCheck) -> str | None:
+    if not check.is_applied:
+        return "Not applied: someone else’s verdict reached the server first."
+    if check.is_undo:
+        return f"Back to {check.get_check_status_display()}."
+    return check.note or check.na_reason
 
 
 def _describe_reviews(reviews: QuerySet[InstallReview]) -> list[Event]:

@@ -8,7 +8,7 @@ from commands.tests.factories import CommandRecordFactory
 from photos.tests.factories import PhotoFactory, create_uploaded_photo
 from punch.tests.factories import PunchItemFactory
 from reports.tests.pdf import count_images, generate_pdf, generate_text, read_pages
-from sync.tests.requests import build_verdict, push_operations
+from sync.tests.requests import build_undo, build_verdict, push_operations
 
 
 @pytest.fixture
@@ -56,6 +56,19 @@ def test_point_row_has_its_stroke_steps(project, technician):
     push_operations(technician, build_verdict(PointFactory(project=project), "fail", steps=steps))
 
     assert "Stroke test: 0 % confirmed (live 0) · 100 % not confirmed" in generate_text(project, technician)
+
+
+def test_point_row_shows_the_verdict_that_an_undo_restored(project, technician):
+    point = PointFactory(project=project, name="SA-T")
+    first_pass = build_verdict(point, "pass", note="Probe was in the sun")
+    failure = build_verdict(point, "fail", base=first_pass, note="Wrong point")
+    push_operations(technician, first_pass, failure, build_undo(failure))
+
+    text = generate_text(project, technician)
+
+    assert "SA-T Pass" in text
+    assert "Note: Probe was in the sun" in text
+    assert "Wrong point" not in text
 
 
 def test_point_row_has_its_na_reason(project, lead):

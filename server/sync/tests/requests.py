@@ -36,6 +36,10 @@ def build_verdict(point, check_status, *, base=None, **payload):
     )
 
 
+def build_undo(verdict):
+    return build_operation("pointChecks.undo", verdict["projectId"], {"undoneCheckId": verdict["id"]})
+
+
 def push_operations(user, *operations):
     response = create_api_client(user).post("/api/sync", {"operations": operations}, format="json")
     assert response.status_code == 200, response.content

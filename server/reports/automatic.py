@@ -4,11 +4,13 @@ This runs in a periodic task, so a push does no extra work and does not depend o
 """
 
 from collections.abc import Iterator
+from functools import partial
 from typing import Any, NamedTuple
 from uuid import UUID, uuid5
 
 from django.conf import settings
-from django.db.models import BigIntegerField, Exists, F, Max, OuterRef, QuerySet
+from django.db import transaction
+from django.db.models import BigIntegerField, Exists, F, Max, OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import Coalesce
 
 from checkout.models import CheckStatus, Controller, InstallAction, InstallReview, Point, PointCheck
@@ -38,8 +40,10 @@ def queue_automatic_reports() -> None:
         with open_consistent_read():
             latest_version = Project.objects.get(id=project_id).latest_version
             completions = list(_find_completions(project_id, since_version=examined_version))
-        if completions:
+        undone_report_ids = _find_undone_report_ids(project_id, since_version=examined_version)
+        if completions or undone_report_ids:
             with open_system_change(project_id=project_id) as change:
+                _delete_reports(change, undone_report_ids)
                 _create_reports(change, completions)
         AutomaticReportCursor.objects.update_or_create(
             project_id=project_id, defaults={"version": latest_version}
@@ -69,6 +73,35 @@ def _find_completions(project_id: UUID, *, since_version: int) -> Iterator[Compl
             yield Completion(kind, None, max(event_versions.values()))
 
 
+def _find_undone_report_ids(project_id: UUID, *, since_version: int) -> set[UUID]:
+    """Return the automatic point reports whose completion depended on a verdict that was then undone."""
+    undone_check = PointCheck.objects.filter(id=OuterRef("base_operation_id"))
+    undos = (
+        PointCheck.objects.filter(project_id=project_id, version__gt=since_version, is_undo=True)
+        .exclude(check_status__in=COMPLETED_STATUSES)
+        .annotate(undone_version=Subquery(undone_check.values("version")))
+    )
+    report_ids: set[UUID] = set()
+    for controller_id, undone_version, undo_version in undos.values_list(
+        "point__controller_id", "undone_version", "version"
+    ):
+        reports = Report.objects.filter(
+            Q(controller_id=controller_id) | Q(controller=None),
+            project_id=project_id,
+            kind=ReportKind.POINT,
+            event_version__range=(undone_version, undo_version),
+        )
+        report_ids.update(reports.values_list("id", flat=True))
+    return report_ids
+
+
+def _delete_reports(change: ProjectChange, report_ids: set[UUID]) -> None:
+    reports = list(Report.objects.filter(id__in=report_ids))
+    change.delete_many(reports)
+    for report in reports:
+        transaction.on_commit(partial(report.file.delete, save=False))
+
+
 def _get_percent(kind: ReportKind, progress: Progress) -> int | None:
     return progress.install_percent if kind == ReportKind.INSTALL else progress.point_percent
 
@@ -81,8 +114,9 @@ def _get_event_versions(kind: ReportKind, *, controller_ids: set[UUID]) -> dict[
         controller_column = "controller_id"
     else:
         completing_checks = PointCheck.objects.filter(is_applied=True, check_status__in=COMPLETED_STATUSES)
-        # Passing a point that had already passed completes nothing.
-        events = completing_checks.exclude(Exists(completing_checks.filter(id=OuterRef("base_operation_id"))))
+        # Passing a point that had already passed completes nothing, and an undo restores an earlier event.
+        had_completed = Exists(completing_checks.filter(id=OuterRef("base_operation_id")))
+        events = completing_checks.filter(~had_completed, is_undo=False)
         controller_column = "point__controller_id"
     events = events.filter(**{f"{controller_column}__in": controller_ids})
     return dict(events.values_list(controller_column).annotate(Max("version")))
@@ -96,7 +130,12 @@ def _create_reports(change: ProjectChange, completions: list[Completion]) -> Non
         if Report.with_deleted.filter(id=report_id).exists():
             continue
         report = Report(
-            id=report_id, project=change.project, kind=kind, controller_id=controller_id, time_zone=time_zone
+            id=report_id,
+            project=change.project,
+            kind=kind,
+            controller_id=controller_id,
+            time_zone=time_zone,
+            event_version=event_version,
         )
         report.is_waiting_for_photos = kind == ReportKind.INSTALL and has_pending_install_photos(report)
         change.save(report)

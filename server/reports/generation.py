@@ -74,12 +74,19 @@ def _save_pdf(report: Report, pdf: RenderedPdf, *, generated_at: datetime) -> No
     report.state = ReportState.READY
     report.page_count = pdf.page_count
     report.generated_at = generated_at
-    with open_system_change(project_id=report.project_id) as change:
-        change.save(report)
+    _save_result(report)
 
 
 def _save_failure(report: Report, reason: str) -> None:
     report.state = ReportState.FAILED
     report.failure_reason = reason
+    _save_result(report)
+
+
+def _save_result(report: Report) -> None:
+    """Discard the result of a report that was deleted while it was rendered."""
     with open_system_change(project_id=report.project_id) as change:
-        change.save(report)
+        if Report.objects.filter(id=report.id).exists():
+            change.save(report)
+        else:
+            report.file.delete(save=False)

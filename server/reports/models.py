@@ -40,6 +40,8 @@ class Report(ProjectRecord):
     file = models.FileField(blank=True, max_length=200)
     page_count = models.PositiveIntegerField(null=True)
     generated_at = models.DateTimeField(null=True)
+    # The project version of the approval or verdict that caused an automatic report.
+    event_version = models.BigIntegerField(null=True)
     # Job bookkeeping. Devices do not pull these columns, so writing them takes no version.
     dispatched_at = models.DateTimeField(null=True)
     attempt_count = models.PositiveSmallIntegerField(default=0)

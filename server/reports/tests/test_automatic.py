@@ -1,5 +1,6 @@
 from datetime import timedelta
 from io import BytesIO
+from unittest.mock import patch
 
 import pytest
 from django.utils import timezone
@@ -11,10 +12,12 @@ from photos.services import store_photo_file
 from photos.tests.factories import build_image_bytes
 from projects.changes import open_system_change
 from reports.dispatch import PHOTO_UPLOAD_TIMEOUT
+from reports.generation import generate_report
 from reports.models import AutomaticReportCursor, Report
+from reports.pdf.drawing import RenderedPdf
 from reports.tasks import schedule_reports_task
 from reports.tests.factories import ReportFactory
-from sync.tests.requests import build_verdict, push_operations
+from sync.tests.requests import build_undo, build_verdict, push_operations
 
 pytestmark = pytest.mark.usefixtures("send_task")
 
@@ -97,6 +100,58 @@ def test_passing_after_a_later_failure_queues_a_new_report(point, technician):
     push_operations(technician, failure, build_verdict(point, "pass", base=failure))
 
     assert len(schedule_and_list_reports()) == 2
+
+
+def test_undoing_the_last_pass_deletes_the_controller_and_project_reports(project, technician):
+    verdict = build_verdict(PointFactory(project=project), "pass")
+    push_operations(technician, verdict)
+    assert len(schedule_and_list_reports()) == 2
+
+    push_operations(technician, build_undo(verdict))
+
+    assert schedule_and_list_reports() == []
+
+
+def test_passing_again_after_an_undo_leaves_one_report(point, technician):
+    verdict = build_verdict(point, "pass")
+    push_operations(technician, verdict)
+    schedule_reports_task()
+    undo = build_undo(verdict)
+    push_operations(technician, undo, build_verdict(point, "pass", base=undo))
+    schedule_reports_task()
+
+    AutomaticReportCursor.objects.all().delete()
+
+    assert schedule_and_list_reports() == [("point", point.controller_id)]
+
+
+def test_undoing_a_later_failure_keeps_the_first_report(point, technician):
+    first_pass = build_verdict(point, "pass")
+    push_operations(technician, first_pass)
+    schedule_reports_task()
+    first_report = Report.objects.get()
+
+    failure = build_verdict(point, "fail", base=first_pass)
+    push_operations(technician, failure, build_undo(failure))
+    schedule_reports_task()
+
+    assert list(Report.objects.all()) == [first_report]
+
+
+def test_report_deleted_while_rendering_stays_deleted(point, technician):
+    verdict = build_verdict(point, "pass")
+    push_operations(technician, verdict)
+    schedule_reports_task()
+
+    def undo_while_rendering(document):
+        push_operations(technician, build_undo(verdict))
+        schedule_reports_task()
+        return RenderedPdf(content=b"%PDF-", page_count=1)
+
+    with patch("reports.generation.render_document", undo_while_rendering):
+        generate_report(report_id=Report.objects.get().id)
+
+    assert not Report.objects.exists()
 
 
 def test_last_point_of_the_project_queues_the_project_report(project, technician):

@@ -84,7 +84,7 @@ def _build_rows_by_controller(snapshot: Snapshot) -> defaultdict[UUID, list[Row]
             STATUS_CELLS[point.check_status],
             build_cell(point.expected_value),
             build_cell(point.observed_value),
-            build_cell(point.live_value),
+            build_cell(_remove_units(point.live_value, point.units)),
             build_cell(point.units),
             build_cell((check and check.tolerance) or point.tolerance),
             build_cell(checker_names.get(point.checked_by_id)),
@@ -93,6 +93,11 @@ def _build_rows_by_controller(snapshot: Snapshot) -> defaultdict[UUID, list[Row]
         ]
         rows_by_controller[point.controller_id].append(Row(cells, _list_notes(point, check)))
     return rows_by_controller
+
+
+def _remove_units(value: str | None, units: str | None) -> str | None:
+    """The app records a live value with its units, which have their own column."""
+    return value.removesuffix(f" {units}") if value and units else value
 
 
 def _list_notes(point: Point, check: PointCheck | None) -> list[str]:

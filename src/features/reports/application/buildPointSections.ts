@@ -56,7 +56,7 @@ export function buildPointSections(snapshot: Snapshot): Section[] {
         STATUS_CELLS[point.checkStatus],
         createCell(point.expectedValue),
         createCell(point.observedValue),
-        createCell(point.liveValue),
+        createCell(removeUnits(point.liveValue, point.units)),
         createCell(point.units),
         createCell(check?.tolerance ?? point.tolerance),
         createCell(point.checkedById && snapshot.memberNames.get(point.checkedById)),
@@ -82,6 +82,12 @@ export function buildPointSections(snapshot: Snapshot): Section[] {
       ],
     };
   });
+}
+
+/** A live value is recorded with its units, which have their own column. */
+function removeUnits(value: string | null, units: string | null): string | null {
+  const suffix = ` ${units}`;
+  return units && value?.endsWith(suffix) ? value.slice(0, -suffix.length) : value;
 }
 
 function summarizePoints(points: CheckedPoint[]): string {

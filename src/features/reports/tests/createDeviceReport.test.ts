@@ -49,7 +49,7 @@ it('lists a point with its values, checker and time', async () => {
     checkStatus: 'pass',
     expectedValue: '55',
     observedValue: '55.2',
-    liveValue: '55.6',
+    liveValue: '55.6 °F',
     units: '°F',
     tolerance: '±1',
     checkedById: USER_ID,

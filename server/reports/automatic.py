@@ -13,15 +13,20 @@ from django.db import transaction
 from django.db.models import BigIntegerField, Exists, F, Max, OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import Coalesce
 
-from checkout.models import CheckStatus, Controller, InstallAction, InstallReview, Point, PointCheck
+from checkout.models import (
+    COMPLETED_CHECK_STATUSES,
+    Controller,
+    InstallAction,
+    InstallReview,
+    Point,
+    PointCheck,
+)
 from checkout.selectors.progress import Progress, get_progress_by_controller
 from common.database import open_consistent_read
 from projects.changes import ProjectChange, open_system_change
 from projects.models import Project
 from reports.models import AutomaticReportCursor, Report, ReportKind
 from reports.selectors import has_pending_install_photos
-
-COMPLETED_STATUSES = [CheckStatus.PASS, CheckStatus.NA]
 
 
 class Completion(NamedTuple):
@@ -78,7 +83,7 @@ def _find_undone_report_ids(project_id: UUID, *, since_version: int) -> set[UUID
     undone_check = PointCheck.objects.filter(id=OuterRef("base_operation_id"))
     undos = (
         PointCheck.objects.filter(project_id=project_id, version__gt=since_version, is_undo=True)
-        .exclude(check_status__in=COMPLETED_STATUSES)
+        .exclude(check_status__in=COMPLETED_CHECK_STATUSES)
         .annotate(undone_version=Subquery(undone_check.values("version")))
     )
     report_ids: set[UUID] = set()
@@ -113,7 +118,9 @@ def _get_event_versions(kind: ReportKind, *, controller_ids: set[UUID]) -> dict[
         events = InstallReview.objects.filter(action=InstallAction.APPROVE)
         controller_column = "controller_id"
     else:
-        completing_checks = PointCheck.objects.filter(is_applied=True, check_status__in=COMPLETED_STATUSES)
+        completing_checks = PointCheck.objects.filter(
+            is_applied=True, check_status__in=COMPLETED_CHECK_STATUSES
+        )
         # Passing a point that had already passed completes nothing, and an undo restores an earlier event.
         had_completed = Exists(completing_checks.filter(id=OuterRef("base_operation_id")))
         events = completing_checks.filter(~had_completed, is_undo=False)

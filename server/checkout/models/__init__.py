@@ -7,9 +7,10 @@ from checkout.models.checklists import (
     InstallReview,
 )
 from checkout.models.controllers import MAX_DEVICE_INSTANCE, Controller, InstallStatus
-from checkout.models.points import CheckStatus, ObjectType, Point, PointCheck
+from checkout.models.points import COMPLETED_CHECK_STATUSES, CheckStatus, ObjectType, Point, PointCheck
 
 __all__ = [
+    "COMPLETED_CHECK_STATUSES",
     "MAX_DEVICE_INSTANCE",
     "CheckStatus",
     "ChecklistItemTemplate",

@@ -24,6 +24,9 @@ class CheckStatus(models.TextChoices):
     NA = "na", "N/A"
 
 
+COMPLETED_CHECK_STATUSES = [CheckStatus.PASS, CheckStatus.NA]
+
+
 class Point(ProjectRecord):
     controller = models.ForeignKey(Controller, on_delete=models.CASCADE, related_name="points")
     external_id = models.CharField(max_length=255)

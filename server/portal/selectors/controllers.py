@@ -5,11 +5,16 @@ from uuid import UUID
 
 from django.db.models import Count, OuterRef, Q, QuerySet, Subquery
 
-from checkout.models import CheckStatus, Controller, InstallReview, InstallStatus, Point
+from checkout.models import (
+    COMPLETED_CHECK_STATUSES,
+    CheckStatus,
+    Controller,
+    InstallReview,
+    InstallStatus,
+    Point,
+)
 from common.sorting import get_natural_sort_key
 from projects.models import Project
-
-COMPLETED_CHECK_STATUSES = [CheckStatus.PASS, CheckStatus.NA]
 
 SORT_COLUMNS = {
     "name": "name",

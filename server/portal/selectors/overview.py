@@ -9,12 +9,11 @@ from uuid import UUID
 from django.db.models import Count
 from django.db.models.functions import TruncDate
 
-from checkout.models import Controller, InstallReview, InstallStatus, Point
+from checkout.models import COMPLETED_CHECK_STATUSES, Controller, InstallReview, InstallStatus, Point
 from checkout.selectors.progress import Progress, get_progress_by_controller, get_project_progress
 from common.sorting import get_natural_sort_key
 from portal.chart import ProgressChart, Series, build_progress_chart
 from portal.schedule import Forecast, PlanStatus, forecast_finish, get_project_finish_date
-from portal.selectors.controllers import COMPLETED_CHECK_STATUSES
 from portal.selectors.plan import get_plan_statuses
 from portal.selectors.team import list_members
 from projects.models import Project, ProjectMember

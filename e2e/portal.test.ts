@@ -71,7 +71,7 @@ test('portal: an assignment made by keyboard reaches Your work', async ({
   await expect(getText(portal, 'Updated 2 controllers.')).toBeVisible();
   const app = await openDevice(technician2);
   await openProject(app);
-  await expect(getText(app, 'VAV-1-2')).toBeVisible();
+  await expect(app.getByRole('button', { name: 'VAV-1-2, Not started, Room 102' })).toBeVisible();
 });
 
 test('portal: a live update leaves an edited form alone', async ({ openPortal }) => {

@@ -41,6 +41,7 @@ export function usePointCheckoutScreen(
       const { action, punchItemId } = check.punchPlan;
       void commands.release(check.previousPoint);
       setLastChecks([check]);
+      undo.reset();
       send({
         type: 'recorded',
         nextPointId: findNextPoint(points, filter, check.previousPoint.id)?.id,

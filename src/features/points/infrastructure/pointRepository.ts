@@ -52,6 +52,26 @@ export async function listFloorControllers(
   return sortNaturally(rows, controller => controller.name);
 }
 
+export async function findPointCheck(
+  reader: Queryable,
+  checkId: string,
+): Promise<PointCheck | undefined> {
+  const [check] = await reader.select().from(pointChecks).where(eq(pointChecks.id, checkId));
+  return check;
+}
+
+/** Returns the IDs of the checks that set the points' current statuses. */
+export async function listCurrentCheckIds(
+  reader: Queryable,
+  pointIds: string[],
+): Promise<string[]> {
+  const rows = await reader
+    .select({ checkId: points.statusOperationId })
+    .from(points)
+    .where(isInList(points.id, pointIds));
+  return rows.flatMap(({ checkId }) => checkId ?? []);
+}
+
 /** Returns the newest first. */
 export function listPointHistory(reader: Queryable, pointId: string): Promise<PointCheck[]> {
   return reader

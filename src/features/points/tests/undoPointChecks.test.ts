@@ -13,11 +13,11 @@ beforeEach(async () => {
   pointId = (await createPoint(database)).id;
 });
 
-async function recordVerdict(checkStatus, observedValue) {
+async function recordVerdict(checkStatus, observedValue, note) {
   const point = await getRow(database, 'points', pointId);
   return recordPointCheck(database, {
     point,
-    verdict: { checkStatus, observedValue },
+    verdict: { checkStatus, observedValue, note },
     userId: USER_ID,
   });
 }
@@ -36,6 +36,24 @@ it('restores the previous verdict and its reading', async () => {
     checkStatus: 'fail',
     observedValue: '91',
   });
+});
+
+it('restores the previous verdict’s note, which the device’s report prints', async () => {
+  await recordVerdict('pass', '60', 'Probe was in the sun');
+
+  await undoPointChecks(database, [await recordVerdict('fail')], USER_ID);
+
+  const { statusOperationId } = await getRow(database, 'points', pointId);
+  expect((await getRow(database, 'pointChecks', statusOperationId)).note).toBe(
+    'Probe was in the sun',
+  );
+});
+
+it('refuses to undo a verdict that another has replaced', async () => {
+  const check = await recordVerdict('pass');
+  await recordVerdict('fail');
+
+  await expect(undoPointChecks(database, [check], USER_ID)).rejects.toThrow('nothing to undo');
 });
 
 it('removes the untouched item of an undone Fail', async () => {

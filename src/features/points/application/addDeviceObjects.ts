@@ -4,20 +4,15 @@ import type { DeviceObject } from '@/features/bacnet';
 import { createRecord, enqueueOperations } from '@/features/sync';
 import type { Database } from '@/shared/database/Database';
 import type { Controller } from '@/shared/database/schema/controllers';
-import type { Point } from '@/shared/database/schema/points';
 import { splitIntoChunks } from '@/shared/domain/collections';
 import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
 import { derivePointId } from '@/shared/domain/recordIds';
 import { formatCount, truncateText } from '@/shared/domain/text';
 
+import { listUnknownObjects } from '../domain/auditFindings';
 import { listControllerPoints } from '../infrastructure/pointRepository';
 
 const MAX_ROWS_PER_OPERATION = 500;
-
-export function listUnknownObjects(points: Point[], objects: DeviceObject[]): DeviceObject[] {
-  const knownKeys = new Set(points.map(formatObjectIdentifier));
-  return objects.filter(object => !knownKeys.has(formatObjectIdentifier(object)));
-}
 
 /** Adds the objects that the controller has no point for. stateTexts is keyed by formatObjectIdentifier. */
 export function addDeviceObjects(

@@ -4,17 +4,17 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Radar from 'lucide-react-native/icons/radar';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { formatValue, isDeviceSilent, useLiveReadings } from '@/features/bacnet';
+import { formatValue, isDeviceSilent, useDeviceObjects, useLiveReadings } from '@/features/bacnet';
 import { PunchFormSheet } from '@/features/punch';
 import type { Point } from '@/shared/database/schema/points';
-import { formatObjectIdentifier, OBJECT_TYPES } from '@/shared/domain/objectTypes';
+import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
 import { truncateText } from '@/shared/domain/text';
 import { Banner, Button, Sheet, Text, type Tone } from '@/shared/ui';
 
-import { WireTracer, type TraceResult } from '../domain/WireTracer';
+import { listTracedInputs, WireTracer, type TraceResult } from '../domain/WireTracer';
 import type { PointCheckout } from '../hooks/usePointCheckoutScreen';
 
 const POLL_INTERVAL_MS = 250;
@@ -70,13 +70,19 @@ export function WireTraceSheet({
   checkout: PointCheckout;
   onClose: () => void;
 }) {
-  const [inputs] = useState(() =>
-    points.filter(({ objectType }) => OBJECT_TYPES[objectType].direction === 'input'),
-  );
-  const [tracer, setTracer] = useState(() => new WireTracer(point, inputs));
+  // A snapshot, so that a sync does not restart the trace.
+  const [design] = useState({ points, point });
+  const { objects, isLoading } = useDeviceObjects(link.connection);
+  const inputs = useMemo(() => listTracedInputs(design.points, objects), [design, objects]);
+  const [tracer, setTracer] = useState(() => new WireTracer(point, []));
+  useEffect(() => setTracer(new WireTracer(design.point, inputs)), [design, inputs]);
   const [result, setResult] = useState<TraceResult>({ status: 'learning' });
   const [punchText, setPunchText] = useState<{ title: string; description: string } | null>(null);
-  const readings = useLiveReadings(punchText ? null : link.connection, inputs, POLL_INTERVAL_MS);
+  const readings = useLiveReadings(
+    punchText || isLoading ? null : link.connection,
+    inputs,
+    POLL_INTERVAL_MS,
+  );
   useEffect(() => setResult(tracer.addReadings(readings)), [tracer, readings]);
 
   if (punchText) {
@@ -132,10 +138,7 @@ export function WireTraceSheet({
           const value = readings.get(key)?.value;
           const hasMoved = movers.includes(input);
           return (
-            <View
-              key={input.id}
-              className="flex-row items-center gap-3 border-t border-border py-2"
-            >
+            <View key={key} className="flex-row items-center gap-3 border-t border-border py-2">
               <Text variant="mono" tone="muted" className="min-w-12">
                 {key}
               </Text>

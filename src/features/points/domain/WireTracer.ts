@@ -1,8 +1,9 @@
 /** Finds which of a controller's inputs moves while the technician disturbs one field device. */
-import type { Reading } from '@/features/bacnet';
+import type { DeviceObject, Reading } from '@/features/bacnet';
 import type { Point } from '@/shared/database/schema/points';
 import { formatObjectIdentifier, OBJECT_TYPES } from '@/shared/domain/objectTypes';
 
+import { listUnknownObjects } from './auditFindings';
 import { getAllowedDifference, getDefaultTolerance } from './tolerance';
 
 const BASELINE_SAMPLE_COUNT = 8;
@@ -10,6 +11,11 @@ const BASELINE_SAMPLE_COUNT = 8;
 const WINDOW_MS = 20_000;
 const NOISE_FACTOR = 3;
 const TOLERANCE_FACTOR = 2;
+
+export type TracedInput = Pick<
+  Point,
+  'objectType' | 'objectInstance' | 'name' | 'units' | 'stateTexts'
+>;
 
 interface Sample {
   value: number;
@@ -24,8 +30,20 @@ interface Channel {
 
 export type TraceResult =
   | { status: 'learning' | 'watching' }
-  | { status: 'match' | 'crossed'; mover: Point }
-  | { status: 'ambiguous'; movers: Point[] };
+  | { status: 'match' | 'crossed'; mover: TracedInput }
+  | { status: 'ambiguous'; movers: TracedInput[] };
+
+/** Returns the design's inputs, then the device's other inputs: a wire can land on a spare terminal. */
+export function listTracedInputs(points: Point[], objects: DeviceObject[]): TracedInput[] {
+  const spareObjects = listUnknownObjects(points, objects).map(object => ({
+    ...object,
+    name: object.name ?? formatObjectIdentifier(object),
+    stateTexts: null,
+  }));
+  return [...points, ...spareObjects].filter(
+    ({ objectType }) => OBJECT_TYPES[objectType].direction === 'input',
+  );
+}
 
 function getRange(samples: Sample[]): number {
   const values = samples.map(sample => sample.value);
@@ -37,7 +55,11 @@ function getMedian(samples: Sample[]): number {
   return samples.map(sample => sample.value).sort((first, second) => first - second)[1] ?? NaN;
 }
 
-function hasMoved(point: Point, { baseline, recentSamples }: Channel, sample: Sample): boolean {
+function hasMoved(
+  point: TracedInput,
+  { baseline, recentSamples }: Channel,
+  sample: Sample,
+): boolean {
   // Shorting or opening a sensor can fault it without changing its value.
   if (baseline.every(({ isFaulted }) => isFaulted !== sample.isFaulted)) {
     return true;
@@ -58,12 +80,12 @@ function hasMoved(point: Point, { baseline, recentSamples }: Channel, sample: Sa
 }
 
 export class WireTracer {
-  private readonly channels = new Map<Point, Channel>();
-  private readonly movers = new Set<Point>();
+  private readonly channels = new Map<TracedInput, Channel>();
+  private readonly movers = new Set<TracedInput>();
 
   constructor(
-    private readonly expectedPoint: Point,
-    private readonly inputs: Point[],
+    private readonly expectedPoint: TracedInput,
+    private readonly inputs: TracedInput[],
   ) {}
 
   /** readings is keyed by formatObjectIdentifier. A reading that was already added is ignored. */
@@ -81,7 +103,7 @@ export class WireTracer {
     return this.getResult();
   }
 
-  private addSample(input: Point, sample: Sample): void {
+  private addSample(input: TracedInput, sample: Sample): void {
     const channel = this.channels.get(input) ?? { baseline: [], recentSamples: [] };
     this.channels.set(input, channel);
     if (channel.recentSamples.at(-1)?.readAt === sample.readAt) {
@@ -105,7 +127,9 @@ export class WireTracer {
       return { status: 'ambiguous', movers };
     }
     if (mover) {
-      return { status: mover.id === this.expectedPoint.id ? 'match' : 'crossed', mover };
+      const isExpected =
+        formatObjectIdentifier(mover) === formatObjectIdentifier(this.expectedPoint);
+      return { status: isExpected ? 'match' : 'crossed', mover };
     }
     const hasBaseline = [...this.channels.values()].some(
       channel => channel.baseline.length >= BASELINE_SAMPLE_COUNT,

@@ -91,6 +91,11 @@ function listDesignDefects(point: Point, { name, units }: DeviceObject): Defect[
   return defects;
 }
 
+export function listUnknownObjects(points: Point[], objects: DeviceObject[]): DeviceObject[] {
+  const knownKeys = new Set(points.map(formatObjectIdentifier));
+  return objects.filter(object => !knownKeys.has(formatObjectIdentifier(object)));
+}
+
 export function listAuditFindings(
   points: Point[],
   objects: DeviceObject[],

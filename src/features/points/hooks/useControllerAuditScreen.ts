@@ -18,9 +18,9 @@ import { truncateText } from '@/shared/domain/text';
 import { UserFacingError } from '@/shared/domain/UserFacingError';
 import { useAction } from '@/shared/react/useAction';
 
-import { addDeviceObjects, listUnknownObjects } from '../application/addDeviceObjects';
+import { addDeviceObjects } from '../application/addDeviceObjects';
 import { readDeviceSnapshot, type DeviceSnapshot } from '../application/readDeviceSnapshot';
-import { listAuditFindings, type Finding } from '../domain/auditFindings';
+import { listAuditFindings, listUnknownObjects, type Finding } from '../domain/auditFindings';
 import {
   listControllerPoints,
   listFloorControllers,

@@ -1,5 +1,5 @@
 import { Random } from '../../../../dev/testing/Random';
-import { WireTracer } from '../domain/WireTracer';
+import { listTracedInputs, WireTracer } from '../domain/WireTracer';
 
 const MIXED_AIR = { id: 'mixed', objectType: 'AI', objectInstance: 2, units: '°F' };
 const SUPPLY_AIR = { id: 'supply', objectType: 'AI', objectInstance: 4, units: '°F' };
@@ -63,4 +63,16 @@ it('ignores noise larger than the tolerance', () => {
   });
 
   expect(new Set(statuses)).toEqual(new Set(['watching']));
+});
+
+it('also watches the device’s inputs that the design lacks', () => {
+  const objects = [
+    { objectType: 'AI', objectInstance: 4, name: 'AHU-1.SA_T' },
+    { objectType: 'AI', objectInstance: 7, name: 'Spare' },
+    { objectType: 'AO', objectInstance: 1, name: 'Valve' },
+  ];
+
+  const inputs = listTracedInputs([{ ...SUPPLY_AIR, name: 'SA-T' }], objects);
+
+  expect(inputs.map(input => input.name)).toEqual(['SA-T', 'Spare']);
 });

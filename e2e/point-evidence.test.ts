@@ -1,4 +1,5 @@
 import { setWifi, withBacnetNetwork } from './support/bacnet';
+import { openController, openControllers } from './support/controllers';
 import {
   expect,
   getField,
@@ -34,7 +35,11 @@ test('acceptance 5: Fail creates a punch item linked to the point', async ({ ope
   await pressButton(page, 'Close');
   await openPunchItem(page, 'OA-T failed checkout');
   await expect(getText(page, /Failed point/).first()).toBeVisible();
-  await expect(page.getByRole('region', { name: 'Punch item' }).getByRole('button', { name: 'OA-T', exact: true })).toBeVisible();
+  await expect(
+    page
+      .getByRole('region', { name: 'Punch item' })
+      .getByRole('button', { name: 'OA-T', exact: true }),
+  ).toBeVisible();
 });
 
 test('acceptance 6: Pass resolves the automatic punch item', async ({ openDevice }) => {
@@ -195,4 +200,30 @@ test('point-evidence: a floor audit turns a leftover override into a punch item'
 
   await expect(getText(page, 'On punch list')).toBeVisible();
   await openPunchItem(page, 'DMP-POS (AO:1) is overridden at priority 8');
+});
+
+test('point-evidence: the audit opens from Controller detail and Live controller', async ({
+  openDevice,
+}) => {
+  const page = await openDevice((await seedScenario('small')).technician);
+  await openControllers(page);
+  await openController(page, 'AHU-1');
+
+  await pressButton(page, 'Audit');
+  await expect(getText(page, 'AHU-1 · Audit')).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Connect');
+  await pressButton(page, 'Audit controller');
+  await expect(getText(page, 'AHU-1 · Audit')).toBeVisible();
+});
+
+test('point-evidence: a controller that stops answering is not shown as live', async ({
+  openDevice,
+}) => {
+  const page = await openCheckout(openDevice);
+  await expect(getText(page, 'Controller live')).toBeVisible();
+
+  await withBacnetNetwork(page, network => void (network.getDevice(1001).isOnline = false));
+
+  await expect(getText(page, 'Not answering')).toBeVisible({ timeout: 40_000 });
 });

@@ -1,3 +1,4 @@
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -6,7 +7,15 @@ import { ProjectScreen } from '@/features/projects';
 import type { Controller } from '@/shared/database/schema/controllers';
 import { joinDetails } from '@/shared/domain/text';
 import type { ProjectScreenProps } from '@/shared/navigation/routes';
-import { Card, ChipGroup, ErrorBanner, QueryBoundary, StateMessage, useIsWide } from '@/shared/ui';
+import {
+  Card,
+  ChipGroup,
+  ErrorBanner,
+  IconButton,
+  QueryBoundary,
+  StateMessage,
+  useIsWide,
+} from '@/shared/ui';
 
 import { AddressSheet } from '../components/AddressSheet';
 import { DeviceList } from '../components/DeviceList';
@@ -27,6 +36,7 @@ export function LiveControllerScreen({ route, navigation }: ProjectScreenProps<'
         key={controller.id}
         controllers={query.data}
         initialInstance={controller.deviceInstance}
+        onAudit={controllerId => navigation.navigate('ControllerAudit', { controllerId })}
         onBack={navigation.goBack}
       />
     );
@@ -49,10 +59,11 @@ export function LiveControllerScreen({ route, navigation }: ProjectScreenProps<'
 interface LiveControllerProps {
   controllers: Controller[];
   initialInstance: number;
+  onAudit: (controllerId: string) => void;
   onBack: () => void;
 }
 
-function LiveController({ controllers, initialInstance, onBack }: LiveControllerProps) {
+function LiveController({ controllers, initialInstance, onAudit, onBack }: LiveControllerProps) {
   const model = useLiveControllerScreen(controllers, initialInstance);
   const { controller, instance, link, discovery, deviceRows } = model;
   const hasTwoPanes = useIsWide('twoPanes');
@@ -75,6 +86,15 @@ function LiveController({ controllers, initialInstance, onBack }: LiveController
           status={link.status}
           isSilent={isDeviceSilent(model.allRows.map(row => row.reading))}
         />
+      }
+      actions={
+        controller && (
+          <IconButton
+            label="Audit controller"
+            icon={ScanSearch}
+            onPress={() => onAudit(controller.id)}
+          />
+        )
       }
     >
       <HeldCommandBanner commands={model.commands} />

@@ -2,6 +2,7 @@ import Cable from 'lucide-react-native/icons/cable';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { View } from 'react-native';
@@ -123,6 +124,13 @@ export function ControllerSummaryCard({ model }: { model: ControllerDetailModel 
             onPress={() => navigation.navigate('LiveController', params)}
           />
         )}
+        <Button
+          label="Audit"
+          icon={ScanSearch}
+          variant="secondary"
+          className="grow px-3"
+          onPress={() => navigation.navigate('ControllerAudit', params)}
+        />
         <Button
           label="Ask"
           icon={MessageSquareText}

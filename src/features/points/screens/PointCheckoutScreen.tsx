@@ -4,7 +4,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { HeldCommandBanner, LinkBadge } from '@/features/bacnet';
+import { HeldCommandBanner } from '@/features/bacnet';
 import { ProjectScreen } from '@/features/projects';
 import type { Point } from '@/shared/database/schema/points';
 import { joinDetails } from '@/shared/domain/text';
@@ -12,6 +12,7 @@ import { useProjectNavigation, type ProjectScreenProps } from '@/shared/navigati
 import { useHardwareBack } from '@/shared/navigation/useHardwareBack';
 import { Button, IconButton, StateMessage, useIsWide } from '@/shared/ui';
 
+import { CheckoutLinkBadge } from '../components/CheckoutLinkBadge';
 import { CheckoutProgress } from '../components/CheckoutProgress';
 import { ControllerBoundary } from '../components/ControllerBoundary';
 import { PointListCard } from '../components/PointListCard';
@@ -26,7 +27,7 @@ const MIN_STACKED_HEIGHT = 1100;
 function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Point }) {
   const navigation = useProjectNavigation();
   const checkout = usePointCheckoutScreen(data, firstPoint);
-  const { controller, points, point, link, commands } = checkout;
+  const { controller, points, point, commands } = checkout;
   const isWide = useIsWide();
   const hasTwoPanes = useIsWide('twoPanes');
   const { height } = useWindowDimensions();
@@ -47,7 +48,7 @@ function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Po
           : `Point ${points.indexOf(point) + 1} of ${points.length}`
       }
       onBack={isListOnly ? closeList : navigation.goBack}
-      status={isWide && <LinkBadge status={link.status} />}
+      status={<CheckoutLinkBadge checkout={checkout} />}
       actions={
         <>
           <AuditButton

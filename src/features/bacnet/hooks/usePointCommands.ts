@@ -35,8 +35,8 @@ export interface PointCommands {
   prepare(point: CommandablePoint): Promise<CommandPlan>;
   /** Call it only with a slot that the user has confirmed. Resolves after the read-back. */
   command(point: CommandablePoint, value: number, slot: CommandSlot): Promise<void>;
-  /** Never rejects. A failure shows as "Value still commanded" and is retried. */
-  release(point: ObjectIdentifier): Promise<void>;
+  /** Resolves to whether the command has ended. If not, it shows as "Value still commanded" and is retried. */
+  release(point: ObjectIdentifier): Promise<boolean>;
   extendHold(point: ObjectIdentifier): Promise<void>;
 }
 
@@ -45,7 +45,7 @@ export function usePointCommands(
   controller: Pick<Controller, 'id' | 'name'> | null,
   connection: DeviceConnection | null,
 ): PointCommands {
-  const { commands } = useBacnetRuntime();
+  const { commands, store } = useBacnetRuntime();
   const { project, can } = useProject();
   const userId = useAccount().id;
   const site = useSiteSettings();
@@ -112,7 +112,11 @@ export function usePointCommands(
       withUserFacingErrors(() =>
         commands.command({ target: createTarget(point), slot, value, userId, ownerId }),
       ),
-    release: point => commands.release(getCommandKey({ ...point, controllerId })),
+    release: async point => {
+      const key = getCommandKey({ ...point, controllerId });
+      await commands.release(key);
+      return store.getCommand(key) === undefined;
+    },
     extendHold: point => commands.extendHold(getCommandKey({ ...point, controllerId })),
   };
 }

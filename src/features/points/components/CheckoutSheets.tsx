@@ -74,13 +74,7 @@ export function CheckoutSheets({
     case 'wireTrace':
       return <WireTraceSheet checkout={checkout} onClose={onClose} />;
     case 'strokeTest':
-      return (
-        <StrokeTestSheet
-          checkout={checkout}
-          liveValue={evidence.assessment.liveValue}
-          onClose={onClose}
-        />
-      );
+      return <StrokeTestSheet checkout={checkout} reading={evidence.reading} onClose={onClose} />;
     case 'command':
       return <CommandSheet commands={commands} point={point} onClose={onClose} />;
     case null:

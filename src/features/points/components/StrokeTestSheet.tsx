@@ -4,24 +4,44 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { ConfirmCommandSheet, HeldCommandBanner, type CommandSlot } from '@/features/bacnet';
+import {
+  ConfirmCommandSheet,
+  HeldCommandBanner,
+  type CommandSlot,
+  type Reading,
+} from '@/features/bacnet';
 import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
 import { Button, Panel, Sheet, Text } from '@/shared/ui';
 
-import { completeSteps, listStrokePositions, strokeMachine } from '../domain/strokeMachine';
+import { formatLiveValue } from '../domain/assessment';
+import {
+  completeSteps,
+  getStepReading,
+  listStrokePositions,
+  strokeMachine,
+  type StrokePosition,
+} from '../domain/strokeMachine';
 import type { PointCheckout } from '../hooks/usePointCheckoutScreen';
 import { StrokeStepList } from './StrokeStepList';
 
 interface StrokeTestSheetProps {
   checkout: PointCheckout;
-  liveValue: string | null;
+  reading: Reading | undefined;
   onClose: () => void;
+}
+
+/** `position` is undefined after the last one, for the fail-position check. */
+function getPrompt(position: StrokePosition | undefined, isWriting: boolean): string {
+  if (isWriting) {
+    return position ? `Commanding ${position.label}…` : 'Releasing the output…';
+  }
+  return position ? `Is the equipment at ${position.label}?` : 'Did it go to its fail position?';
 }
 
 function RunningTest({
   checkout: { point, commands, editDraft },
   slot,
-  liveValue,
+  reading,
   onClose,
 }: StrokeTestSheetProps & { slot: CommandSlot }) {
   const [state, send] = useMachine(strokeMachine, {
@@ -38,10 +58,22 @@ function RunningTest({
   );
   const isFinished = state.matches('finished');
   const isStopped = state.matches('interrupted');
+  const isWriting = state.matches('commanding') || state.matches('releasing');
+  const hasLostCommand = state.matches('observing') && !isHeld;
+  const stepReading = isWriting ? undefined : getStepReading(state.context, reading);
+
+  function sendAnswer(isConfirmed: boolean): void {
+    send({
+      type: 'answer',
+      isConfirmed,
+      liveValue: formatLiveValue(point, stepReading, Date.now()),
+    });
+  }
 
   function finish(): void {
     if (steps.length > 0) {
-      editDraft({ steps: completeSteps(state.context) });
+      // The steps replace the observation field, so its text must not be recorded unseen.
+      editDraft({ steps: completeSteps(state.context), observedText: '' });
     }
     onClose();
   }
@@ -50,13 +82,16 @@ function RunningTest({
 
   // However the sheet goes away, the output goes back.
   useEffect(() => () => void release(), [release]);
-  useEffect(() => (isHeld ? undefined : send({ type: 'released' })), [isHeld, send]);
+  useEffect(
+    () => (hasLostCommand ? send({ type: 'released' }) : undefined),
+    [hasLostCommand, send],
+  );
   useEffect(() => (isFinished ? finishFromEffect() : undefined), [isFinished]);
 
   const answerProps = {
     size: 'large',
     className: 'flex-1',
-    isDisabled: state.matches('commanding'),
+    isDisabled: isWriting,
   } as const;
   return (
     <Sheet
@@ -82,14 +117,14 @@ function RunningTest({
               icon={X}
               variant="destructiveOutline"
               {...answerProps}
-              onPress={() => send({ type: 'answer', isConfirmed: false, liveValue })}
+              onPress={() => sendAnswer(false)}
             />
             <Button
               label="Yes"
               icon={Check}
               variant="success"
               {...answerProps}
-              onPress={() => send({ type: 'answer', isConfirmed: true, liveValue })}
+              onPress={() => sendAnswer(true)}
             />
           </>
         )
@@ -98,17 +133,11 @@ function RunningTest({
       <HeldCommandBanner commands={commands} />
       {!isStopped && (
         <Panel className="gap-1 py-5">
-          <Text className="text-center font-bold text-2xl">
-            {!position
-              ? 'Did it go to its fail position?'
-              : state.matches('commanding')
-                ? `Commanding ${position.label}…`
-                : `Is the equipment at ${position.label}?`}
-          </Text>
+          <Text className="text-center font-bold text-2xl">{getPrompt(position, isWriting)}</Text>
           <Text tone="muted" className="text-center">
-            {position
-              ? `Controller reads ${liveValue ?? '—'}`
-              : 'The output is back in the controller’s hands. Remove the actuator’s power or signal, then restore it.'}
+            {state.matches('checkingFailPosition')
+              ? 'The output is back in the controller’s hands. Remove the actuator’s power or signal, then restore it.'
+              : `Controller reads ${formatLiveValue(point, stepReading, Date.now()) ?? '—'}`}
           </Text>
         </Panel>
       )}

@@ -3,8 +3,10 @@ import { formatValue, isReadingStale, type Reading } from '@/features/bacnet';
 import type { Point, StrokeStep } from '@/shared/database/schema/points';
 import { parseNumber } from '@/shared/domain/numbers';
 import { OBJECT_TYPES } from '@/shared/domain/objectTypes';
+import { truncateText } from '@/shared/domain/text';
 
 import { getAllowedDifference, type Tolerance } from './tolerance';
+import { MAX_VALUE_LENGTH } from './verdict';
 
 export interface Evidence {
   point: Point;
@@ -36,7 +38,10 @@ function compareAnalog(
 ): Comparison | null {
   const observedValue = parseNumber(observedText);
   if (observedValue === null) {
-    return null;
+    // A sign alone is the start of a number.
+    return /^[-+]?$/.test(observedText)
+      ? null
+      : { isMatch: null, title: 'Not compared', detail: 'Enter only a number to compare it' };
   }
   // Seven digits are what a BACnet Real holds, so that 56.0 against 55 is exactly 1.
   const difference = Number((Number(liveValue.toPrecision(7)) - observedValue).toFixed(6));
@@ -78,8 +83,18 @@ function findConcern({ reading, steps }: Evidence, comparison: Comparison | null
   return comparison?.isMatch === false ? `${comparison.title}. ${comparison.detail}.` : null;
 }
 
-export function getCurrentValue(reading: Reading | undefined, now: number): number | null {
+function getCurrentValue(reading: Reading | undefined, now: number): number | null {
   return reading && !isReadingStale(reading, now) ? reading.value : null;
+}
+
+/** Returns the text to record as a live value, or null unless the reading is current at `now`. */
+export function formatLiveValue(
+  point: Point,
+  reading: Reading | undefined,
+  now: number,
+): string | null {
+  const value = getCurrentValue(reading, now);
+  return value === null ? null : truncateText(formatValue(value, point), MAX_VALUE_LENGTH);
 }
 
 export function assessEvidence(evidence: Evidence): Assessment {
@@ -89,7 +104,7 @@ export function assessEvidence(evidence: Evidence): Assessment {
     OBJECT_TYPES[point.objectType].valueKind === 'analog' ? compareAnalog : compareState;
   const comparison = value === null ? null : compare(evidence, value);
   return {
-    liveValue: value === null ? null : formatValue(value, point),
+    liveValue: formatLiveValue(point, reading, now),
     comparison,
     concern: findConcern(evidence, comparison),
   };

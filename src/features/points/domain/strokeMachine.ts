@@ -1,6 +1,6 @@
 import { assign, fromPromise, setup } from 'xstate';
 
-import { listStates } from '@/features/bacnet';
+import { listStates, type Reading } from '@/features/bacnet';
 import type { Point, StrokeStep } from '@/shared/database/schema/points';
 import { OBJECT_TYPES } from '@/shared/domain/objectTypes';
 import { getUserMessage } from '@/shared/domain/UserFacingError';
@@ -25,11 +25,14 @@ export function listStrokePositions(point: Point): StrokePosition[] {
 interface StrokeInput {
   positions: StrokePosition[];
   command: (value: number) => Promise<void>;
-  release: () => Promise<void>;
+  /** Resolves to false if the output is still commanded. */
+  release: () => Promise<boolean>;
 }
 
 interface StrokeContext extends StrokeInput {
   steps: StrokeStep[];
+  /** Epoch milliseconds when the current step's command or release was read back. */
+  stepStartedAt: number;
   errorMessage: string | null;
 }
 
@@ -37,6 +40,14 @@ type StrokeEvent =
   | { type: 'answer'; isConfirmed: boolean; liveValue: string | null }
   | { type: 'skip' }
   | { type: 'released' };
+
+/** Returns undefined for a reading from before the step, which shows the previous position. */
+export function getStepReading(
+  { stepStartedAt }: Pick<StrokeContext, 'stepStartedAt'>,
+  reading: Reading | undefined,
+): Reading | undefined {
+  return reading && reading.readAt > stepStartedAt ? reading : undefined;
+}
 
 /** Adds an unconfirmed step for each position that the test did not reach. */
 export function completeSteps({
@@ -58,8 +69,10 @@ export const strokeMachine = setup({
         await (position && command(position.value));
       },
     ),
+    releaseOutput: fromPromise<boolean, StrokeContext>(({ input }) => input.release()),
   },
   actions: {
+    startStep: assign({ stepStartedAt: () => Date.now() }),
     release: ({ context }) => void context.release(),
     recordAnswer: assign({
       steps: ({ context: { positions, steps }, event }) =>
@@ -76,7 +89,7 @@ export const strokeMachine = setup({
     }),
   },
 }).createMachine({
-  context: ({ input }) => ({ ...input, steps: [], errorMessage: null }),
+  context: ({ input }) => ({ ...input, steps: [], stepStartedAt: Infinity, errorMessage: null }),
   initial: 'commanding',
   states: {
     commanding: {
@@ -91,6 +104,7 @@ export const strokeMachine = setup({
       },
     },
     observing: {
+      entry: 'startStep',
       on: {
         answer: [
           {
@@ -98,7 +112,7 @@ export const strokeMachine = setup({
             target: 'commanding',
             actions: 'recordAnswer',
           },
-          { target: 'checkingFailPosition', actions: 'recordAnswer' },
+          { target: 'releasing', actions: 'recordAnswer' },
         ],
         released: {
           target: 'interrupted',
@@ -106,8 +120,24 @@ export const strokeMachine = setup({
         },
       },
     },
+    releasing: {
+      invoke: {
+        src: 'releaseOutput',
+        input: ({ context }) => context,
+        onDone: [
+          { guard: ({ event }) => event.output, target: 'checkingFailPosition' },
+          {
+            target: 'interrupted',
+            actions: assign({
+              errorMessage:
+                'Value still commanded. The controller hasn’t confirmed the release, and the app keeps trying.',
+            }),
+          },
+        ],
+      },
+    },
     checkingFailPosition: {
-      entry: 'release',
+      entry: 'startStep',
       on: { answer: { target: 'finished', actions: 'recordAnswer' }, skip: 'finished' },
     },
     interrupted: { entry: 'release' },

@@ -3,11 +3,10 @@ import { useEffect, useState } from 'react';
 import { useLiveReadings, useNow } from '@/features/bacnet';
 import { useProject } from '@/features/projects';
 import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
-import { truncateText } from '@/shared/domain/text';
 
-import { assessEvidence } from '../domain/assessment';
+import { assessEvidence, formatLiveValue } from '../domain/assessment';
 import { findTolerance, formatTolerance } from '../domain/tolerance';
-import { MAX_VALUE_LENGTH, type Verdict } from '../domain/verdict';
+import type { Verdict } from '../domain/verdict';
 import type { PointCheckout } from './usePointCheckoutScreen';
 
 const TREND_SAMPLE_COUNT = 60;
@@ -38,12 +37,11 @@ export function usePointEvidence({ point, draft, link, recording, send }: PointC
   };
 
   function recordVerdict(checkStatus: Verdict['checkStatus'], fields: Partial<Verdict> = {}): void {
-    // Assessed again at the tap: the screen's clock stops while the app is suspended.
-    const { liveValue } = assessEvidence({ ...evidence, now: Date.now() });
     recording.run({
       checkStatus,
       observedValue: evidence.observedText || null,
-      liveValue: liveValue && truncateText(liveValue, MAX_VALUE_LENGTH),
+      // Not `now`: the screen's clock stops while the app is suspended.
+      liveValue: formatLiveValue(point, reading, Date.now()),
       tolerance: toleranceText,
       steps: draft.steps,
       note: draft.note.trim() || null,

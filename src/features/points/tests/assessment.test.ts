@@ -68,6 +68,10 @@ it('says how far the controller is from the reading', () => {
   expect(assess().comparison.detail).toBe('Controller is 0.4 °F higher');
 });
 
+it('says that a reading which is not a number was not compared', () => {
+  expect(assess({ observedText: '90F' }).comparison.title).toBe('Not compared');
+});
+
 it('gives no live value once the reading is stale', () => {
   expect(assess({ ageMs: 11_000 })).toMatchObject({ liveValue: null, comparison: null });
 });

@@ -81,11 +81,10 @@ it('judges a live value against the technician’s reading', async () => {
 });
 
 it('strokes a valve through 0, 50 and 100 % and then releases it', async () => {
-  let released;
   const input = {
     positions: listStrokePositions(VALVE),
     command: value => app.command(VALVE, value),
-    release: () => (released = app.manager.release(app.getKey(VALVE))),
+    release: () => app.manager.release(app.getKey(VALVE)).then(() => true),
   };
   const actor = createActor(strokeMachine, { input }).start();
 
@@ -95,7 +94,7 @@ it('strokes a valve through 0, 50 and 100 % and then releases it', async () => {
     seenValues.push(await simulator.getPresentValue('AO:1'));
     actor.send({ type: 'answer', isConfirmed: true, liveValue: null });
   }
-  await released;
+  await waitFor(actor, state => state.matches('checkingFailPosition'));
 
   expect([...seenValues, await simulator.getPresentValue('AO:1')]).toEqual([0, 50, 100, 20]);
 });

@@ -1,5 +1,5 @@
 import type { Api } from '@/shared/api/Api';
-import { ApiError } from '@/shared/api/errors';
+import { downloadFile } from '@/shared/api/fileTransfers';
 import type { Photo } from '@/shared/database/schema/photos';
 import type { FileStore } from '@/shared/platform/files';
 
@@ -51,13 +51,7 @@ export async function loadPhotoPath(
     insertPhotoFile(transaction, { id, projectId, ownerId, takenAt, uploadState: 'uploaded' }),
   );
   const path = getPhotoPath(id, variant);
-  const { status } = await fileStore.download({
-    url: `${api.serverUrl}${remoteUrl}${variant === 'thumbnail' ? '/thumbnail' : ''}`,
-    headers: { Authorization: `Bearer ${await api.getAccessToken()}` },
-    path,
-  });
-  if (status !== 200) {
-    throw new ApiError(status, null);
-  }
+  const apiPath = variant === 'thumbnail' ? `${remoteUrl}/thumbnail` : remoteUrl;
+  await downloadFile(api, fileStore, { apiPath, path });
   return path;
 }

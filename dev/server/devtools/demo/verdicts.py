@@ -57,4 +57,17 @@ def _choose_verdict(point: Point) -> dict[str, object]:
         return {"check_status": "fail", "observed_value": reading, "defect": defect}
     if point.name == "RA-H":
         return {"check_status": "na", "na_reason": "Sensor deleted from the contract"}
-    return {"check_status": "pass", "observed_value": point.expected_value}
+    return {"check_status": "pass", **_build_evidence(point)}
+
+
+def _build_evidence(point: Point) -> dict[str, object]:
+    if point.object_type in ("AO", "BO"):
+        labels = ["0 %", "50 %", "100 %"] if point.object_type == "AO" else point.state_texts or []
+        return {"steps": [{"label": label, "liveValue": label, "isConfirmed": True} for label in labels]}
+    tolerance = {"°F": "±1 °F", "ppm": "±75 ppm", "cfm": "±10 %", "in. w.c.": "±0.05 in. w.c."}.get(
+        point.units or ""
+    )
+    live_value = point.expected_value
+    if live_value and tolerance:
+        live_value = f"{float(live_value) * 1.004:.3g} {point.units}"
+    return {"observed_value": point.expected_value, "live_value": live_value, "tolerance": tolerance}

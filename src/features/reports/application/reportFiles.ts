@@ -1,5 +1,6 @@
 import type { Api } from '@/shared/api/Api';
-import { ApiError } from '@/shared/api/errors';
+import { ServerUnreachableError } from '@/shared/api/errors';
+import { downloadFile } from '@/shared/api/fileTransfers';
 import type { Database } from '@/shared/database/Database';
 import { UserFacingError } from '@/shared/domain/UserFacingError';
 import type { FileStore } from '@/shared/platform/files';
@@ -36,30 +37,24 @@ export async function loadReportUri(
       );
     }
     await database.runTransaction(transaction => insertDownloadedReport(transaction, report.id));
-    const { status } = await downloadReport(api, fileStore, report.id).catch(error => {
-      throw error instanceof ApiError
-        ? error
-        : new UserFacingError('This report isn’t on the device yet. Connect to download it.');
-    });
-    if (status !== 200) {
-      throw new ApiError(status, null);
-    }
+    await downloadReport(api, fileStore, report.id);
   }
   return fileStore.getUri(path);
 }
 
-async function downloadReport(
-  api: Api,
-  fileStore: FileStore,
-  reportId: string,
-): Promise<{ status: number }> {
-  // Unlike a download, this call refreshes a refused token and detects a captive portal's page.
-  await fetchReport(api, reportId);
-  return fileStore.download({
-    url: `${api.serverUrl}/api/reports/${reportId}/file`,
-    headers: { Authorization: `Bearer ${await api.getAccessToken()}` },
-    path: getReportPath(reportId),
-  });
+async function downloadReport(api: Api, fileStore: FileStore, reportId: string): Promise<void> {
+  try {
+    // Unlike a download, this call refreshes a refused token and detects a captive portal's page.
+    await fetchReport(api, reportId);
+    await downloadFile(api, fileStore, {
+      apiPath: `/api/reports/${reportId}/file`,
+      path: getReportPath(reportId),
+    });
+  } catch (error) {
+    throw error instanceof ServerUnreachableError
+      ? new UserFacingError('This report isn’t on the device yet. Connect to download it.')
+      : error;
+  }
 }
 
 export async function deleteLocalReport(

@@ -114,3 +114,10 @@ it('asks for a connection to open a report that is not downloaded', async () => 
     'Connect to download it.',
   );
 });
+
+it('does not blame the connection for a full disk', async () => {
+  const error = new Error('ENOSPC: no space left on device');
+  context.fileStore.download.mockRejectedValueOnce(error);
+
+  await expect(loadReportUri(context, { id: 'report-1', origin: 'requested' })).rejects.toBe(error);
+});

@@ -47,6 +47,18 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /api/documents:
     post:
       operationId: uploadDocument
@@ -85,13 +97,19 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
         '413':
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
-        '429':
+        '415':
           content:
             application/json:
               schema:
@@ -262,13 +280,19 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
         '413':
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
-        '429':
+        '415':
           content:
             application/json:
               schema:
@@ -381,6 +405,18 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
           content:
             application/json:
               schema:
@@ -556,6 +592,18 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /api/sync:
     get:
       operationId: pullChanges
@@ -638,6 +686,12 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
           content:
             application/json:
               schema:

@@ -76,6 +76,8 @@ export function startWorker(environment: Environment, stateDirectory: string): M
 export interface TestBackend {
   serverUrl: string;
   environment: Environment;
+  /** Stops the server and the worker, runs action, and starts them again. */
+  runWhileStopped(action: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -93,14 +95,23 @@ export async function startTestBackend(extraEnvironment: Environment = {}): Prom
     ...extraEnvironment,
   };
   await runManagementCommand('prepare_database', environment);
-  const worker = startWorker(environment, stateDirectory);
-  const server = await startServer(port, environment);
+  const startProcesses = async (): Promise<ManagedProcess[]> => [
+    startWorker(environment, stateDirectory),
+    await startServer(port, environment),
+  ];
+  let processes = await startProcesses();
+  const stopProcesses = (): Promise<void[]> => Promise.all(processes.map(child => child.stop('SIGKILL')));
 
   return {
     serverUrl,
     environment,
+    async runWhileStopped(action) {
+      await stopProcesses();
+      await action();
+      processes = await startProcesses();
+    },
     async stop() {
-      await Promise.all([server.stop('SIGKILL'), worker.stop('SIGKILL')]);
+      await stopProcesses();
       await runManagementCommand('drop_test_instance', environment);
       await rm(stateDirectory, { recursive: true, force: true });
     },

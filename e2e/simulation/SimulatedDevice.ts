@@ -22,7 +22,8 @@ export class SimulatedDevice {
   connection = openNodeConnection();
   remainingStatementCount = Infinity;
 
-  constructor(session) {
+  constructor(session, serverUrl = process.env.SERVER_URL) {
+    this.serverUrl = serverUrl;
     this.session = session;
     this.userId = session.account.id;
   }
@@ -40,8 +41,8 @@ export class SimulatedDevice {
       },
     });
     const getAccessToken = async () => this.session.accessToken;
-    const api = new Api({
-      serverUrl: process.env.SERVER_URL,
+    this.api = new Api({
+      serverUrl: this.serverUrl,
       tokenSource: { getAccessToken, refreshAccessToken: getAccessToken },
       fetch: request => this.transport(request),
     });
@@ -49,7 +50,7 @@ export class SimulatedDevice {
       isKilled(error) || error instanceof UserFacingError || this.unexpectedErrors.push(error);
     this.engine = new SyncEngine({
       database: this.database,
-      api,
+      api: this.api,
       services: { crashReporter: { reportError } },
     });
     return this;

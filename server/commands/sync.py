@@ -4,7 +4,7 @@ from checkout.models import ObjectType
 from checkout.models.controllers import MAX_DEVICE_INSTANCE
 from commands.models import MAX_COMMAND_PRIORITY, MIN_COMMAND_PRIORITY, CommandEvent, CommandRecord
 from commands.services import record_command_event
-from common.serializers import CamelCaseSerializer
+from common.serializers import CamelCaseSerializer, TimestampField
 from projects.changes import MemberChange
 from sync.registry import Operation, register_operation, register_table
 
@@ -42,7 +42,7 @@ class CreateCommandRecordSerializer(CamelCaseSerializer):
     )
     original_value = serializers.FloatField(allow_null=True)
     # Not the operation's time: a release made while signed out is queued at the next sign-in.
-    recorded_at = serializers.DateTimeField()
+    recorded_at = TimestampField()
 
 
 @register_operation("commandRecords.create", CreateCommandRecordSerializer)

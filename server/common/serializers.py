@@ -1,7 +1,10 @@
+from datetime import UTC, datetime
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
+
+MIN_TIMESTAMP = datetime(1900, 1, 1, tzinfo=UTC)
 
 
 def to_camel_case(name: str) -> str:
@@ -27,6 +30,15 @@ class OptionalTextField(serializers.CharField):
 
     def __init__(self, *, max_length: int) -> None:
         super().__init__(max_length=max_length, required=False, allow_null=True)
+
+
+class TimestampField(serializers.DateTimeField):
+    """A time from a device. One in year 1 would overflow when a page or report converts its time zone."""
+
+    def run_validators(self, value: datetime) -> None:
+        if value < MIN_TIMESTAMP:
+            raise serializers.ValidationError(f"The year must be {MIN_TIMESTAMP.year} or later.")
+        super().run_validators(value)
 
 
 class ErrorSerializer(CamelCaseSerializer):

@@ -191,8 +191,8 @@ RATE_LIMITS = {
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["common.api.OrjsonParser"],
-    "DEFAULT_RENDERER_CLASSES": ["common.api.OrjsonRenderer"],
+    "DEFAULT_PARSER_CLASSES": ["common.json_media.OrjsonParser"],
+    "DEFAULT_RENDERER_CLASSES": ["common.json_media.OrjsonRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "common.api.handle_api_exception",
 }
@@ -201,8 +201,8 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1",
     "OAS_VERSION": "3.1.0",
     "COMPONENT_SPLIT_REQUEST": True,
-    # Enums stay inline, so that fields named "status" or "kind" need no component names.
-    "POSTPROCESSING_HOOKS": [],
+    # Without the default hook, enums stay inline, and fields named "status" need no component names.
+    "POSTPROCESSING_HOOKS": ["common.schema.add_body_error_responses"],
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
 }
 

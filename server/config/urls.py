@@ -12,6 +12,8 @@ from common.views import HealthView
 admin.site.site_header = "Ringout administration"
 admin.site.login = secure_admin_login(admin.site.login)  # type: ignore[method-assign]
 
+handler404 = "common.views.show_not_found"
+
 urlpatterns = [
     path("admin/", admin.site.urls),
     # Invitations trust User.email, so only an administrator changes it.

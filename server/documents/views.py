@@ -33,7 +33,7 @@ class UploadDocumentView(APIView):
         request=UploadDocumentSerializer,
         responses={
             201: UploadedDocumentSerializer,
-            **dict.fromkeys([400, 401, 403, 413, 429], ErrorSerializer),
+            **dict.fromkeys([400, 401, 403, 429], ErrorSerializer),
         },
     )
     def post(self, request: Request) -> Response:

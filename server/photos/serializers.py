@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from common.serializers import CamelCaseSerializer
+from common.serializers import CamelCaseSerializer, TimestampField
 from photos.marks import MARK_COLORS, MARK_SHAPES, MAX_MARK_COUNT
 from photos.models import PhotoOwnerType
 
@@ -21,7 +21,7 @@ class UpdatePhotoSerializer(CamelCaseSerializer):
 class CreatePhotoSerializer(CamelCaseSerializer):
     owner_type = serializers.ChoiceField(PhotoOwnerType.choices)
     owner_id = serializers.UUIDField()
-    taken_at = serializers.DateTimeField(required=False, help_text="Defaults to the operation's changedAt.")
+    taken_at = TimestampField(required=False, help_text="Defaults to the operation's changedAt.")
     marks = serializers.ListField(child=PhotoMarkSerializer(), max_length=MAX_MARK_COUNT, required=False)
 
 

@@ -32,7 +32,7 @@ class UploadPhotoView(APIView):
         request=UploadPhotoSerializer,
         responses={
             200: UploadedPhotoSerializer,
-            **dict.fromkeys([400, 401, 403, 404, 413, 429], ErrorSerializer),
+            **dict.fromkeys([400, 401, 403, 404, 429], ErrorSerializer),
         },
     )
     def post(self, request: Request) -> Response:

@@ -5,7 +5,7 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from common.api import describe_validation_error
-from common.serializers import CamelCaseSerializer
+from common.serializers import CamelCaseSerializer, TimestampField
 from projects.sync import CreateProjectSerializer
 from sync.registry import OPERATION_TYPES, Operation
 from sync.results import OperationResult, Outcome
@@ -24,7 +24,7 @@ class OperationEnvelopeSerializer(CamelCaseSerializer):
     kind = serializers.CharField()
     project_id = serializers.UUIDField()
     record_id = serializers.UUIDField()
-    changed_at = serializers.DateTimeField()
+    changed_at = TimestampField()
     prerequisite_ids = serializers.ListField(child=serializers.UUIDField())
     payload = serializers.DictField()
 

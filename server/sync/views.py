@@ -63,7 +63,7 @@ class SyncView(APIView):
         operation_id="pushOperations",
         request=PushSerializer,
         parameters=[CURSOR_PARAMETER],
-        responses={200: PushResponseSerializer, **dict.fromkeys([400, 401, 409, 413], ErrorSerializer)},
+        responses={200: PushResponseSerializer, **dict.fromkeys([400, 401, 409], ErrorSerializer)},
     )
     def post(self, request: Request) -> Response:
         # After a restore, new operations must wait for the lost ones that they build on.

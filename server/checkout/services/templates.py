@@ -11,6 +11,7 @@ from django.core.exceptions import ValidationError
 
 from checkout.checklist_rules import derive_default_item_id, derive_default_template_id
 from checkout.models import ChecklistItemTemplate, ChecklistTemplate, Controller
+from documents.models import Document
 from projects.changes import MemberChange, ProjectChange, set_newer_fields
 from projects.permissions import Action
 
@@ -121,4 +122,8 @@ def delete_item(change: MemberChange, *, item_id: UUID) -> None:
 def _save_item(change: MemberChange, item: ChecklistItemTemplate) -> None:
     if item.min_value is not None and item.max_value is not None and item.min_value > item.max_value:
         raise ValidationError("The minimum can't be above the maximum.")
+    # The link is dropped instead of rejected, so that an item is not held back by a lost document.
+    documents = Document.with_deleted.filter(project=change.project)
+    if item.document_id and not documents.filter(id=item.document_id).exists():
+        item.document_id = item.document_page = None
     change.save(item)

@@ -106,3 +106,9 @@ def test_oversized_batch_gets_413(lead):
     response = create_api_client(lead).post("/api/sync", {"operations": operations}, format="json")
 
     assert response.status_code == 413
+
+
+def test_operation_from_year_1_is_rejected(point, technician):
+    operation = {**build_verdict(point, "pass"), "changedAt": "0001-01-01T00:00:00Z"}
+
+    assert push_operations(technician, operation)[0]["error"] == "changedAt: The year must be 1900 or later."

@@ -100,7 +100,8 @@ export async function startTestBackend(extraEnvironment: Environment = {}): Prom
     await startServer(port, environment),
   ];
   let processes = await startProcesses();
-  const stopProcesses = (): Promise<void[]> => Promise.all(processes.map(child => child.stop('SIGKILL')));
+  const stopProcesses = (): Promise<unknown> =>
+    Promise.all(processes.map(child => child.stop('SIGKILL')));
 
   return {
     serverUrl,

@@ -4,16 +4,32 @@ import path from 'node:path';
 
 import { listQueueEntries } from '@/features/sync';
 
-import { openNodeConnection } from '../../dev/testing/database';
+import { openNodeConnection, openTestDatabase } from '../../dev/testing/database';
 import { seedScenario } from '../../dev/testing/seedScenario';
 import { SimulatedDevice } from './SimulatedDevice';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures');
+const FIXTURE_NAMES = readdirSync(FIXTURE_DIRECTORY);
 
-it.each(readdirSync(FIXTURE_DIRECTORY))('pushes the queue of %s', async fileName => {
+function openFixture(fileName) {
+  return openNodeConnection(readFileSync(path.join(FIXTURE_DIRECTORY, fileName)));
+}
+
+async function readMigratedSchema(connection) {
+  await openTestDatabase(connection);
+  return connection.execute('select name, sql from sqlite_master order by name', []);
+}
+
+it.each(FIXTURE_NAMES)('migrates %s to the schema of a new database', async fileName => {
+  const expectedSchema = await readMigratedSchema(openNodeConnection());
+
+  expect(await readMigratedSchema(openFixture(fileName))).toEqual(expectedSchema);
+});
+
+it.each(FIXTURE_NAMES)('pushes the queue of %s', async fileName => {
   const { lead } = await seedScenario(process.env.SERVER_URL, 'empty');
   const device = new SimulatedDevice(lead);
-  device.connection = openNodeConnection(readFileSync(path.join(FIXTURE_DIRECTORY, fileName)));
+  device.connection = openFixture(fileName);
   await device.launch();
 
   await device.sync();

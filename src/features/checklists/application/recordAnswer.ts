@@ -1,6 +1,10 @@
 import { v4 as uuidV4 } from 'uuid';
 
-import { prepareChecklistFix, prepareChecklistProblem } from '@/features/punch';
+import {
+  enqueueChecklistNote,
+  prepareChecklistFix,
+  prepareChecklistProblem,
+} from '@/features/punch';
 import {
   createRecord,
   enqueueOperations,
@@ -91,6 +95,14 @@ export function recordAnswer(
         ],
       },
     ]);
+    // A note is usually typed after the problem that created the punch item.
+    if (fields.note && !isAnswerChanged) {
+      await enqueueChecklistNote(transaction, {
+        responseId: entry.responseId,
+        userId,
+        note: fields.note,
+      });
+    }
   });
 }
 

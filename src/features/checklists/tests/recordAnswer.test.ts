@@ -1,6 +1,6 @@
 import { listQueueEntries } from '@/features/sync';
 import type { Database } from '@/shared/database/Database';
-import { punchItems } from '@/shared/database/schema/punch';
+import { punchComments, punchItems } from '@/shared/database/schema/punch';
 
 import { findResumeItemId } from '../domain/checklist';
 import { createChecklist, VOLTAGE_ITEM } from './fixtures';
@@ -63,6 +63,17 @@ it('creates a punch item for a number outside its limits', async () => {
       status: 'open',
       description: 'Measured 19 VAC; expected 20 to 28 VAC.',
     },
+  ]);
+});
+
+it('adds a later note to the problem’s punch item as a comment', async () => {
+  const { database, answerItem } = await createChecklist({});
+  await answerItem(0, { value: null, hasProblem: true });
+
+  await answerItem(0, { note: 'No ground wire' });
+
+  expect(await database.reader.select().from(punchComments)).toMatchObject([
+    { text: 'No ground wire' },
   ]);
 });
 

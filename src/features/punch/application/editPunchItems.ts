@@ -111,29 +111,41 @@ export function assignPunchItems(
   });
 }
 
+interface NewComment {
+  userId: string;
+  text: string;
+}
+
+export async function enqueueComment(
+  transaction: Queryable,
+  item: PunchItem,
+  { userId, text }: NewComment,
+): Promise<void> {
+  const payload = { punchItemId: item.id, text: parseInput(commentSchema, text) };
+  const comment = {
+    ...payload,
+    id: uuidV4(),
+    projectId: item.projectId,
+    authorId: userId,
+    createdAt: await getServerTime(transaction),
+  };
+  await enqueueOperations(transaction, [
+    {
+      ...describeOperation('Comment', item),
+      kind: 'punchComments.create',
+      recordId: comment.id,
+      payload,
+      changes: [createRecord('punchComments', comment)],
+    },
+  ]);
+}
+
 export function addPunchComment(
   database: Database,
-  { punchItemId, userId, text }: { punchItemId: string; userId: string; text: string },
+  { punchItemId, ...comment }: NewComment & { punchItemId: string },
 ): Promise<void> {
   return database.runTransaction(async transaction => {
-    const payload = { punchItemId, text: parseInput(commentSchema, text) };
-    const item = await getPunchItem(transaction, punchItemId);
-    const comment = {
-      ...payload,
-      id: uuidV4(),
-      projectId: item.projectId,
-      authorId: userId,
-      createdAt: await getServerTime(transaction),
-    };
-    await enqueueOperations(transaction, [
-      {
-        ...describeOperation('Comment', item),
-        kind: 'punchComments.create',
-        recordId: comment.id,
-        payload,
-        changes: [createRecord('punchComments', comment)],
-      },
-    ]);
+    await enqueueComment(transaction, await getPunchItem(transaction, punchItemId), comment);
     await deleteCommentDraft(transaction, punchItemId);
   });
 }

@@ -8,6 +8,7 @@ import { deriveAutomaticPunchId } from '../domain/automaticPunch';
 import { isOpenStatus } from '../domain/lifecycle';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from '../domain/punchForm';
 import { findPunchItem } from '../infrastructure/punchQueries';
+import { enqueueComment } from './editPunchItems';
 import { planStatusChange } from './planStatusChange';
 
 interface ChecklistAnswer {
@@ -87,4 +88,15 @@ export async function prepareChecklistFix(
     userId,
     isAutomatic: true,
   });
+}
+
+/** Adds `note` as a comment on the response's item, if it has an open one. */
+export async function enqueueChecklistNote(
+  transaction: Queryable,
+  { responseId, userId, note }: { responseId: string; userId: string; note: string },
+): Promise<void> {
+  const item = await findPunchItem(transaction, deriveAutomaticPunchId(responseId, null));
+  if (item && isOpenStatus(item.status)) {
+    await enqueueComment(transaction, item, { userId, text: note });
+  }
 }

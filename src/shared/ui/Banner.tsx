@@ -35,7 +35,10 @@ export function Banner({ tone, icon, title, message, children, onPress, classNam
       <TextArea
         role={onPress && 'button'}
         onPress={onPress}
-        className="min-w-52 flex-1 flex-row items-center gap-3 py-1.5 pr-2.5"
+        className={mergeClasses(
+          'min-w-52 flex-1 flex-row items-center gap-3 py-1.5',
+          !children && 'pr-2.5',
+        )}
       >
         <Icon icon={icon} color={color} />
         <View className="flex-1">

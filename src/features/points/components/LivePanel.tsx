@@ -31,14 +31,16 @@ function Trend({ values }: { values: number[] }) {
   const middle = (minimum + maximum) / 2;
   // The scale has a floor, so that noise is not drawn as a swing.
   const range = Math.max(maximum - minimum, Math.abs(middle) * 0.02, 0.01);
-  const points = values.map(
+  // A single reading is drawn as a level line.
+  const samples = values.length === 1 ? [...values, ...values] : values;
+  const points = samples.map(
     (value, index) =>
-      `${(index * 100) / (values.length - 1)},${50 - ((value - middle) / range) * 80}`,
+      `${(index * 100) / (samples.length - 1)},${50 - ((value - middle) / range) * 80}`,
   );
   return (
     <Svg width="100%" height={60} viewBox="0 0 100 100" preserveAspectRatio="none">
       <Polyline
-        points={values.length > 1 ? points.join(' ') : ''}
+        points={points.join(' ')}
         fill="none"
         stroke={useColors().primary}
         strokeWidth={2}

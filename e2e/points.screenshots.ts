@@ -1,5 +1,6 @@
 import { setWifi, withBacnetNetwork } from './support/bacnet';
 import {
+  dismissNotice,
   expect,
   getField,
   getText,
@@ -14,7 +15,7 @@ import { openPointCheckout, READING_LABEL, recordVerdict, selectPoint } from './
 test('point checkout states', async ({ openDevice }) => {
   const page = await openDevice((await seedScenario('demo')).lead);
   await openProject(page);
-  await pressButton(page, 'Dismiss');
+  await dismissNotice(page);
   await openPointCheckout(page, 'AHU-3');
   await getField(page, READING_LABEL).fill('55.0');
   await expect(getText(page, 'Within tolerance')).toBeVisible();

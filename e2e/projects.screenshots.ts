@@ -1,4 +1,5 @@
 import {
+  dismissNotice,
   expect,
   getField,
   getText,
@@ -37,7 +38,7 @@ test('dashboard states', async ({ openDevice }) => {
   const page = await openDevice((await seedScenario('demo')).technician);
   await expect(getText(page, 'Meridian Tower')).toBeVisible();
   await takeScreenshot(page, 'projects');
-  await pressButton(page, 'Dismiss');
+  await dismissNotice(page);
   await openProject(page);
   await takeScreenshot(page, 'dashboard');
   await page.getByRole('radio', { name: 'Points' }).click();

@@ -1,4 +1,5 @@
 import {
+  dismissNotice,
   expect,
   getField,
   getText,
@@ -14,7 +15,7 @@ test('punch list', async ({ openDevice }) => {
   const { lead } = await seedScenario('demo');
   const page = await openPunchList(await openDevice(lead));
   await expect(getPunchRows(page).first()).toBeVisible();
-  await pressButton(page, 'Dismiss');
+  await dismissNotice(page);
   await takeScreenshot(page, 'punch-list');
 
   await pressButton(page, 'Select');

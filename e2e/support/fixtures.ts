@@ -78,6 +78,11 @@ export async function openProject(page: Page, name = PROJECT_NAME) {
   await expect(page.getByRole('tab', { name: 'Overview' })).toBeVisible();
 }
 
+export async function dismissNotice(page: Page) {
+  await pressButton(page, 'Dismiss');
+  await expect(page.getByRole('button', { name: 'Dismiss', exact: true })).toBeHidden();
+}
+
 export function getSyncBadge(page: Page) {
   return page.getByRole('button', { name: /^Sync status/ });
 }

@@ -24,7 +24,7 @@ APPEARANCES = {
     "na": Appearance("N/A", "tone-neutral", "icon-[minus]"),
     "complete": Appearance("Complete", "tone-success", "icon-[check]"),
     "failing": Appearance("Has failures", "tone-destructive", "icon-[x]"),
-    "open": Appearance("Open", "tone-warning", "icon-[circle-dot]"),
+    "open": Appearance("Open", "tone-accent", "icon-[circle-dot]"),
     "resolved": Appearance("Resolved", "tone-success", "icon-[check]"),
     "closed": Appearance("Closed", "tone-neutral", "icon-[lock]"),
     "reopened": Appearance("Reopened", "tone-warning", "icon-[rotate-ccw]"),

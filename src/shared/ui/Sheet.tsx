@@ -56,8 +56,8 @@ export function Sheet({
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          className="grow-0"
-          contentContainerClassName="gap-4 px-6 pb-6 pt-3"
+          className="mb-3 grow-0"
+          contentContainerClassName="gap-4 px-6 py-3"
         >
           {children}
         </ScrollView>

@@ -33,7 +33,7 @@ function Fact({
       <Text
         selectable
         tone={isMissing ? 'muted' : undefined}
-        className={isCode ? 'font-mono text-[15px]' : 'font-medium text-[15px]'}
+        className={isCode && !isMissing ? 'font-mono text-[15px]' : 'font-medium text-[15px]'}
       >
         {isMissing ? '—' : value}
       </Text>

@@ -27,7 +27,7 @@ export function YourWorkCard({ isFilling }: { isFilling: boolean }) {
     read: reader => getUserWork(reader, projectId, userId),
   });
   return (
-    <Card className={mergeClasses('gap-3 pb-3', isFilling && 'w-[360px]')}>
+    <Card className={mergeClasses('gap-3 pb-3', isFilling && 'w-[368px]')}>
       <Text variant="heading">Your work</Text>
       <QueryBoundary query={query}>
         {work =>
@@ -89,7 +89,7 @@ function WorkList({ work: { resumableWork, installs, submittedCount } }: { work:
             )
           }
           className={mergeClasses(
-            'min-h-[60px] rounded-none px-0',
+            'min-h-[60px] gap-2 rounded-none px-0',
             (index > 0 || hasReviews) && 'border-t border-border',
           )}
           onPress={() => navigation.navigate('ControllerDetail', { controllerId: controller.id })}

@@ -14,14 +14,14 @@ import type { Queryable } from '@/shared/database/Database';
 import { checklistResponses, type InstallReview } from '@/shared/database/schema/checklists';
 import { controllers, type Controller } from '@/shared/database/schema/controllers';
 import { pointChecks, points } from '@/shared/database/schema/points';
-import { sortNaturally } from '@/shared/domain/text';
+import { formatCount, sortNaturally } from '@/shared/domain/text';
 
 import { listPoints } from './configurationRepository';
 
 export interface ResumableWork {
   type: 'install' | 'points';
   controller: Controller;
-  /** "Step 3 of 12" or "5 of 24 points checked". */
+  /** "Step 3 of 12" or "19 points left". */
   position: string;
   lastActiveAt: string;
 }
@@ -134,14 +134,14 @@ async function findResumableCheckout(
     .orderBy(desc(pointChecks.checkedAt))
     .limit(1);
   const controllerPoints = latestCheck ? await listPoints(reader, latestCheck.controller.id) : [];
-  const checkedCount = controllerPoints.filter(point => point.checkStatus !== 'unchecked').length;
-  if (!latestCheck || checkedCount === controllerPoints.length) {
+  const uncheckedCount = controllerPoints.filter(point => point.checkStatus === 'unchecked').length;
+  if (!latestCheck || uncheckedCount === 0) {
     return null;
   }
   return {
     type: 'points',
     controller: latestCheck.controller,
-    position: `${checkedCount} of ${controllerPoints.length} points checked`,
+    position: `${formatCount(uncheckedCount, 'point')} left`,
     lastActiveAt: latestCheck.checkedAt,
   };
 }

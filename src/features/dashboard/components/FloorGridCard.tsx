@@ -60,7 +60,7 @@ const MODE_OPTIONS = [
   { value: 'points', label: 'Points' },
 ] as const;
 
-const FLOOR_LABEL_WIDTH = 40;
+const FLOOR_LABEL_WIDTH = 36;
 const MIN_CELL_WIDTH = 48;
 const ROW_HEIGHT = 58;
 const MAX_VISIBLE_ROW_COUNT = 7.5;

@@ -34,6 +34,9 @@ export async function startServer(
     String(port),
     '--log-level',
     'warning',
+    // A Node client that blocks on SQLite past the default 5 s would reuse a closed connection.
+    '--timeout-keep-alive',
+    '120',
     ...extraArguments,
   ];
   const server = startProcess(

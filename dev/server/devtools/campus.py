@@ -14,6 +14,7 @@ from projects.changes import open_system_change
 from projects.models import Project, Role
 from projects.tests.factories import add_member, create_test_project
 from punch.models import PunchItem
+from reports.models import AutomaticReportCursor
 
 POINTS_PER_CONTROLLER = 50
 PUNCH_ITEMS_PER_CONTROLLER = 2
@@ -86,6 +87,10 @@ def create_campus(lead: User, *, controller_count: int) -> Project:
     with open_system_change(project_id=project.id) as change:
         for records in (controllers, reviews, points, checks, items):
             change.save_many(records)
+        # Otherwise the worker would make a report for each finished controller during the measurement.
+        AutomaticReportCursor.objects.update_or_create(
+            project=project, defaults={"version": change.project.latest_version}
+        )
     return project
 
 

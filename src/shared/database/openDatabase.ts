@@ -10,6 +10,8 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
   await connection.execute('pragma journal_mode = wal', []);
   // A committed verdict must survive a power loss.
   await connection.execute('pragma synchronous = full', []);
+  // In KiB. The default 2 MB cannot hold the indexes of a large project, whose keys are random.
+  await connection.execute('pragma cache_size = -32000', []);
   let appliedCount = Number((await connection.execute('pragma user_version', []))[0]?.[0]);
 
   const database = new Database(connection);

@@ -78,9 +78,10 @@ const MISSING_VALUE_KEY = '\uffff';
 
 /** Items that tie are listed newest first. */
 export function sortPunchItems(items: PunchSummary[], order: PunchSortOrder): PunchSummary[] {
-  const newestItems = [...items].sort(
-    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
+  const newestItems = items
+    .map(item => ({ item, createdTime: Date.parse(item.createdAt) }))
+    .sort((first, second) => second.createdTime - first.createdTime)
+    .map(({ item }) => item);
   switch (order) {
     case 'newest':
       return newestItems;

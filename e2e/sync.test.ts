@@ -102,11 +102,14 @@ test('sync: a refused session keeps the queue until the next sign-in', async ({ 
   const page = await openDevice({ ...lead, refreshToken: 'revoked' });
   await waitUntilSynced(page);
   const headers = { 'Access-Control-Allow-Origin': '*' };
-  await page.route(`${SERVER_URL}/api/sync`, route => route.fulfill({ status: 401, headers }), {
-    times: 1,
-  });
+  await page.route(`${SERVER_URL}/api/sync*`, route =>
+    route.request().method() === 'POST'
+      ? route.fulfill({ status: 401, headers })
+      : route.fallback(),
+  );
   await createProject(page, 'Tower A');
   await expect(getText(page, 'Connect to sign in')).toBeVisible();
+  await page.unrouteAll();
 
   await signIn(page, lead);
 

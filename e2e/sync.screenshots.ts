@@ -47,5 +47,6 @@ test('sync conflict notice', async ({ openDevice }) => {
   await waitUntilSynced(leadPage);
   await setOffline(page, false);
   await expect(getText(page, 'Dana Whitfield recorded Fail first')).toBeVisible();
+  await waitUntilSynced(page);
   await takeScreenshot(page, 'sync-conflict');
 });

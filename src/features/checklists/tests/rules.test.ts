@@ -11,12 +11,7 @@ import idCases from '../../../../contract/checklist-ids.json';
 import numberCases from '../../../../contract/checklist-numbers.json';
 import templateKeyCases from '../../../../contract/default-template-keys.json';
 import transitionCases from '../../../../contract/install-transitions.json';
-import {
-  blocksSubmission,
-  isAnswered,
-  isFailing,
-  type ItemType,
-} from '../domain/answers';
+import { blocksSubmission, isAnswered, isFailing, type ItemType } from '../domain/answers';
 import { getNextInstallStatus, type InstallAction } from '../domain/installTransitions';
 import { getDefaultTemplateKey } from '../domain/templateChoice';
 

@@ -22,7 +22,9 @@ export function DashboardScreen({ navigation }: ProjectScreenProps<'Overview'>) 
   const gapClass = useIsWide() ? 'gap-4' : 'gap-3';
   const openController = useCallback(
     (controllerId: string, mode: GridMode) =>
-      navigation.navigate(mode === 'points' ? 'PointCheckout' : 'ControllerDetail', { controllerId }),
+      navigation.navigate(mode === 'points' ? 'PointCheckout' : 'ControllerDetail', {
+        controllerId,
+      }),
     [navigation],
   );
 

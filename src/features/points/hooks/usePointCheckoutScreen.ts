@@ -21,6 +21,13 @@ import type { ControllerPoints } from '../infrastructure/pointRepository';
 
 export type PointCheckout = ReturnType<typeof usePointCheckoutScreen>;
 
+/** True once another user's verdict has taken the place of check, which can then not be undone. */
+function isCheckReplaced({ id, previousPoint }: RecordedCheck, points: Point[]): boolean {
+  const currentId = points.find(point => point.id === previousPoint.id)?.statusOperationId;
+  // Until the query refreshes, the point still has its previous status.
+  return currentId !== id && currentId !== previousPoint.statusOperationId;
+}
+
 export function usePointCheckoutScreen(
   { controller, points }: ControllerPoints,
   firstPoint: Point,
@@ -32,7 +39,8 @@ export function usePointCheckoutScreen(
   const commands = usePointCommands(controller, link.connection);
   const [state, send] = useMachine(checkoutMachine, { input: { pointId: firstPoint.id } });
   const [filter, setFilter] = useState<PointFilter>('all');
-  const [lastChecks, setLastChecks] = useState<RecordedCheck[]>([]);
+  const [recordedChecks, setRecordedChecks] = useState<RecordedCheck[]>([]);
+  const lastChecks = recordedChecks.filter(check => !isCheckReplaced(check, points));
   const point = points.find(({ id }) => id === state.context.pointId) ?? firstPoint;
 
   const recording = useAction(
@@ -40,7 +48,7 @@ export function usePointCheckoutScreen(
     check => {
       const { action, punchItemId } = check.punchPlan;
       void commands.release(check.previousPoint);
-      setLastChecks([check]);
+      setRecordedChecks([check]);
       undo.reset();
       send({
         type: 'recorded',
@@ -53,7 +61,7 @@ export function usePointCheckoutScreen(
     () => undoPointChecks(database, lastChecks, userId),
     () => {
       send({ type: 'selectPoint', pointId: lastChecks[0]?.previousPoint.id ?? point.id });
-      setLastChecks([]);
+      setRecordedChecks([]);
     },
   );
 
@@ -74,7 +82,7 @@ export function usePointCheckoutScreen(
     lastChecks,
     undo,
     async setNotApplicable(selectedPoints: Point[], naReason: string): Promise<void> {
-      setLastChecks(
+      setRecordedChecks(
         await recordNotApplicable(database, { points: selectedPoints, naReason, userId }),
       );
     },

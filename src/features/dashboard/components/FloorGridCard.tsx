@@ -127,34 +127,37 @@ export function FloorGridCard({ controllers, isFilling, onOpen }: FloorGridCardP
         }
       >
         {gridWidth > 0 && (
-          <FlashList
-            data={rows}
-            nestedScrollEnabled
-            keyExtractor={row => row.key}
-            renderItem={({ item: row }) => (
-              <View className="flex-row" style={{ height: ROW_HEIGHT }}>
-                <View className="justify-center pr-1" style={{ width: FLOOR_LABEL_WIDTH }}>
-                  <Text
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={1.2}
-                    tone="muted"
-                    className="font-semibold text-xs"
-                  >
-                    {row.floorLabel}
-                  </Text>
+          // Out of the flow, so that the rows cannot stretch the card and all render at once.
+          <View className="absolute inset-0">
+            <FlashList
+              data={rows}
+              nestedScrollEnabled
+              keyExtractor={row => row.key}
+              renderItem={({ item: row }) => (
+                <View className="flex-row" style={{ height: ROW_HEIGHT }}>
+                  <View className="justify-center pr-1" style={{ width: FLOOR_LABEL_WIDTH }}>
+                    <Text
+                      numberOfLines={2}
+                      maxFontSizeMultiplier={1.2}
+                      tone="muted"
+                      className="font-semibold text-xs"
+                    >
+                      {row.floorLabel}
+                    </Text>
+                  </View>
+                  {row.items.map((controller, index) => (
+                    <Cell
+                      key={index}
+                      controller={controller}
+                      mode={mode}
+                      width={cellAreaWidth / columnCount}
+                      onOpen={onOpen}
+                    />
+                  ))}
                 </View>
-                {row.items.map((controller, index) => (
-                  <Cell
-                    key={index}
-                    controller={controller}
-                    mode={mode}
-                    width={cellAreaWidth / columnCount}
-                    onOpen={onOpen}
-                  />
-                ))}
-              </View>
-            )}
-          />
+              )}
+            />
+          </View>
         )}
       </View>
       <View className="mt-2 flex-row flex-wrap gap-2">

@@ -76,6 +76,10 @@ export class Api {
   ): Promise<ApiResponse<Data>> {
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeoutMs);
+    // Rejects even if fetch ignores the abort, so that one stuck request cannot stop all syncing.
+    const timeout = new Promise<never>((_resolve, reject) =>
+      controller.signal.addEventListener('abort', reject),
+    );
     const client = createClient<paths>({
       baseUrl: this.options.serverUrl,
       fetch: this.options.fetch,
@@ -83,7 +87,7 @@ export class Api {
       headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
     });
     try {
-      return await call(client);
+      return await Promise.race([call(client), timeout]);
     } catch {
       throw new ServerUnreachableError();
     } finally {

@@ -32,6 +32,7 @@ export class SyncEngine {
   private subscriptions: Unsubscribe[] = [];
   private timer: ReturnType<typeof setTimeout> | undefined;
   private currentRun: Promise<void> | null = null;
+  private readonly waitingCallers: (() => void)[] = [];
   private isRequested = false;
   private isStarted = false;
   private failureCount = 0;
@@ -67,8 +68,10 @@ export class SyncEngine {
   /** Resolves when a sync that began after this call has ended. It never rejects: read the status. */
   syncNow(): Promise<void> {
     this.isRequested = true;
+    // Not currentRun itself: in a busy project, socket messages can extend that without end.
+    const completion = new Promise<void>(resolve => this.waitingCallers.push(resolve));
     this.currentRun ??= this.runRequestedSyncs();
-    return this.currentRun;
+    return completion;
   }
 
   /** Like syncNow, but leaves a failing server to the retry timer, so that taps use up no attempts. */
@@ -90,8 +93,11 @@ export class SyncEngine {
     this.isSyncing.setValue(true);
     do {
       this.isRequested = false;
+      const callers = this.waitingCallers.splice(0);
       await this.runSync();
+      callers.forEach(resolve => resolve());
     } while (this.isRequested && this.errorMessage.getValue() === null);
+    this.waitingCallers.splice(0).forEach(resolve => resolve());
     this.currentRun = null;
     this.isSyncing.setValue(false);
 

@@ -130,3 +130,25 @@ it('reports a run of server failures once', async () => {
 
   expect(device.services.crashReporter.reportError).toHaveBeenCalledTimes(1);
 });
+
+it('resolves syncNow while further syncs keep being requested', async () => {
+  await startEngine();
+  device.server.onRequest = () => device.engine.requestSync();
+
+  await device.engine.syncNow();
+
+  expect(device.engine.isSyncing.getValue()).toBe(true);
+});
+
+it('ends a sync whose request ignores the abort', async () => {
+  const hasArrived = new Promise(resolve =>
+    runOnceDuring('pull', () => new Promise(() => resolve(true))),
+  );
+
+  const sync = device.engine.syncNow();
+  await hasArrived;
+  await jest.advanceTimersByTimeAsync(10_000);
+  await sync;
+
+  expect(device.engine.isOffline.getValue()).toBe(true);
+});

@@ -27,12 +27,13 @@ class LiveConsumer(AsyncWebsocketConsumer):
     user: User | None = None
     close_task: asyncio.Task[None]
 
-    async def connect(self) -> None:
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         self.close_task = asyncio.create_task(self._close_after(AUTHENTICATION_TIMEOUT_SECONDS))
-        await self.accept()
-
-    async def disconnect(self, code: int) -> None:
-        self.close_task.cancel()
+        try:
+            await super().__call__(scope, receive, send)
+        finally:
+            # Not in disconnect(), which Channels skips when Redis fails.
+            self.close_task.cancel()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.user:

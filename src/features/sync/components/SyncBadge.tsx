@@ -10,12 +10,7 @@ import { useRootNavigation } from '@/shared/navigation/routes';
 import { useObservableValue } from '@/shared/react/useObservableValue';
 import { Badge, type BadgeProps } from '@/shared/ui';
 
-import {
-  useIsOffline,
-  useLastSyncedAt,
-  useSyncEngine,
-  useUnsentCounts,
-} from '../hooks/useSyncStatus';
+import { useIsOffline, useHasSynced, useSyncEngine, useUnsentCounts } from '../hooks/useSyncStatus';
 
 interface SyncStatus {
   pendingCount: number;
@@ -53,15 +48,15 @@ export function SyncBadge() {
   const counts = useUnsentCounts();
   const isOffline = useIsOffline();
   const errorMessage = useObservableValue(useSyncEngine().errorMessage);
-  const lastSyncedAt = useLastSyncedAt();
-  if (!counts || lastSyncedAt === undefined) {
+  const hasSynced = useHasSynced();
+  if (!counts || hasSynced === undefined) {
     return null;
   }
   const status = describeStatus({
     pendingCount: counts.pendingCount,
     hasError: counts.failedCount > 0 || errorMessage !== null,
     isOffline,
-    hasSynced: lastSyncedAt !== null,
+    hasSynced,
   });
 
   return (

@@ -33,3 +33,12 @@ export function useLastSyncedAt(): string | null | undefined {
     read: async reader => (await getSyncState(reader)).lastSyncedAt,
   }).data;
 }
+
+/** Undefined while loading. Unlike useLastSyncedAt, it does not re-render its caller on every sync. */
+export function useHasSynced(): boolean | undefined {
+  return useDatabaseQuery({
+    queryKey: ['sync', 'hasSynced'],
+    tables: [syncState],
+    read: async reader => (await getSyncState(reader)).lastSyncedAt !== null,
+  }).data;
+}

@@ -20,6 +20,8 @@ export default defineConfig({
   outputDir: '../build/e2e',
   fullyParallel: true,
   workers: Number(process.env.WORKERS ?? 2),
+  // A test that passes on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },

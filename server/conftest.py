@@ -1,4 +1,7 @@
+from unittest.mock import patch
+
 import pytest
+from celery import Celery
 
 from accounts.tests.factories import UserFactory
 from projects.models import Role
@@ -28,3 +31,10 @@ def manager(project):
 @pytest.fixture
 def non_member(db):
     return UserFactory(can_create_projects=True)
+
+
+@pytest.fixture
+def send_task():
+    """Replace the broker with a mock that records the dispatched jobs."""
+    with patch.object(Celery, "send_task") as mock:
+        yield mock

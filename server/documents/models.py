@@ -5,6 +5,7 @@ from django.db import models
 from django.utils import timezone
 
 from accounts.models import User
+from jobs.models import Job
 from projects.models import Project, ProjectRecord
 
 MAX_FILE_MEGABYTES = 100
@@ -26,7 +27,9 @@ class IndexFailure(models.TextChoices):
     INTERRUPTED = "interrupted", "Indexing stopped before it finished. Try again."
 
 
-class Document(ProjectRecord):
+class Document(ProjectRecord, Job):
+    task_name = "documents.index"
+
     title = models.CharField(max_length=MAX_TITLE_LENGTH)
     file = models.FileField(max_length=200)
     byte_count = models.PositiveIntegerField()

@@ -5,13 +5,17 @@ from django.db.models.functions import Lower
 from django.shortcuts import get_object_or_404
 
 from accounts.models import User
-from documents.models import Document
+from documents.models import Document, IndexState
 from projects.models import Project
 from projects.selectors import list_member_projects
 
 
 def list_documents(*, project: Project) -> QuerySet[Document]:
     return Document.objects.filter(project=project).order_by(Lower("title"), "created_at")
+
+
+def list_pending_documents() -> QuerySet[Document]:
+    return Document.objects.filter(index_state=IndexState.PENDING).order_by("created_at")
 
 
 def get_member_document(*, user: User, document_id: UUID) -> Document:

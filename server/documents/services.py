@@ -5,13 +5,12 @@ from uuid import UUID
 from django.core.exceptions import ValidationError
 from django.core.files import File
 from django.db import transaction
-from kombu.exceptions import OperationalError
 
 from accounts.models import User
 from common.rate_limits import consume_rate_limit
-from documents.indexing.store import delete_index, record_index_failure
-from documents.models import MAX_FILE_MEGABYTES, MAX_TITLE_LENGTH, Document, IndexFailure, IndexState
-from documents.tasks import index_document_task
+from documents.indexing.store import delete_index
+from documents.models import MAX_FILE_MEGABYTES, MAX_TITLE_LENGTH, Document, IndexState
+from jobs.dispatch import dispatch_job
 from projects.changes import MemberChange, open_member_change, set_newer_fields
 from projects.permissions import Action
 
@@ -38,7 +37,7 @@ def upload_document(*, project_id: UUID, user: User, title: str, file: File[byte
     except Exception:
         document.file.delete(save=False)
         raise
-    transaction.on_commit(partial(_queue_indexing, document))
+    transaction.on_commit(partial(dispatch_job, document))
     return document
 
 
@@ -55,8 +54,9 @@ def restart_indexing(change: MemberChange, *, document_id: UUID) -> None:
     consume_rate_limit("document_indexing", key=change.user.id)
     document.index_state = IndexState.PENDING
     document.index_failure = None
+    document.reset_attempts()
     change.save(document)
-    transaction.on_commit(partial(_queue_indexing, document))
+    transaction.on_commit(partial(dispatch_job, document))
 
 
 def delete_document(change: MemberChange, *, document_id: UUID) -> None:
@@ -83,10 +83,3 @@ def _validate_pdf_file(file: File[bytes]) -> None:
     if b"%PDF-" not in file.read(SIGNATURE_SEARCH_BYTES):
         raise ValidationError("This file isn't a PDF. Choose a PDF file.")
     file.seek(0)
-
-
-def _queue_indexing(document: Document) -> None:
-    try:
-        index_document_task.delay(str(document.id))
-    except OperationalError:
-        record_index_failure(document, IndexFailure.INTERRUPTED)

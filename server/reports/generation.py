@@ -1,16 +1,13 @@
 import logging
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import datetime
 from uuid import UUID
 
 from celery.exceptions import SoftTimeLimitExceeded
 from django.core.files.base import ContentFile
-from django.db import connection
-from django.db.models import F
 from django.utils import timezone
 
 from common.database import open_consistent_read
+from jobs.claims import claim_job
 from projects.changes import open_system_change
 from reports.content.labels import list_labels
 from reports.content.report import build_document
@@ -21,7 +18,6 @@ from reports.pdf.rendering import render_document
 
 logger = logging.getLogger(__name__)
 
-MAX_ATTEMPT_COUNT = 3
 INTERRUPTED_REASON = "The server was interrupted while making this report."
 TIMEOUT_REASON = "This report took too long. Try one controller at a time."
 ERROR_REASON = "The server could not make this report."
@@ -29,12 +25,10 @@ ERROR_REASON = "The server could not make this report."
 
 def generate_report(*, report_id: UUID) -> None:
     """Take a queued report to ready or failed. Do nothing if it is finished or another worker has it."""
-    with lock_report(report_id) as is_locked:
-        queued_reports = Report.objects.filter(id=report_id, state=ReportState.QUEUED)
-        if not is_locked or not queued_reports.update(attempt_count=F("attempt_count") + 1):
+    with claim_job(Report.objects.filter(state=ReportState.QUEUED), report_id) as report:
+        if report is None:
             return
-        report = queued_reports.get()
-        if report.attempt_count > MAX_ATTEMPT_COUNT:
+        if report.has_exceeded_attempts:
             _save_failure(report, INTERRUPTED_REASON)
             return
         try:
@@ -45,20 +39,6 @@ def generate_report(*, report_id: UUID) -> None:
         except Exception:
             logger.exception("Report %s of kind %s failed", report.id, report.kind)
             _save_failure(report, ERROR_REASON)
-
-
-@contextmanager
-def lock_report(report_id: UUID) -> Iterator[bool]:
-    """Try to take a session-level advisory lock, which PostgreSQL releases if the worker is killed."""
-    lock_key = int.from_bytes(report_id.bytes[:8], signed=True)
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_try_advisory_lock(%s)", [lock_key])
-        (is_locked,) = cursor.fetchone()
-        try:
-            yield is_locked
-        finally:
-            if is_locked:
-                cursor.execute("SELECT pg_advisory_unlock(%s)", [lock_key])
 
 
 def _render_report(report: Report, *, generated_at: datetime) -> RenderedPdf:

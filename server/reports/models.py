@@ -7,6 +7,7 @@ from django.utils.text import slugify
 
 from accounts.models import User
 from checkout.models import Controller
+from jobs.models import Job
 from projects.models import Project, ProjectRecord
 
 
@@ -23,8 +24,10 @@ class ReportState(models.TextChoices):
     FAILED = "failed"
 
 
-class Report(ProjectRecord):
+class Report(ProjectRecord, Job):
     """A request for a PDF and its result. A ready report never changes."""
+
+    task_name = "reports.generate"
 
     kind = models.CharField(max_length=10, choices=ReportKind)
     # Null for a report on the whole project.
@@ -42,9 +45,6 @@ class Report(ProjectRecord):
     generated_at = models.DateTimeField(null=True)
     # The project version of the approval or verdict that caused an automatic report.
     event_version = models.BigIntegerField(null=True)
-    # Job bookkeeping. Devices do not pull these columns, so writing them takes no version.
-    dispatched_at = models.DateTimeField(null=True)
-    attempt_count = models.PositiveSmallIntegerField(default=0)
 
     class Meta(ProjectRecord.Meta):
         indexes = [

@@ -8,9 +8,9 @@ from django.db import transaction
 
 from checkout.models import Controller
 from common.rate_limits import consume_rate_limit
+from jobs.dispatch import dispatch_job
 from projects.changes import MemberChange
 from projects.permissions import Action
-from reports.dispatch import dispatch_report
 from reports.models import Report, ReportKind, ReportState
 
 MAX_QUEUED_REPORTS_PER_MEMBER = 20
@@ -50,15 +50,14 @@ def retry_report(change: MemberChange, *, report_id: UUID) -> Report:
         return report
     report.state = ReportState.QUEUED
     report.failure_reason = None
-    report.dispatched_at = None
-    report.attempt_count = 0
+    report.reset_attempts()
     return _queue_report(change, report)
 
 
 def _queue_report(change: MemberChange, report: Report) -> Report:
     consume_rate_limit("report", key=change.user.id)
     change.save(report)
-    transaction.on_commit(partial(dispatch_report, report.id))
+    transaction.on_commit(partial(dispatch_job, report))
     return report
 
 

@@ -3,14 +3,15 @@ from uuid import UUID
 from celery import shared_task
 
 from reports.automatic import queue_automatic_reports
-from reports.dispatch import GENERATE_REPORT_TASK_NAME, dispatch_queued_reports
+from reports.dispatch import dispatch_queued_reports
 from reports.generation import generate_report
+from reports.models import Report
 
 GENERATION_TIMEOUT_SECONDS = 15 * 60
 
 
 @shared_task(
-    name=GENERATE_REPORT_TASK_NAME,
+    name=Report.task_name,
     soft_time_limit=GENERATION_TIMEOUT_SECONDS,
     time_limit=GENERATION_TIMEOUT_SECONDS + 60,
 )

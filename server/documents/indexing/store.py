@@ -12,29 +12,30 @@ from documents.indexing.passages import build_passages, get_cover_lines
 from documents.indexing.running_text import remove_running_text
 from documents.indexing.terms import extract_index_terms
 from documents.models import Document, DocumentPage, DocumentTerm, IndexFailure, IndexState, Passage
+from documents.selectors import list_pending_documents
+from jobs.claims import claim_job
 from projects.changes import open_system_change
 
 BATCH_SIZE = 2000
 
 
 def index_document(*, document_id: UUID) -> None:
-    """Index a pending document, or record why it cannot be indexed."""
-    document = Document.objects.filter(id=document_id, index_state=IndexState.PENDING).first()
-    if document is None:
-        return
-    try:
-        page_count = _write_index(document)
-    except UnindexablePdfError as error:
-        record_index_failure(document, error.failure, page_count=error.page_count)
-    except Exception:
-        record_index_failure(document, IndexFailure.INTERRUPTED)
-        raise
-    else:
-        _record_index_state(document, IndexState.INDEXED, failure=None, page_count=page_count)
-
-
-def record_index_failure(document: Document, failure: IndexFailure, *, page_count: int = 0) -> None:
-    _record_index_state(document, IndexState.FAILED, failure=failure, page_count=page_count)
+    """Index a pending document, or record why it cannot be indexed. Do nothing if another worker has it."""
+    with claim_job(list_pending_documents(), document_id) as document:
+        if document is None:
+            return
+        if document.has_exceeded_attempts:
+            _save_result(document, failure=IndexFailure.INTERRUPTED)
+            return
+        try:
+            page_count = _write_index(document)
+        except UnindexablePdfError as error:
+            _save_result(document, failure=error.failure, page_count=error.page_count)
+        except Exception:
+            _save_result(document, failure=IndexFailure.INTERRUPTED)
+            raise
+        else:
+            _save_result(document, failure=None, page_count=page_count)
 
 
 def delete_index(document: Document) -> None:
@@ -83,16 +84,14 @@ def _write_passages(document: Document, pages: list[list[Row]], *, cover_text: l
     )
 
 
-def _record_index_state(
-    document: Document, state: IndexState, *, failure: IndexFailure | None, page_count: int
-) -> None:
+def _save_result(document: Document, *, failure: IndexFailure | None, page_count: int = 0) -> None:
     with open_system_change(project_id=document.project_id) as change:
         # The document may have been renamed or deleted while it was indexed.
         current_document = Document.objects.filter(id=document.id).first()
         if current_document is None:
             delete_index(document)
             return
-        current_document.index_state = state
+        current_document.index_state = IndexState.FAILED if failure else IndexState.INDEXED
         current_document.index_failure = failure
         current_document.page_count = page_count
         change.save(current_document)

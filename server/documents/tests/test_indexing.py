@@ -1,9 +1,16 @@
 from unittest.mock import patch
 
 import pytest
+from django.utils import timezone
 
 from documents.indexing.store import index_document
+from documents.models import Document
+from documents.services import restart_indexing
+from documents.tasks import schedule_indexing_task
 from documents.tests.factories import build_pdf, create_document, create_indexed_document
+from jobs.dispatch import REDISPATCH_INTERVAL
+from jobs.models import MAX_ATTEMPT_COUNT
+from projects.changes import open_member_change
 
 
 def test_indexing_records_page_count(project, lead):
@@ -36,3 +43,40 @@ def test_unexpected_error_does_not_leave_document_pending(project, lead):
 
     document.refresh_from_db()
     assert document.index_failure == "interrupted"
+
+
+def test_document_of_a_killed_worker_is_dispatched_again(project, lead, send_task):
+    document = create_document(project, lead)
+    Document.objects.update(dispatched_at=timezone.now() - REDISPATCH_INTERVAL, attempt_count=1)
+
+    schedule_indexing_task()
+
+    assert send_task.call_args.kwargs["args"] == [str(document.id)]
+
+
+def test_indexed_document_is_not_dispatched(project, lead, send_task):
+    create_indexed_document(project, lead)
+
+    schedule_indexing_task()
+
+    send_task.assert_not_called()
+
+
+def test_repeatedly_interrupted_document_fails(project, lead):
+    document = create_document(project, lead)
+    Document.objects.update(attempt_count=MAX_ATTEMPT_COUNT)
+
+    index_document(document_id=document.id)
+
+    assert Document.objects.get().index_failure == "interrupted"
+
+
+def test_restart_gives_an_interrupted_document_new_attempts(project, lead):
+    document = create_document(project, lead)
+    Document.objects.update(index_state="failed", attempt_count=MAX_ATTEMPT_COUNT + 1)
+
+    with open_member_change(project_id=project.id, user=lead) as change:
+        restart_indexing(change, document_id=document.id)
+    index_document(document_id=document.id)
+
+    assert Document.objects.get().index_state == "indexed"

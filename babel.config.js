@@ -1,4 +1,5 @@
 const isTest = process.env.NODE_ENV === 'test';
+// This plugin's current line is 0.4. Its 6.x releases are older, and ignore `include`.
 const inlineBuildSettings = [
   'transform-inline-environment-variables',
   { include: ['RINGOUT_SERVER_URL', 'RINGOUT_SENTRY_DSN'] },

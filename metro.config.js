@@ -17,7 +17,7 @@ async function getTransformOptions(entryPoints, options, getDependenciesOf) {
 
 const config = mergeConfig(defaultConfig, {
   // Build settings are inlined by Babel, so they are part of the cache key.
-  cacheVersion: `${serverUrl} ${process.env.RINGOUT_SENTRY_DSN}`,
+  cacheVersion: JSON.stringify([serverUrl, process.env.RINGOUT_SENTRY_DSN]),
   resolver: { blockList: [new RegExp(`^${__dirname}/(server|build)/`)] },
   transformer: { getTransformOptions },
 });

@@ -3,6 +3,7 @@ import { mkdir, readFile, stat } from 'node:fs/promises';
 import { SourceMap, type SourceMapPayload } from 'node:module';
 import path from 'node:path';
 
+import { checkBuildSettings } from './checkBuildSettings';
 import { findMissingGlobals } from './findMissingGlobals';
 import { runCommand, runScript } from './processes';
 
@@ -64,6 +65,7 @@ async function bundlePlatform(platform: string): Promise<void> {
 }
 
 runScript(async () => {
+  await checkBuildSettings();
   await bundlePlatform('android');
   await bundlePlatform('ios');
   return 0;

@@ -2,7 +2,7 @@
 export type PriorityArray = readonly (number | null)[];
 
 export const PRIORITY_COUNT = 16;
-export const DEFAULT_PRIORITY = 8;
+const DEFAULT_PRIORITY = 8;
 /** Priorities 1 to 6 override life-safety logic and minimum on/off timers. */
 export const ALLOWED_PRIORITIES = [7, 8, 9, 10, 11, 12, 13, 14, 15, 16];
 

@@ -32,8 +32,8 @@ export interface FakeDeviceOptions {
   objects: FakeObjectOptions[];
   maxApduLength?: number;
   canSegment?: boolean;
-  /** `failWhole` answers with one Error if any property fails. The default is `supported`. */
-  readMultiple?: 'supported' | 'failWhole' | 'rejected';
+  /** `failWhole` sends one Error if any property fails, and `denied` always. The default is `supported`. */
+  readMultiple?: 'supported' | 'failWhole' | 'denied' | 'rejected';
 }
 
 export interface ReceivedWrite {
@@ -53,6 +53,7 @@ const UNKNOWN_PROPERTY = {
 };
 const ACCESS_DENIED = { errorClass: ERROR_CLASS.property, errorCode: ERROR_CODE.writeAccessDenied };
 const INVALID_DATA_TYPE = { errorClass: ERROR_CLASS.property, errorCode: 9 };
+const SERVICE_DENIED = { errorClass: ERROR_CLASS.services, errorCode: 29 };
 const ACK_HEADER_LENGTH = 3;
 const SEGMENT_HEADER_LENGTH = 5;
 const WINDOW_SIZE = 4;
@@ -61,6 +62,8 @@ const WINDOW_SIZE = 4;
 export class FakeDevice {
   isOnline = true;
   isWriteProtected = false;
+  /** Returns the error that replaces a property's value, if any. */
+  getReadError: (reference: PropertyReference) => codec.DeviceError | null = () => null;
   readonly objects: FakeObject[];
   readonly writes: ReceivedWrite[] = [];
   /** The segments of the last segmented reply. */
@@ -115,6 +118,9 @@ export class FakeDevice {
         ? this.createAck(request, codec.encodeReadPropertyAck(reference, result))
         : [createError(request, result)];
     }
+    if (service === CONFIRMED_SERVICE.readPropertyMultiple && readMultiple === 'denied') {
+      return [createError(request, SERVICE_DENIED)];
+    }
     if (service === CONFIRMED_SERVICE.readPropertyMultiple && readMultiple !== 'rejected') {
       const references = codec.decodeReadPropertyMultiple(payload);
       const readProperty = (reference: PropertyReference) => this.readProperty(reference);
@@ -153,7 +159,15 @@ export class FakeDevice {
     return this.objects.find(({ options }) => isSameObject(toObjectId(options), objectId));
   }
 
-  private readProperty({ object, property, arrayIndex }: PropertyReference): codec.DeviceResult {
+  private readProperty(reference: PropertyReference): codec.DeviceResult {
+    return this.getReadError(reference) ?? this.readStoredProperty(reference);
+  }
+
+  private readStoredProperty({
+    object,
+    property,
+    arrayIndex,
+  }: PropertyReference): codec.DeviceResult {
     const isDeviceObject =
       object.type === DEVICE_OBJECT_TYPE &&
       [this.options.instance, WILDCARD_INSTANCE].includes(object.instance);

@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { UserFacingError } from '@/shared/domain/UserFacingError';
 
+import { formatAddress } from '../domain/addresses';
 import type { BacnetClient } from '../domain/BacnetClient';
 import { BacnetError } from '../domain/codec/BacnetError';
 import {
@@ -44,6 +45,9 @@ export function requireCommandable(
   }
   if (held && held.status !== 'held') {
     throw new UserFacingError('The last command on this point hasn’t been released yet.');
+  }
+  if (held && formatAddress(held.target.device.address) !== formatAddress(target.device.address)) {
+    throw new UserFacingError('Release this point before commanding it at another address.');
   }
 }
 
@@ -101,11 +105,13 @@ export async function writeCommand(
   );
   const readBack = await client.readCommandState(target.device, target);
   const heldValue = getHeldValue(slot, readBack) ?? NaN;
+  // A gateway can acknowledge a write before it applies it.
+  const isUnapplied = slot.priority !== null && Number.isNaN(heldValue);
   await store.setCommand(key, {
     ...pending,
     status: 'held',
     readBack,
     ownValues: [...pending.ownValues, heldValue].filter(Number.isFinite),
-    mayHaveDelayedWrite: attemptCount > 1 || (held?.mayHaveDelayedWrite ?? false),
+    mayHaveDelayedWrite: attemptCount > 1 || isUnapplied || (held?.mayHaveDelayedWrite ?? false),
   });
 }

@@ -53,12 +53,18 @@ export function decideRelease(command: ActiveCommand, context: ReleaseContext): 
     return { kind: 'released' };
   }
   if (!isOwnValue(command, heldValue)) {
-    // With no read-back, this may be our value as the controller rounded or limited it.
-    return command.readBack ? { kind: 'overwritten', heldValue } : askUser('unknownValue');
+    // Unless a read-back showed our value, this may be it, as the controller rounded or limited it.
+    return isReadBack(command) && !Number.isNaN(heldValue)
+      ? { kind: 'overwritten', heldValue }
+      : askUser('unknownValue');
   }
   return context.now - command.releaseDueAt > LATE_AFTER_MS
     ? askUser('late')
     : { kind: 'write', heldValue };
+}
+
+function isReadBack({ slot, readBack }: ActiveCommand): boolean {
+  return readBack !== null && Number.isFinite(getHeldValue(slot, readBack));
 }
 
 /** An approval also covers the empty slot that the approved release leaves. */

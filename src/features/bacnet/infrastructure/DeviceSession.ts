@@ -26,6 +26,14 @@ function requireValues(result: PropertyResult): Value[] {
   return result;
 }
 
+/** Returns undefined for a property that the device lacks, and throws if it is only busy. */
+function getOptionalValue(result: PropertyResult | undefined): Value | undefined {
+  if (result instanceof BacnetError && result.isTemporaryRefusal) {
+    throw result;
+  }
+  return getFirstValue(result);
+}
+
 function hasErrorCode(result: PropertyResult, errorCode: number): boolean {
   return (
     result instanceof BacnetError &&
@@ -70,7 +78,7 @@ export class DeviceSession {
     }
     const groups = Array.from({ length }, (_, index) => ({
       references: [{ ...reference, arrayIndex: index + 1 }],
-      createItem: ([element]: PropertyResult[]) => getFirstValue(element),
+      createItem: ([element]: PropertyResult[]) => getOptionalValue(element),
     }));
     return listPointObjects(await this.reader.readGroups(groups, { signal }));
   }
@@ -84,7 +92,7 @@ export class DeviceSession {
     ];
     // Single reads, since every device supports them and a release must not wait for a fallback.
     const results = await readEachProperty(this.queue, references, { isUrgent: true });
-    const [deviceName, vendorId, serialNumber, objectName] = results.map(getFirstValue);
+    const [deviceName, vendorId, serialNumber, objectName] = results.map(getOptionalValue);
     return {
       deviceName: getText(deviceName),
       vendorId: getNumber(vendorId),
@@ -97,19 +105,19 @@ export class DeviceSession {
     const readProperty = (property: number) =>
       readSingleProperty(this.queue, { object: toObjectId(object), property }, { isUrgent: true });
 
-    const presentValue =
-      getNumber(requireValues(await readProperty(PROPERTY.presentValue))[0]) ?? NaN;
+    const valueResult = await readProperty(PROPERTY.presentValue);
     const arrayResult = await readProperty(PROPERTY.priorityArray);
     // Only a value object may lack a priority array. Any other failure leaves the slots unknown.
     const isValueObject = OBJECT_TYPES[object.objectType].direction === 'value';
     if (isValueObject && hasErrorCode(arrayResult, ERROR_CODE.unknownProperty)) {
-      return { presentValue, priorityArray: null };
+      return { presentValue: getNumber(requireValues(valueResult)[0]) ?? NaN, priorityArray: null };
     }
     const priorityArray = toPriorityArray(requireValues(arrayResult));
     if (!priorityArray) {
       throw new BacnetError({ kind: 'invalidReply' });
     }
-    return { presentValue, priorityArray };
+    // A slot can be released without the present value.
+    return { presentValue: getNumber(getFirstValue(valueResult)) ?? NaN, priorityArray };
   }
 
   async writePresentValue(

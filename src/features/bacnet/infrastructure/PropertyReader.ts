@@ -3,6 +3,7 @@ import { BacnetError, isBacnetError } from '../domain/codec/BacnetError';
 import {
   CONFIRMED_SERVICE,
   DEVICE_OBJECT_TYPE,
+  ERROR_CLASS,
   MAX_APDU_LENGTH,
   PROPERTY,
   REJECT_REASON,
@@ -144,9 +145,10 @@ export class PropertyReader {
   }
 
   private adaptToFailure({ failure }: BacnetError, groupCount: number): void {
-    const isUnrecognized =
-      failure.kind === 'reject' && failure.reason === REJECT_REASON.unrecognizedService;
-    if (isUnrecognized || (failure.kind === 'timeout' && groupCount === 1)) {
+    const isServiceRefused =
+      (failure.kind === 'reject' && failure.reason === REJECT_REASON.unrecognizedService) ||
+      (failure.kind === 'error' && failure.errorClass === ERROR_CLASS.services);
+    if (isServiceRefused || (failure.kind === 'timeout' && groupCount === 1)) {
       this.supportsMultiple = false;
     } else if (failure.kind === 'timeout') {
       this.replyBudget *= BUDGET_FACTOR_AFTER_TIMEOUT;

@@ -1,3 +1,4 @@
+import { groupBy } from '@/shared/domain/collections';
 import { OBJECT_TYPES, type ObjectIdentifier } from '@/shared/domain/objectTypes';
 import type { Endpoint, Udp } from '@/shared/platform/udp';
 
@@ -58,11 +59,16 @@ export class UdpBacnetClient implements BacnetClient {
     this.registration = new ForeignDeviceRegistration(this.transport);
   }
 
-  discover(scope: SearchScope, options: DiscoveryOptions = {}) {
+  async discover(scope: SearchScope, options: DiscoveryOptions = {}) {
     const search = this.startSearch(scope, null, options);
-    return search
+    const devices = await search
       .findAll(options.expectedInstances ?? [])
       .finally(() => this.searches.delete(search));
+    // A device that has moved or been renumbered would otherwise still count as a clash.
+    for (const [instance, instanceDevices] of groupBy(devices, device => device.instance)) {
+      this.knownDevices.set(instance, instanceDevices);
+    }
+    return devices;
   }
 
   async findDevice(instance: number, scope: SearchScope, signal?: AbortSignal) {

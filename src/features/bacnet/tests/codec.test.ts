@@ -62,12 +62,13 @@ const apdu: fc.Arbitrary<Apdu> = fc.oneof(
   }),
   fc.record({ type: fc.constantFrom('reject', 'abort'), invokeId: byte, reason: byte }),
 );
-const route = fc.option(
-  fc.record({ network: fc.nat(65535), mac: fc.array(byte, { maxLength: 6 }) }),
-);
 const npdu = fc.record({
-  destination: route,
-  source: route,
+  destination: fc.option(
+    fc.record({ network: fc.nat(65535), mac: fc.array(byte, { maxLength: 6 }) }),
+  ),
+  source: fc.option(
+    fc.record({ network: fc.nat(65534), mac: fc.array(byte, { minLength: 1, maxLength: 6 }) }),
+  ),
   isExpectingReply: fc.boolean(),
   apdu: payload,
 });
@@ -157,6 +158,18 @@ describe('invalid input', () => {
     );
   });
 
+  it.each([
+    { network: 65535, mac: [1] },
+    { network: 5, mac: [] },
+  ])('rejects the broadcast source address %j', source => {
+    const datagram = encodeFrame({
+      type: 'broadcast',
+      npdu: { destination: null, source, isExpectingReply: false, apdu: Uint8Array.of(0x10, 0) },
+    });
+
+    expect(() => decodeFrame(datagram)).toThrow(DecodeError);
+  });
+
   it('rejects unbounded nesting', () => {
     expect(() => decodeTags(new Uint8Array(60_000).fill(0x0e))).toThrow(DecodeError);
   });
@@ -170,6 +183,16 @@ describe('values', () => {
     ['UCS-4', [0x75, 9, 3, 0, 0, 0, 0xb0, 0, 0, 0, 0x46]],
   ])('decodes %s by the character-set byte', (_, bytes) => {
     expect(decodeValues(bytes)).toEqual([{ type: 'characterString', value: '°F' }]);
+  });
+
+  it.each([
+    ['Latin-1 that is labelled as UTF-8', [0x74, 0, 0xe9, 0x74, 0xe9], 'été'],
+    ['UTF-8 that ends inside a character', [0x74, 0, 0xc2, 0xb0, 0xe2], '°\uFFFD'],
+    ['a surrogate pair in UCS-2', [0x75, 5, 4, 0xd8, 0x3d, 0xde, 0], '😀'],
+    ['a lone surrogate in UCS-2', [0x73, 4, 0xd8, 0], '\uFFFD'],
+    ['a surrogate in UCS-4', [0x75, 5, 3, 0, 0, 0xd8, 0], '\uFFFD'],
+  ])('decodes %s', (_, bytes, expected) => {
+    expect(decodeValues(bytes)).toEqual([{ type: 'characterString', value: expected }]);
   });
 
   it('decodes a negative signed integer', () => {

@@ -1,8 +1,11 @@
 import { createStandardDevice } from '../../../../dev/bacnet/fake/standardDevice';
+import { PROPERTY } from '../domain/codec/constants';
 import { getWinningPriority } from '../domain/priorities';
 import {
   BROADCAST_SCOPE,
   createCommandSite,
+  createHeldSite,
+  DEVICE_BUSY,
   FAN,
   FAN_SPEED,
   isWrite,
@@ -141,6 +144,26 @@ it('names the original value of an object that is not commandable', async () => 
     priority: null,
     originalValue: 70,
   });
+});
+
+it('writes nothing while the controller is too busy to identify itself', async () => {
+  const { app, fakeDevice } = createCommandSite();
+  fakeDevice.getReadError = ({ property }) =>
+    property === PROPERTY.objectName ? DEVICE_BUSY : null;
+
+  await expect(app.command(VALVE, 100)).rejects.toThrow('device busy');
+
+  expect(fakeDevice.writes).toEqual([]);
+});
+
+it('refuses to move a held command to another device, which would forget the first', async () => {
+  const { app, fakeNetwork, device } = await createHeldSite();
+  const address = { ...device.address, host: '192.0.2.77' };
+  fakeNetwork.addDevice(createStandardDevice({ instance: 1002, address }));
+
+  await expect(
+    app.command(VALVE, 50, { device: { ...device, instance: 1002, address } }),
+  ).rejects.toThrow('Release this point');
 });
 
 it('holds nothing after the controller refuses the write', async () => {

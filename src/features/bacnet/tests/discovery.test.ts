@@ -190,3 +190,15 @@ describe('addresses', () => {
     ]);
   });
 });
+
+it('forgets a clash that a later discovery no longer finds', async () => {
+  const { client, network } = createSite();
+  const address = { host: '192.0.2.77', port: PORT, route: null };
+  const duplicate = network.addDevice(createStandardDevice({ address }));
+  await runUntilSettled(client.discover(BROADCAST_SCOPE));
+  duplicate.options.instance = 1002;
+
+  await runUntilSettled(client.discover(BROADCAST_SCOPE));
+
+  expect(client.listKnownDevices(1001)).toHaveLength(1);
+});

@@ -20,6 +20,7 @@ export const BROADCAST_SCOPE = {
   bbmd: null,
   endpoints: [],
 };
+export const DEVICE_BUSY = { errorClass: 0, errorCode: 3 };
 export const ZONE_TEMP: ObjectIdentifier = { objectType: 'AI', objectInstance: 1 };
 export const VALVE: ObjectIdentifier = { objectType: 'AO', objectInstance: 1 };
 export const SETPOINT: ObjectIdentifier = { objectType: 'AV', objectInstance: 1 };

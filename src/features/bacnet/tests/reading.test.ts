@@ -7,6 +7,7 @@ import { encodeFrame } from '../domain/codec/frames';
 import { formatValue } from '../domain/readings';
 import {
   createSite,
+  DEVICE_BUSY,
   FAN,
   FAN_SPEED,
   listSentApdus,
@@ -85,6 +86,13 @@ describe('object list', () => {
     );
   });
 
+  it('fails rather than leave out an object while the device is busy', async () => {
+    const site = createSite({ objects: MANY_OBJECTS, canSegment: false });
+    site.fakeDevice.getReadError = ({ arrayIndex }) => (arrayIndex === 7 ? DEVICE_BUSY : null);
+
+    await expect(readNames(site)).rejects.toThrow('device busy');
+  });
+
   it('splits requests that the device drops as oversized', async () => {
     const site = createSite({ objects: MANY_OBJECTS });
     site.network.requestRule = apdu => (encodeApdu(apdu).length > 150 ? [] : [0]);
@@ -94,19 +102,22 @@ describe('object list', () => {
 });
 
 describe('present values', () => {
-  it('falls back to ReadProperty and remembers it', async () => {
-    const { client, device, network } = createSite({ readMultiple: 'rejected' });
+  it.each(['rejected', 'denied'] as const)(
+    'keeps to ReadProperty once a batch is %s',
+    async readMultiple => {
+      const { client, device, network } = createSite({ readMultiple });
 
-    await client.readPresent(device, [ZONE_TEMP, VALVE]);
-    const readings = await client.readPresent(device, [ZONE_TEMP, VALVE]);
+      await client.readPresent(device, [ZONE_TEMP, VALVE]);
+      const readings = await client.readPresent(device, [ZONE_TEMP, VALVE]);
 
-    expect(readings.map(({ reading }) => reading.value)).toEqual([72.5, 20]);
-    expect(
-      listSentServices(network).filter(
-        service => service === CONFIRMED_SERVICE.readPropertyMultiple,
-      ),
-    ).toHaveLength(1);
-  });
+      expect(readings.map(({ reading }) => reading.value)).toEqual([72.5, 20]);
+      expect(
+        listSentServices(network).filter(
+          service => service === CONFIRMED_SERVICE.readPropertyMultiple,
+        ),
+      ).toHaveLength(1);
+    },
+  );
 
   it.each(['supported', 'failWhole'] as const)(
     'reports an error per point when RPM is %s',

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
 import { FAKE_BROADCAST_HOST } from '../../../../dev/bacnet/fake/FakeNetwork';
-import { CONFIRMED_SERVICE } from '../domain/codec/constants';
+import { CONFIRMED_SERVICE, PROPERTY } from '../domain/codec/constants';
 import {
   createCommandSite,
   createHeldSite,
+  DEVICE_BUSY,
   FAN,
   isWrite,
   listSentServices,
@@ -72,6 +73,58 @@ describe('release', () => {
 
     expect(valve.getSlot(8)).toBe(45);
     expect(app.store.getSnapshot()).toMatchObject({ commands: [], notices: [{ heldValue: 45 }] });
+  });
+
+  it('asks about a slot that it cannot read', async () => {
+    const { app, valve } = await createHeldSite();
+    valve.setSlot(8, NaN);
+
+    await app.manager.releaseAll();
+
+    expect(app.getCommand(VALVE)).toMatchObject({ problem: { reason: 'unknownValue' } });
+  });
+
+  it('asks about an unknown value that appeared after the read-back', async () => {
+    const { app, valve } = createCommandSite();
+    jest.spyOn(valve, 'setSlot').mockImplementationOnce(() => undefined);
+    await app.command(VALVE, 100);
+    valve.setSlot(8, 80);
+
+    await runUntilSettled(app.manager.releaseAll());
+
+    expect(app.getCommand(VALVE)).toMatchObject({ problem: { reason: 'unknownValue' } });
+  });
+
+  it('clears a write that the controller applies after the release started', async () => {
+    const { app, valve } = createCommandSite();
+    jest.spyOn(valve, 'setSlot').mockImplementationOnce(() => undefined);
+    await app.command(VALVE, 100);
+    setTimeout(() => valve.setSlot(8, 100), 1000);
+
+    void app.manager.releaseAll();
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(valve.getSlot(8)).toBeNull();
+  });
+
+  it('clears the slot of a point whose present value is unreadable', async () => {
+    const { app, fakeDevice, valve } = await createHeldSite();
+    fakeDevice.getReadError = ({ property }) =>
+      property === PROPERTY.presentValue ? DEVICE_BUSY : null;
+
+    await runUntilSettled(app.manager.releaseAll());
+
+    expect(valve.getSlot(8)).toBeNull();
+  });
+
+  it('does not take a busy controller for another device', async () => {
+    const { app, fakeDevice } = await createHeldSite();
+    fakeDevice.getReadError = ({ property }) =>
+      property === PROPERTY.objectName ? DEVICE_BUSY : null;
+
+    await runUntilSettled(app.manager.releaseAll());
+
+    expect(app.getCommand(VALVE)).toMatchObject({ problem: { kind: 'failed' } });
   });
 
   it('is not confirmed by an acknowledgement alone', async () => {

@@ -35,11 +35,24 @@ const COMMUNICATION_FAILURE_NAMES = {
   bindFailed: 'port unavailable',
   bbmdFailed: 'BBMD registration failed',
 };
+/** Configuration in progress, device busy, timeout and busy. */
+const TEMPORARY_ERROR_CODES = [2, 3, 30, 82];
+/** Preempted, reply time exceeded, out of resources and transaction timeout. */
+const TEMPORARY_ABORT_REASONS = [3, 8, 9, 10];
 
 /** `message` is the BACnet error class and its cause, such as "Object: unknown object". */
 export class BacnetError extends Error {
   constructor(readonly failure: BacnetFailure) {
     super(describeFailure(failure));
+  }
+
+  /** The device refused for now, which says nothing about the property. */
+  get isTemporaryRefusal(): boolean {
+    const { failure } = this;
+    return (
+      (failure.kind === 'error' && TEMPORARY_ERROR_CODES.includes(failure.errorCode)) ||
+      (failure.kind === 'abort' && TEMPORARY_ABORT_REASONS.includes(failure.reason))
+    );
   }
 }
 

@@ -33,7 +33,7 @@ export const PROPERTY = {
   serialNumber: 372,
 } as const;
 
-export const ERROR_CLASS = { object: 1, property: 2 } as const;
+export const ERROR_CLASS = { object: 1, property: 2, services: 5 } as const;
 export const ERROR_CODE = {
   unknownObject: 31,
   unknownProperty: 32,

@@ -111,6 +111,10 @@ function readNpdu(reader: ByteReader): Npdu {
   }
   const destination = control & CONTROL.destination ? readRoute(reader) : null;
   const source = control & CONTROL.source ? readRoute(reader) : null;
+  // A request to such a source, including a write, would reach every device on its network.
+  if (source?.network === GLOBAL_BROADCAST.network || source?.mac.length === 0) {
+    throw new DecodeError('The NPDU source is a broadcast address.');
+  }
   if (destination) {
     reader.readUnsigned(); // Hop count.
   }

@@ -1,7 +1,8 @@
 /** Application-tagged values of ASHRAE 135, clause 20.2. */
-import { strFromU8, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
 
 import { ByteReader, DecodeError, decodeUnsigned, encodeUnsigned } from './bytes';
+import { CHARACTER_SET, decodeText } from './characterSets';
 import { BOOLEAN_TAG_NUMBER, encodeApplicationTag, type Tag } from './tags';
 
 /** An object identifier as it is sent, with any type number. */
@@ -34,9 +35,7 @@ const TAG_NUMBER = {
   enumerated: 9,
   objectIdentifier: 12,
 } as const;
-const CHARACTER_SET = { utf8: 0, ucs4: 3, ucs2: 4, latin1: 5 } as const;
 const INSTANCE_COUNT = 2 ** 22;
-const MAX_CODE_POINT = 0x10ffff;
 
 export function encodeObjectId({ type, instance }: ObjectId): number[] {
   if (instance < 0 || instance >= INSTANCE_COUNT) {
@@ -145,34 +144,9 @@ function decodeBits(reader: ByteReader): boolean[] {
 }
 
 function decodeCharacterString(reader: ByteReader): Value {
-  const text = decodeText(reader.readUnsigned(), reader);
+  const text = decodeText(reader.readUnsigned(), reader.readRemainingBytes());
   // Some devices pad fixed-length names with NUL, which PostgreSQL refuses to store.
   return text === null
     ? { type: 'unsupported' }
     : { type: 'characterString', value: text.split('\0').join('') };
-}
-
-function decodeText(characterSet: number, reader: ByteReader): string | null {
-  switch (characterSet) {
-    case CHARACTER_SET.utf8:
-      // Without TextDecoder, fflate throws on a truncated last character. NUL padding completes it.
-      return strFromU8(Uint8Array.from([...reader.readRemainingBytes(), 0, 0, 0]));
-    case CHARACTER_SET.latin1:
-      return readFixedWidthText(reader, 1);
-    case CHARACTER_SET.ucs2:
-      return readFixedWidthText(reader, 2);
-    case CHARACTER_SET.ucs4:
-      return readFixedWidthText(reader, 4);
-    default:
-      return null;
-  }
-}
-
-function readFixedWidthText(reader: ByteReader, characterWidth: number): string {
-  let text = '';
-  while (reader.remainingCount >= characterWidth) {
-    const codePoint = reader.readUnsigned(characterWidth);
-    text += codePoint > MAX_CODE_POINT ? '\uFFFD' : String.fromCodePoint(codePoint);
-  }
-  return text;
 }

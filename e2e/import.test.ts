@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 
 import {
+  chooseOption,
   expect,
   getField,
   getText,
@@ -17,7 +18,6 @@ import {
   buildFileWithDuplicate,
   chooseFiles,
   loadExample,
-  matchColumn,
   mergeFiles,
   startProjectImport,
   UNKNOWN_TABLE,
@@ -78,10 +78,10 @@ test('import: one point list sets up 300 VAV boxes offline', async () => {
 test('import: a column mapping is remembered', async () => {
   await importExampleFirst('controller-schedule.csv');
   await chooseFiles(page, UNKNOWN_TABLE);
-  await matchColumn(page, 'Regler', 'Controller name');
-  await matchColumn(page, 'Bezeichnung', 'Point name');
-  await matchColumn(page, 'Art', 'Object type');
-  await matchColumn(page, 'Nummer', 'Object instance');
+  await chooseOption(page, 'Regler', 'Controller name');
+  await chooseOption(page, 'Bezeichnung', 'Point name');
+  await chooseOption(page, 'Art', 'Object type');
+  await chooseOption(page, 'Nummer', 'Object instance');
   await pressButton(page, 'Continue');
   await pressButton(page, 'Merge');
   await pressButton(page, 'Import more');

@@ -2,6 +2,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { seedScenario as seedOnServer } from '../../dev/testing/seedScenario';
 import { applyFontScale } from './fontScale';
+import { auditScreen } from './screenAudit';
 
 export { expect };
 
@@ -69,6 +70,12 @@ export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+export async function chooseOption(page: Page, selectLabel: string, optionLabel: string) {
+  await page.getByRole('combobox', { name: selectLabel, exact: true }).last().click();
+  const optionList = page.getByLabel(`${selectLabel} flatlist`, { exact: true });
+  await optionList.getByText(optionLabel, { exact: true }).click();
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name, exact: true }).click();
 }
@@ -95,11 +102,15 @@ export function setOffline(page: Page, isOffline: boolean) {
   return page.context().setOffline(isOffline);
 }
 
-/** Writes build/screenshots/VARIANT/NAME.png. */
+/** Writes build/screenshots/VARIANT/NAME.png. Audit findings fail the script once it has finished. */
 export async function takeScreenshot(page: Page, name: string) {
   await getText(page, 'Loading…').first().waitFor({ state: 'hidden' });
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(400); // Sheets fade in.
   const variant = test.info().project.name.replace('screenshots-', '');
   await page.screenshot({ path: `build/screenshots/${variant}/${name}.png` });
+  // The portal is a desktop site, so the touch audit does not apply to it.
+  if (!page.url().startsWith(SERVER_URL)) {
+    expect.soft(await auditScreen(page), `Audit of ${variant}/${name}`).toEqual([]);
+  }
 }

@@ -56,8 +56,3 @@ export async function mergeFiles(page: Page, ...files: ImportFile[]) {
   await pressButton(page, 'Merge');
   await expect(getText(page, 'Import complete')).toBeVisible();
 }
-
-export async function matchColumn(page: Page, header: string, columnLabel: string) {
-  await page.getByLabel(header, { exact: true }).first().click();
-  await page.getByRole('dialog').getByText(columnLabel, { exact: true }).click();
-}

@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { mergeClasses } from './mergeClasses';
 import { Text } from './Text';
 import { TONES, type Tone } from './theme/tones';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   tone: Tone;
@@ -37,6 +38,7 @@ export function Banner({ tone, icon, title, message, children, onPress, classNam
         onPress={onPress}
         className={mergeClasses(
           'min-w-52 flex-1 flex-row items-center gap-3 py-1.5',
+          onPress && 'min-h-12 active:opacity-70',
           !children && 'pr-2.5',
         )}
       >
@@ -55,7 +57,7 @@ export function Banner({ tone, icon, title, message, children, onPress, classNam
   );
 }
 
-/** Renders nothing while message is null. */
+/** Announces message to screen readers. Renders nothing while message is null. */
 export function ErrorBanner({
   message,
   className,
@@ -63,6 +65,7 @@ export function ErrorBanner({
   message: string | null;
   className?: string;
 }) {
+  useAnnouncement(message);
   return message === null ? null : (
     <Banner tone="destructive" icon={CircleAlert} message={message} className={className} />
   );

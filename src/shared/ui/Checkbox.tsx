@@ -38,6 +38,7 @@ export function Checkbox({
     <Pressable
       role="checkbox"
       aria-label={label}
+      accessibilityHint={description}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onChange(!isChecked)}

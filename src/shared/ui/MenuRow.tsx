@@ -17,6 +17,7 @@ export function MenuRow({ icon, label, description, onPress }: MenuRowProps) {
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityHint={description}
       onPress={() => onPress()}
       className="min-h-14 flex-row items-center gap-3 py-1.5 active:opacity-70"
     >

@@ -13,6 +13,7 @@ export function ProgressBar({ label, totalCount, segments }: ProgressBarProps) {
   const colors = useColors();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

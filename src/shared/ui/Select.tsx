@@ -1,13 +1,15 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useMemo } from 'react';
-import { StyleSheet, View, type TextStyle } from 'react-native';
-import { Dropdown } from 'react-native-element-dropdown';
+import { useRef, useState } from 'react';
+import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Option } from './ChipGroup';
 import { Icon } from './Icon';
+import { mergeClasses } from './mergeClasses';
+import { MAX_MENU_HEIGHT, OptionMenu } from './OptionMenu';
+import { MAX_UNSEARCHED_OPTION_COUNT, OptionSheet } from './OptionSheet';
 import { Text } from './Text';
-import { ThemeScope, useColors } from './theme/theme';
+import { useIsWide } from './useIsWide';
 
 interface SelectProps<Value> {
   label: string;
@@ -18,10 +20,7 @@ interface SelectProps<Value> {
   variant?: 'field' | 'filter';
 }
 
-const FILTER_MENU_WIDTH = 220;
-// A menu with more options has a search field.
-const MAX_UNSEARCHED_OPTION_COUNT = 12;
-
+/** Opens a menu where a wide window has room under it for a short list, and otherwise a sheet. */
 export function Select<Value>({
   label,
   options,
@@ -29,73 +28,76 @@ export function Select<Value>({
   onChange,
   variant = 'field',
 }: SelectProps<Value>) {
-  const colors = useColors();
-  // The library identifies items by a field, which cannot be null.
-  const items = useMemo(
-    () => options.map((option, index) => ({ ...option, key: String(index) })),
-    [options],
-  );
+  const isWide = useIsWide();
+  const safeBottom = useWindowDimensions().height - useSafeAreaInsets().bottom;
+  const button = useRef<View>(null);
+  const [presentation, setPresentation] = useState<'menu' | 'sheet' | null>(null);
   const selectedIndex = options.findIndex(option => option.value === value);
+  const valueText = options[selectedIndex]?.label ?? 'Choose';
   const isFilter = variant === 'filter';
   const isHighlighted = isFilter && selectedIndex > 0;
-  const textColor = isHighlighted ? 'accent-foreground' : 'foreground';
-  const textStyle: TextStyle = {
-    color: colors[textColor],
-    ...(isFilter ? styles.filterText : styles.fieldText),
-  };
+  const OptionList = presentation === 'menu' ? OptionMenu : OptionSheet;
+
+  function openOptions(): void {
+    Keyboard.dismiss();
+    if (!isWide || options.length > MAX_UNSEARCHED_OPTION_COUNT) {
+      setPresentation('sheet');
+      return;
+    }
+    button.current?.measureInWindow((_left, top, _width, height) =>
+      setPresentation(top + height + MAX_MENU_HEIGHT < safeBottom ? 'menu' : 'sheet'),
+    );
+  }
 
   return (
-    <View
-      className={isFilter ? 'min-w-32 flex-1' : 'gap-1.5'}
-      style={isFilter && styles.filterContainer}
-    >
+    <View className={isFilter ? 'min-w-32 max-w-[220px] flex-1' : 'gap-1.5'}>
       {!isFilter && <Text variant="label">{label}</Text>}
-      <Dropdown
-        accessibilityLabel={label}
-        data={items}
-        labelField="label"
-        valueField="key"
-        value={String(selectedIndex)}
-        placeholder="Choose"
-        onChange={(item: Option<Value>) => onChange(item.value)}
-        search={options.length > MAX_UNSEARCHED_OPTION_COUNT}
-        searchPlaceholder="Search"
-        searchPlaceholderTextColor={colors['muted-foreground']}
-        inputSearchStyle={[styles.search, { color: colors.foreground, borderColor: colors.border }]}
-        autoScroll={false}
-        maxHeight={340}
-        activeColor={colors.accent}
-        style={[
-          isFilter ? styles.filter : styles.field,
-          {
-            backgroundColor: isHighlighted ? colors.accent : colors.card,
-            borderColor: isFilter ? colors.border : colors.input,
-          },
-        ]}
-        containerStyle={[styles.menu, { backgroundColor: colors.card, borderColor: colors.border }]}
-        selectedTextStyle={textStyle}
-        selectedTextProps={{ numberOfLines: 1 }}
-        placeholderStyle={[textStyle, { color: colors['muted-foreground'] }]}
-        renderRightIcon={() => <Icon icon={ChevronDown} color={textColor} size={16} />}
-        renderItem={(item: Option<Value>, isSelected) => (
-          <ThemeScope>
-            <View className="min-h-12 flex-row items-center gap-2 px-4 py-2">
-              <Text className="flex-1 text-[15px]">{item.label}</Text>
-              {isSelected && <Icon icon={Check} color="accent-foreground" size={16} />}
-            </View>
-          </ThemeScope>
+      <View>
+        <Pressable
+          ref={button}
+          role="combobox"
+          aria-label={label}
+          aria-valuetext={valueText}
+          aria-expanded={presentation !== null}
+          onPress={openOptions}
+          // VoiceOver reads the library's whole menu as one element, so it gets the sheet.
+          onAccessibilityTap={() => setPresentation('sheet')}
+          className={mergeClasses(
+            'min-h-12 flex-row items-center gap-1 border pl-4 pr-3 active:opacity-70',
+            isFilter ? 'rounded-full border-border' : 'rounded-xl border-input',
+            isHighlighted ? 'bg-accent' : 'bg-card',
+          )}
+        >
+          <Text
+            numberOfLines={1}
+            tone={selectedIndex < 0 ? 'muted' : undefined}
+            className={mergeClasses(
+              'flex-1',
+              isFilter && 'font-semibold text-[13px] leading-5',
+              isHighlighted && 'text-accent-foreground',
+            )}
+          >
+            {valueText}
+          </Text>
+          <Icon
+            icon={ChevronDown}
+            color={isHighlighted ? 'accent-foreground' : 'foreground'}
+            size={16}
+          />
+        </Pressable>
+        {presentation !== null && (
+          <OptionList
+            label={label}
+            options={options}
+            value={value}
+            onChoose={chosenValue => {
+              setPresentation(null);
+              onChange(chosenValue);
+            }}
+            onClose={() => setPresentation(null)}
+          />
         )}
-      />
+      </View>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { minHeight: 48, borderRadius: 12, borderWidth: 1, paddingHorizontal: 16 },
-  fieldText: { fontFamily: 'Inter-Regular', fontSize: 16 },
-  filter: { minHeight: 48, borderRadius: 24, borderWidth: 1, paddingHorizontal: 16 },
-  filterContainer: { maxWidth: FILTER_MENU_WIDTH },
-  filterText: { fontFamily: 'Inter-SemiBold', fontSize: 13 },
-  search: { height: 48, borderRadius: 8, fontFamily: 'Inter-Regular', fontSize: 16 },
-  menu: { borderRadius: 12, borderWidth: 1, marginTop: 4, overflow: 'hidden' },
-});

@@ -1,15 +1,18 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Banner, ErrorBanner } from './Banner';
-import { Button, IconButton } from './Button';
+import { Button } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { mergeClasses } from './mergeClasses';
-import { ModalFrame } from './ModalFrame';
+import { SheetFrame, SheetHeader } from './SheetFrame';
 import { Text } from './Text';
-import { useIsWide } from './useIsWide';
+import { useAnnouncement } from './useAnnouncement';
+
+const DISCARD_QUESTION = 'Discard what you entered?';
+// In a shorter window, such as a phone in landscape, the keyboard leaves no room for a fixed header.
+const MIN_FIXED_HEADER_WINDOW_HEIGHT = 480;
 
 interface SheetProps {
   title: string;
@@ -35,80 +38,40 @@ export function Sheet({
 }: SheetProps) {
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = isDirty ? () => setIsConfirmingClose(true) : onClose;
+  const isHeaderFixed = useWindowDimensions().height >= MIN_FIXED_HEADER_WINDOW_HEIGHT;
+  const header = <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />;
+  useAnnouncement(isConfirmingClose ? DISCARD_QUESTION : null);
 
   return (
-    <ModalFrame label={title} onRequestClose={requestClose}>
-      <Pressable
-        accessible={false}
-        focusable={false}
-        onPress={requestClose}
-        className="absolute inset-0 bg-overlay/60"
-      />
-      <SheetSurface>
-        <View className="flex-row items-start gap-2 pl-6 pr-3 pt-3">
-          <View className="flex-1 pt-2.5">
-            <Text variant="heading" className="text-xl">
-              {title}
-            </Text>
-            {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+    <SheetFrame label={title} onRequestClose={requestClose}>
+      {isHeaderFixed && header}
+      <FormScrollView className="mb-3 grow-0">
+        {!isHeaderFixed && header}
+        <View className="gap-4 px-6 py-3">{children}</View>
+      </FormScrollView>
+      <ErrorBanner message={errorMessage} className="mx-6 mb-4" />
+      {isConfirmingClose ? (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message={DISCARD_QUESTION}
+          className="mx-6 mb-6"
+        >
+          <Button
+            label="Keep editing"
+            variant="secondary"
+            onPress={() => setIsConfirmingClose(false)}
+          />
+          <Button label="Discard" variant="destructive" onPress={onClose} />
+        </Banner>
+      ) : (
+        footer && (
+          <View className={mergeClasses('flex-row gap-3 px-6', isHeaderFixed ? 'pb-6' : 'pb-3')}>
+            {footer}
           </View>
-          <IconButton label="Close" icon={X} variant="plain" onPress={requestClose} />
-        </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          className="mb-3 grow-0"
-          contentContainerClassName="gap-4 px-6 py-3"
-        >
-          {children}
-        </ScrollView>
-        <ErrorBanner message={errorMessage} className="mx-6 mb-4" />
-        {isConfirmingClose ? (
-          <Banner
-            tone="warning"
-            icon={TriangleAlert}
-            message="Discard what you entered?"
-            className="mx-6 mb-6"
-          >
-            <Button
-              label="Keep editing"
-              variant="secondary"
-              onPress={() => setIsConfirmingClose(false)}
-            />
-            <Button label="Discard" variant="destructive" onPress={onClose} />
-          </Banner>
-        ) : (
-          footer && <View className="flex-row gap-3 px-6 pb-6">{footer}</View>
-        )}
-      </SheetSurface>
-    </ModalFrame>
-  );
-}
-
-/** Positions the sheet clear of the keyboard and the modal's safe areas. */
-function SheetSurface({ children }: { children: ReactNode }) {
-  const isWide = useIsWide();
-  const insets = useSafeAreaInsets();
-  return (
-    <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
-      <View
-        pointerEvents="box-none"
-        className={mergeClasses(
-          'flex-1 items-center',
-          isWide ? 'justify-center pb-6' : 'justify-end',
-        )}
-        style={{ paddingTop: insets.top + 24 }}
-      >
-        <View
-          className={mergeClasses(
-            'w-full shrink border-border bg-card',
-            isWide ? 'max-w-xl rounded-3xl border' : 'rounded-t-3xl border-t',
-          )}
-          style={{ paddingBottom: isWide ? 0 : insets.bottom }}
-        >
-          {children}
-        </View>
-      </View>
-    </KeyboardAvoidingView>
+        )
+      )}
+    </SheetFrame>
   );
 }
 

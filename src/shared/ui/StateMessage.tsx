@@ -2,9 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { Icon } from './Icon';
 import { mergeClasses } from './mergeClasses';
 import { Text } from './Text';
@@ -29,10 +30,7 @@ export function StateMessage({
   children,
 }: StateMessageProps) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center justify-center gap-4 p-6"
-    >
+    <FormScrollView contentContainerClassName="grow items-center justify-center gap-4 p-6">
       <View
         className={mergeClasses(
           'h-16 w-16 items-center justify-center rounded-2xl',
@@ -50,7 +48,7 @@ export function StateMessage({
         </Text>
       </View>
       {children && <View className="flex-row flex-wrap justify-center gap-3">{children}</View>}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

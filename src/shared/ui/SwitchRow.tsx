@@ -16,6 +16,7 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
     <Pressable
       role="switch"
       aria-label={label}
+      accessibilityHint={description}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       className="min-h-14 flex-row items-center gap-3 active:opacity-70"

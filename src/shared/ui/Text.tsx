@@ -2,6 +2,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { mergeClasses } from './mergeClasses';
 
+export const MAX_FONT_SCALE = 2;
+
 const VARIANT_CLASSES = {
   title: 'font-bold text-2xl',
   heading: 'font-bold text-lg',
@@ -30,7 +32,7 @@ export function Text({ variant = 'body', tone, className, ...props }: TextProps)
   return (
     <NativeText
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={mergeClasses(
         'font-normal text-foreground',
         VARIANT_CLASSES[variant],

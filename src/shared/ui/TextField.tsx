@@ -1,14 +1,18 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type Ref } from 'react';
+import { use, useState, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { joinDetails } from '@/shared/domain/text';
+
 import { IconButton } from './Button';
+import { ReportFocusContext } from './FormScrollView';
 import { Icon } from './Icon';
 import { mergeClasses } from './mergeClasses';
-import { Text } from './Text';
-import { useColors } from './theme/theme';
+import { MAX_FONT_SCALE, Text } from './Text';
+import { useActiveColorScheme, useColors } from './theme/theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -33,7 +37,10 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const colors = useColors();
+  const colorScheme = useActiveColorScheme();
+  const reportFocus = use(ReportFocusContext);
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage);
   return (
     <View className={mergeClasses('gap-1.5', className)}>
       <Text variant="label">{label}</Text>
@@ -47,14 +54,21 @@ export function TextField({
       >
         <TextInput
           aria-label={label}
+          accessibilityHint={joinDetails(suffix, errorMessage ?? hint)}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          keyboardAppearance={colorScheme}
+          // On iOS a return key type also adds a Done button to the number pads, which have none.
+          returnKeyType={props.multiline ? undefined : 'done'}
           placeholderTextColor={colors['muted-foreground']}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           onFocus={event => {
             setIsFocused(true);
+            reportFocus?.(event.currentTarget);
             onFocus?.(event);
           }}
           onBlur={event => {
             setIsFocused(false);
+            reportFocus?.(null);
             onBlur?.(event);
           }}
           className={mergeClasses(
@@ -118,6 +132,7 @@ export function SearchField({
   className,
 }: SearchFieldProps) {
   const colors = useColors();
+  const colorScheme = useActiveColorScheme();
   return (
     <View
       className={mergeClasses(
@@ -129,6 +144,8 @@ export function SearchField({
       <Icon icon={Search} color="muted-foreground" size={18} />
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        keyboardAppearance={colorScheme}
         placeholder={label}
         placeholderTextColor={colors['muted-foreground']}
         value={value}

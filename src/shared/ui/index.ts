@@ -5,7 +5,9 @@ export { Card, Panel } from './Card';
 export { Checkbox, CheckMark } from './Checkbox';
 export { ChipGroup, type Option } from './ChipGroup';
 export { DateField } from './DateField';
+export { FormScrollView } from './FormScrollView';
 export { Icon } from './Icon';
+export { IP_ADDRESS_KEYBOARD, SIGNED_NUMBER_KEYBOARD } from './keyboardTypes';
 export { Logo } from './Logo';
 export { MenuRow, type MenuRowProps } from './MenuRow';
 export { mergeClasses } from './mergeClasses';
@@ -22,6 +24,7 @@ export {
 export { Select } from './Select';
 export { ConfirmSheet, Sheet } from './Sheet';
 export { LoadingState, QueryBoundary, StateMessage } from './StateMessage';
+export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { FormTextField, SearchField, TextField } from './TextField';
 export {
@@ -33,4 +36,5 @@ export {
 } from './theme/theme';
 export { TONES, type Tone } from './theme/tones';
 export { ToastProvider, useShowToast } from './Toast';
+export { useAnnouncement } from './useAnnouncement';
 export { useIsWide } from './useIsWide';

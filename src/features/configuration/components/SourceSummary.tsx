@@ -6,8 +6,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { formatCount, joinDetails } from '@/shared/domain/text';
-import { Icon, MenuRow, Text } from '@/shared/ui';
-import { SwitchRow } from '@/shared/ui/SwitchRow';
+import { Icon, MenuRow, SwitchRow, Text } from '@/shared/ui';
 
 import { FORMAT_LABELS } from '../domain/layout';
 import { describeCounts } from '../domain/previewRows';

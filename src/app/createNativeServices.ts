@@ -14,11 +14,11 @@ import { createNetworkMonitor } from '@/shared/platform/native/networkMonitor';
 import { createNotifications } from '@/shared/platform/native/notifications';
 import { PdfView } from '@/shared/platform/native/PdfView';
 import { photoPicker } from '@/shared/platform/native/photoPicker';
-import { scanner } from '@/shared/platform/native/scanner';
+import { createScanner } from '@/shared/platform/native/scanner';
 import { signInBrowser } from '@/shared/platform/native/signInBrowser';
 import { share } from '@/shared/platform/native/share';
 import { sqliteDriver } from '@/shared/platform/native/sqliteDriver';
-import { udp } from '@/shared/platform/native/udp';
+import { createUdp } from '@/shared/platform/native/udp';
 import type { Services } from '@/shared/platform/Services';
 
 import { getBuildSettings } from './buildSettings';
@@ -40,11 +40,11 @@ export function createNativeServices(): Services {
     notifications: createNotifications(Platform.OS),
     PdfView,
     photoPicker,
-    scanner,
+    scanner: createScanner(),
     serverUrl,
     signInBrowser,
     share,
     sqliteDriver,
-    udp,
+    udp: createUdp(),
   };
 }

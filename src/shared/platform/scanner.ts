@@ -10,7 +10,7 @@ export interface ScannerViewProps {
 }
 
 export interface Scanner {
-  /** Shows the system's prompt if it can still be shown. "unavailable" means that there is no rear camera. */
+  /** Shows the system's prompt at most once in a run. "unavailable" means that there is no rear camera. */
   requestAccess(): Promise<CameraAccess>;
   openSettings(): Promise<void>;
   /** Fills its parent with the camera's picture while mounted. Requires granted access. */

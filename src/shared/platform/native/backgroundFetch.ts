@@ -32,6 +32,11 @@ export const backgroundFetch: BackgroundFetch = {
         return runTask(taskId);
       },
       taskId => NativeBackgroundFetch.finish(taskId),
-    );
+    ).catch(async error => {
+      // iOS also rejects in Low Power Mode and with Background App Refresh off, which is no fault.
+      if ((await NativeBackgroundFetch.status()) === NativeBackgroundFetch.STATUS_AVAILABLE) {
+        throw error;
+      }
+    });
   },
 };

@@ -35,17 +35,22 @@ function ScannerView({ isTorchOn, onCode, onError }: ScannerViewProps) {
   );
 }
 
-export const scanner: Scanner = {
-  async requestAccess() {
-    const { cameraDevices } = await VisionCamera.createDeviceFactory();
-    if (!cameraDevices.some(device => device.position === 'back')) {
-      return 'unavailable';
-    }
-    if (VisionCamera.cameraPermissionStatus === 'not-determined') {
-      await VisionCamera.requestCameraPermission();
-    }
-    return VisionCamera.cameraPermissionStatus === 'authorized' ? 'granted' : 'denied';
-  },
-  openSettings: () => Linking.openSettings(),
-  View: ScannerView,
-};
+export function createScanner(): Scanner {
+  // Android resumes the app after its prompt, and screens request access again on resume.
+  let hasPrompted = false;
+  return {
+    async requestAccess() {
+      const { cameraDevices } = await VisionCamera.createDeviceFactory();
+      if (!cameraDevices.some(device => device.position === 'back')) {
+        return 'unavailable';
+      }
+      if (VisionCamera.cameraPermissionStatus === 'not-determined' && !hasPrompted) {
+        hasPrompted = true;
+        await VisionCamera.requestCameraPermission();
+      }
+      return VisionCamera.cameraPermissionStatus === 'authorized' ? 'granted' : 'denied';
+    },
+    openSettings: () => Linking.openSettings(),
+    View: ScannerView,
+  };
+}

@@ -51,15 +51,22 @@ async function openSocket(port: number, onDatagram: DatagramListener): Promise<U
   };
 }
 
-/** iOS has no request: it prompts at the first send, and fails sends while access is off. */
-async function requestAccess(): Promise<boolean> {
-  if (Platform.OS !== 'android' || Platform.Version < ANDROID_17_API_LEVEL) {
-    return true;
-  }
-  return (
-    (await PermissionsAndroid.request(LOCAL_NETWORK_PERMISSION)) ===
-    PermissionsAndroid.RESULTS.GRANTED
-  );
-}
+export function createUdp(): Udp {
+  // A request pauses and resumes the app, and each resume starts a search that requests again.
+  let hasPrompted = false;
 
-export const udp: Udp = { openSocket, requestAccess, openSettings: () => Linking.openSettings() };
+  /** iOS has no request: it prompts at the first send, and fails sends while access is off. */
+  async function requestAccess(): Promise<boolean> {
+    if (Platform.OS !== 'android' || Platform.Version < ANDROID_17_API_LEVEL) {
+      return true;
+    }
+    if (hasPrompted) {
+      return PermissionsAndroid.check(LOCAL_NETWORK_PERMISSION);
+    }
+    hasPrompted = true;
+    const result = await PermissionsAndroid.request(LOCAL_NETWORK_PERMISSION);
+    return result === PermissionsAndroid.RESULTS.GRANTED;
+  }
+
+  return { openSocket, requestAccess, openSettings: () => Linking.openSettings() };
+}

@@ -1,4 +1,4 @@
-import NativeBackgroundFetch from 'react-native-background-fetch';
+import NativeBackgroundFetch, { type BackgroundFetchStatus } from 'react-native-background-fetch';
 
 import { backgroundFetch } from '../backgroundFetch';
 import { keepTimersRunning } from '../backgroundTimers';
@@ -7,6 +7,9 @@ jest.mock('react-native-background-fetch', () => ({
   configure: jest.fn(),
   finish: jest.fn(),
   registerHeadlessTask: jest.fn(),
+  status: jest.fn(),
+  STATUS_DENIED: 1,
+  STATUS_AVAILABLE: 2,
 }));
 jest.mock('../backgroundTimers');
 
@@ -18,7 +21,29 @@ async function scheduleTask(task: () => Promise<void>) {
   return { onFetch, onTimeout, onHeadlessEvent };
 }
 
-beforeEach(() => jest.resetAllMocks());
+function mockConfigureFailure(status: BackgroundFetchStatus): void {
+  jest.mocked(NativeBackgroundFetch.configure).mockRejectedValue(new Error('Not configured.'));
+  jest.mocked(NativeBackgroundFetch.status).mockResolvedValue(status);
+}
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  jest
+    .mocked(NativeBackgroundFetch.configure)
+    .mockResolvedValue(NativeBackgroundFetch.STATUS_AVAILABLE);
+});
+
+it('resolves when the user has turned background refresh off', async () => {
+  mockConfigureFailure(NativeBackgroundFetch.STATUS_DENIED);
+
+  await expect(backgroundFetch.schedule(jest.fn())).resolves.toBeUndefined();
+});
+
+it('rejects when scheduling fails for another reason', async () => {
+  mockConfigureFailure(NativeBackgroundFetch.STATUS_AVAILABLE);
+
+  await expect(backgroundFetch.schedule(jest.fn())).rejects.toThrow('Not configured.');
+});
 
 it('finishes an event only after the task completes', async () => {
   const steps: string[] = [];

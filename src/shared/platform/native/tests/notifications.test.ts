@@ -1,4 +1,5 @@
 import notifee, { AuthorizationStatus, type NotificationSettings } from '@notifee/react-native';
+import { AppState } from 'react-native';
 
 import { createNotifications } from '../notifications';
 
@@ -7,23 +8,59 @@ jest.mock('@notifee/react-native', () => ({
   default: {
     createChannel: jest.fn(async ({ id }) => id),
     displayNotification: jest.fn(),
+    getNotificationSettings: jest.fn(),
     onBackgroundEvent: jest.fn(),
     requestPermission: jest.fn(),
   },
-  AuthorizationStatus: { DENIED: 0, AUTHORIZED: 1 },
+  AuthorizationStatus: { DENIED: 0, AUTHORIZED: 1, PROVISIONAL: 2 },
 }));
 
 const NOTIFICATION = { id: '1', title: 'Assigned to you', body: 'SA-T <b> & RA-T' };
 
-function mockPermission(authorizationStatus: AuthorizationStatus): void {
-  jest
-    .mocked(notifee.requestPermission)
-    .mockResolvedValue({ authorizationStatus } as NotificationSettings);
+function mockPermission(status: AuthorizationStatus, promptResult = status): void {
+  const createSettings = (authorizationStatus: AuthorizationStatus) =>
+    ({ authorizationStatus }) as NotificationSettings;
+  jest.mocked(notifee.getNotificationSettings).mockResolvedValue(createSettings(status));
+  jest.mocked(notifee.requestPermission).mockResolvedValue(createSettings(promptResult));
 }
 
 beforeEach(() => {
   jest.clearAllMocks();
+  AppState.currentState = 'active';
   mockPermission(AuthorizationStatus.AUTHORIZED);
+});
+
+it('shows the notification that made the user allow them', async () => {
+  mockPermission(AuthorizationStatus.DENIED, AuthorizationStatus.AUTHORIZED);
+
+  await createNotifications('android').display(NOTIFICATION);
+
+  expect(notifee.displayNotification).toHaveBeenCalled();
+});
+
+it('does not request a permission that it has', async () => {
+  await createNotifications('android').display(NOTIFICATION);
+
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+});
+
+it('does not request permission in the background', async () => {
+  mockPermission(AuthorizationStatus.DENIED);
+  AppState.currentState = 'background';
+
+  await createNotifications('android').display(NOTIFICATION);
+
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+});
+
+it('does not request permission again after a denial', async () => {
+  mockPermission(AuthorizationStatus.DENIED);
+  const notifications = createNotifications('android');
+
+  await notifications.display(NOTIFICATION);
+  await notifications.display(NOTIFICATION);
+
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
 });
 
 it('shows nothing when the user has denied notifications', async () => {

@@ -2,7 +2,7 @@ import { render } from '@testing-library/react-native';
 import { Camera, useCameraDevice, VisionCamera } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 
-import { scanner } from '../scanner';
+import { createScanner } from '../scanner';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
@@ -12,6 +12,8 @@ jest.mock('react-native-vision-camera', () => ({
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: jest.fn(),
 }));
+
+const scanner = createScanner();
 
 function setCameraState({ position = 'back', status = 'not-determined', promptResult = 'denied' }) {
   Object.assign(VisionCamera, {
@@ -30,7 +32,18 @@ it.each([
 ])('reports $expected for $state', async ({ state, expected }) => {
   setCameraState(state);
 
-  expect(await scanner.requestAccess()).toBe(expected);
+  expect(await createScanner().requestAccess()).toBe(expected);
+});
+
+it('does not prompt again after a first denial, which Android reports as undetermined', async () => {
+  setCameraState({ promptResult: 'not-determined' });
+  const requestPermission = jest.spyOn(VisionCamera, 'requestCameraPermission');
+  const { requestAccess } = createScanner();
+
+  await requestAccess();
+  await requestAccess();
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
 });
 
 it('reports only codes that have text', () => {

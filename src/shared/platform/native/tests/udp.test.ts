@@ -3,12 +3,13 @@ import { EventEmitter } from 'node:events';
 import { PermissionsAndroid, Platform } from 'react-native';
 import UdpSockets from 'react-native-udp';
 
-import { udp } from '../udp';
+import { createUdp } from '../udp';
 
 jest.mock('react-native-udp', () => ({ createSocket: jest.fn() }));
 jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());
 
+const udp = createUdp();
 const DEVICE = { host: '192.0.2.11', port: 47808 };
 const DATAGRAM = Uint8Array.of(1, 2, 3);
 
@@ -101,5 +102,17 @@ it.each([
   mockAndroid(apiLevel);
   jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
 
-  expect(await udp.requestAccess()).toBe(expected);
+  expect(await createUdp().requestAccess()).toBe(expected);
+});
+
+it('checks local network access without another prompt after a denial', async () => {
+  mockAndroid(37);
+  const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
+  const { requestAccess } = createUdp();
+
+  const results = [await requestAccess(), await requestAccess()];
+
+  expect(results).toEqual([false, true]);
+  expect(request).toHaveBeenCalledTimes(1);
 });

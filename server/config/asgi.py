@@ -1,3 +1,4 @@
+import gc
 import os
 
 from django.core.asgi import get_asgi_application
@@ -12,3 +13,6 @@ check_backing_services()
 from config.routing import create_router  # noqa: E402
 
 application = create_router(http_application)
+
+# A full collection would otherwise scan every imported module, which stalls all requests for about 150 ms.
+gc.freeze()

@@ -10,7 +10,7 @@ from projects.selectors import list_member_projects
 from sync.registry import SYNCED_TABLES
 
 # A page is filled in windows of this many versions, so it holds fewer than twice this many rows.
-PAGE_ROW_COUNT = 4000
+PAGE_ROW_COUNT = 2000
 
 
 @dataclass

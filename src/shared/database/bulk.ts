@@ -22,8 +22,9 @@ export async function replaceRows(
   const columns = fieldNames.map(name => `"${toSnakeCase(name)}"`).join(', ');
   const values = fieldNames.map(name => `value ->> '$.${name}'`).join(', ');
   // "or replace" also substitutes the default for a null in a NOT NULL column.
+  // jsonb_each (SQLite 3.51) yields parsed rows, which json_each would parse a second time.
   await transaction.run(
-    sql`insert or replace into ${table} (${sql.raw(columns)}) select ${sql.raw(values)} from json_each(${JSON.stringify(rows)})`,
+    sql`insert or replace into ${table} (${sql.raw(columns)}) select ${sql.raw(values)} from jsonb_each(${JSON.stringify(rows)})`,
   );
 }
 

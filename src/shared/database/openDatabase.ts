@@ -12,6 +12,8 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
   await connection.execute('pragma synchronous = full', []);
   // In KiB. The default 2 MB cannot hold the indexes of a large project, whose keys are random.
   await connection.execute('pragma cache_size = -32000', []);
+  // In 4 KiB pages. At the default 1,000, each pulled page would copy those indexes out of the log.
+  await connection.execute('pragma wal_autocheckpoint = 4000', []);
   let appliedCount = Number((await connection.execute('pragma user_version', []))[0]?.[0]);
 
   const database = new Database(connection);

@@ -13,30 +13,39 @@ import { getSyncState, updateSyncState } from '../infrastructure/syncStateReposi
 import { continueRecovery, retainAcknowledgedOperations } from './recoverFromRestore';
 
 type PullResponse = ApiSchemas['PullResponse'];
+type TimedPage = PullResponse & { clockOffsetMs: number };
 
-/** Pulls every page. Each page and its cursor are committed together. Returns the caller's account. */
+/** Pulls every page, and downloads each while the previous one is stored. Returns the caller's account. */
 export async function pullChanges(database: Database, api: Api): Promise<PullResponse['account']> {
-  for (;;) {
-    const { cursor } = await getSyncState(database.reader);
-    const requestTime = Date.now();
-    const page = await api.send(client =>
-      client.GET('/api/sync', { params: { query: { since: cursor ?? undefined } } }),
-    );
-    const clockOffsetMs = Math.round(Date.parse(page.serverTime) - (requestTime + Date.now()) / 2);
-
-    await database.runTransaction(async transaction => {
-      await applyPage(transaction, page);
-      await continueRecovery(transaction, page);
-      await updateSyncState(transaction, { cursor: page.cursor, clockOffsetMs });
-      if (!page.hasMore) {
-        await settleAcknowledgedOperations(transaction, page.serverTime);
-        await updateSyncState(transaction, { lastSyncedAt: page.serverTime });
-      }
-    });
-    if (!page.hasMore) {
-      return page.account;
-    }
+  const { cursor } = await getSyncState(database.reader);
+  let page = await fetchPage(api, cursor);
+  while (page.hasMore) {
+    [page] = await Promise.all([fetchPage(api, page.cursor), commitPage(database, page)]);
   }
+  await commitPage(database, page);
+  return page.account;
+}
+
+async function fetchPage(api: Api, cursor: string | null): Promise<TimedPage> {
+  const requestTime = Date.now();
+  const page = await api.send(client =>
+    client.GET('/api/sync', { params: { query: { since: cursor ?? undefined } } }),
+  );
+  const clockOffsetMs = Math.round(Date.parse(page.serverTime) - (requestTime + Date.now()) / 2);
+  return { ...page, clockOffsetMs };
+}
+
+/** Commits the page's rows and its cursor together. */
+function commitPage(database: Database, page: TimedPage): Promise<void> {
+  return database.runTransaction(async transaction => {
+    await applyPage(transaction, page);
+    await continueRecovery(transaction, page);
+    await updateSyncState(transaction, { cursor: page.cursor, clockOffsetMs: page.clockOffsetMs });
+    if (!page.hasMore) {
+      await settleAcknowledgedOperations(transaction, page.serverTime);
+      await updateSyncState(transaction, { lastSyncedAt: page.serverTime });
+    }
+  });
 }
 
 async function applyPage(transaction: Queryable, page: PullResponse): Promise<void> {

@@ -68,6 +68,16 @@ it('pulls every page', async () => {
   expect((await device.getController()).notes).toBe('Page 2');
 });
 
+it('keeps a page when the download of the next one fails', async () => {
+  device.server.publishRows({ controllers: [{ ...device.controller, notes: 'Page 1' }] });
+  device.server.publishRows({ controllers: [{ ...device.controller, notes: 'Page 2' }] });
+  device.server.onRequest = () => device.server.addFault('pull', 'lostRequest');
+
+  await device.engine.syncNow();
+
+  expect((await device.getController()).notes).toBe('Page 1');
+});
+
 it('removes a revoked project’s rows and keeps its unsent operations', async () => {
   await device.editController({ notes: 'Local' });
   device.server.decideResult = () => ({ outcome: 'rejected', error: 'Not a member' });

@@ -30,3 +30,12 @@ textarea {
   font-family: JetBrainsMono-Medium;
   src: url(/fonts/JetBrainsMono-Medium.ttf);
 }
+
+/*
+ * On a device, a covered screen keeps its layout. The web navigators collapse it instead, and its lists
+ * then measure rows of height 0 and render them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

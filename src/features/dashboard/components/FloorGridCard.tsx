@@ -116,10 +116,7 @@ export function FloorGridCard({ controllers, isFilling, onOpen }: FloorGridCardP
         <ChipGroup label="Status shown" options={MODE_OPTIONS} value={mode} onChange={setMode} />
       </View>
       <View
-        // A screen under another one is laid out with width 0.
-        onLayout={({ nativeEvent }) =>
-          nativeEvent.layout.width > 0 && setGridWidth(nativeEvent.layout.width)
-        }
+        onLayout={({ nativeEvent }) => setGridWidth(nativeEvent.layout.width)}
         style={
           isFilling
             ? { flex: 1 }
@@ -132,6 +129,7 @@ export function FloorGridCard({ controllers, isFilling, onOpen }: FloorGridCardP
             <FlashList
               data={rows}
               nestedScrollEnabled
+              drawDistance={2 * ROW_HEIGHT}
               keyExtractor={row => row.key}
               renderItem={({ item: row }) => (
                 <View className="flex-row" style={{ height: ROW_HEIGHT }}>

@@ -3681,7 +3681,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/OperationResult'
+        initialCursor:
+          type: string
+          description: The cursor for a device that has none yet.
       required:
+      - initialCursor
       - results
     QuestionRequest:
       type: object

@@ -100,7 +100,7 @@ export class InMemoryServer {
         conflict: null,
         ...this.decideResult(operation),
       }));
-      return { results };
+      return { results, initialCursor: '0' };
     }
     if (route === 'pull') {
       const index = Number(new URL(request.url).searchParams.get('since') ?? 0);

@@ -74,6 +74,7 @@ class OperationResultSerializer(CamelCaseSerializer):
 
 class PushResponseSerializer(CamelCaseSerializer):
     results = OperationResultSerializer(many=True)
+    initial_cursor = serializers.CharField(help_text="The cursor for a device that has none yet.")
 
 
 class DeletionSerializer(CamelCaseSerializer):

@@ -18,7 +18,6 @@ from portal.services import record_last_sync
 from sync.cursor import decode_cursor, encode_cursor, get_server_epoch
 from sync.selectors import get_pull_page
 from sync.serializers import (
-    OperationResultSerializer,
     PullResponseSerializer,
     PushResponseSerializer,
     PushSerializer,
@@ -66,15 +65,17 @@ class SyncView(APIView):
         responses={200: PushResponseSerializer, **dict.fromkeys([400, 401, 409], ErrorSerializer)},
     )
     def post(self, request: Request) -> Response:
+        server_epoch = get_server_epoch()
         # After a restore, new operations must wait for the lost ones that they build on.
-        _read_cursor(request, server_epoch=get_server_epoch())
+        _read_cursor(request, server_epoch=server_epoch)
         raw_operations = request.data.get("operations") if isinstance(request.data, dict) else None
         if not isinstance(raw_operations, list):
             raise ValidationError("operations must be a list.")
         if len(raw_operations) > MAX_PUSH_OPERATION_COUNT:
             return Response({"detail": f"operations exceeds {MAX_PUSH_OPERATION_COUNT} items."}, status=413)
         results = push_operations(user=get_request_user(request), raw_operations=raw_operations)
-        return Response({"results": OperationResultSerializer(results, many=True).data})
+        initial_cursor = encode_cursor({}, server_epoch=server_epoch)
+        return Response(PushResponseSerializer({"results": results, "initial_cursor": initial_cursor}).data)
 
 
 def _read_cursor(request: Request, *, server_epoch: UUID) -> dict[UUID, int]:

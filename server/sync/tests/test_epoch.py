@@ -35,6 +35,14 @@ def test_push_with_a_cursor_from_before_a_restore_applies_nothing(project, lead)
     assert (response.status_code, OperationReceipt.objects.count()) == (409, 0)
 
 
+def test_initial_cursor_of_a_push_detects_a_later_restore(lead):
+    response = create_api_client(lead).post("/api/sync", {"operations": []}, format="json")
+
+    renew_server_epoch()
+
+    assert get_pull_status(lead, response.json()["initialCursor"]) == 409
+
+
 def test_cursor_from_after_a_restore_is_accepted(project, lead):
     renew_server_epoch()
 

@@ -11,7 +11,7 @@ import {
   recordFailedAttempt,
   updateOperations,
 } from '../infrastructure/queueRepository';
-import { getSyncState } from '../infrastructure/syncStateRepository';
+import { getSyncState, updateSyncState } from '../infrastructure/syncStateRepository';
 import { isEpochMismatch } from './recoverFromRestore';
 
 type OperationResult = ApiSchemas['OperationResult'];
@@ -30,13 +30,17 @@ export async function pushOperations(database: Database, api: Api): Promise<void
     const operations = await listWireOperations(database.reader, ids);
     const { cursor } = await getSyncState(database.reader);
     try {
-      const { results } = await api.send(client =>
+      const { results, initialCursor } = await api.send(client =>
         client.POST('/api/sync', {
           params: { query: { since: cursor ?? undefined } },
           body: { operations },
         }),
       );
-      await database.runTransaction(transaction => storeResults(transaction, batch, results));
+      await database.runTransaction(async transaction => {
+        await storeResults(transaction, batch, results);
+        // The cursor's epoch reveals a restore that loses these operations before the first pull.
+        await updateSyncState(transaction, { cursor: cursor ?? initialCursor });
+      });
     } catch (error) {
       if (isEpochMismatch(error)) {
         throw error;

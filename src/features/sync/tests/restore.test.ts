@@ -70,6 +70,14 @@ it('resends settled operations before new ones when a push meets a restored serv
   expect(listLastSentNotes()).toEqual(['Settled', 'New']);
 });
 
+it('has a cursor once a push is acknowledged, before any pull', async () => {
+  device.server.addFault('pull', 'lostRequest');
+
+  await syncEdit('First');
+
+  expect(await getSyncState(device.database.reader)).toMatchObject({ cursor: '0' });
+});
+
 it('keeps settled operations for 30 days', async () => {
   jest.useFakeTimers({ advanceTimers: true });
   await syncEdit('31 days old');

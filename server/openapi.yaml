@@ -2508,6 +2508,82 @@ components:
           maxItems: 500
       required:
       - ids
+    DeleteunusedControllersOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - controllers.deleteUnused
+          type: string
+          x-spec-enum-id: d543efa235dd4b38
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          type: object
+          additionalProperties: false
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
+    DeleteunusedPointsOperationRequest:
+      type: object
+      description: Declares snake_case fields and uses camelCase names in JSON. Keys
+        inside values are unchanged.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - points.deleteUnused
+          type: string
+          x-spec-enum-id: 2c0a4161ac91f289
+        projectId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        prerequisiteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        payload:
+          type: object
+          additionalProperties: false
+      required:
+      - changedAt
+      - id
+      - kind
+      - payload
+      - prerequisiteIds
+      - projectId
+      - recordId
     Deletion:
       type: object
       description: Declares snake_case fields and uses camelCase names in JSON. Keys
@@ -2776,6 +2852,7 @@ components:
       - $ref: '#/components/schemas/CreateCommandRecordsOperationRequest'
       - $ref: '#/components/schemas/CreateControllersOperationRequest'
       - $ref: '#/components/schemas/DeleteControllersOperationRequest'
+      - $ref: '#/components/schemas/DeleteunusedControllersOperationRequest'
       - $ref: '#/components/schemas/UpdateControllersOperationRequest'
       - $ref: '#/components/schemas/DeleteDocumentsOperationRequest'
       - $ref: '#/components/schemas/UpdateDocumentsOperationRequest'
@@ -2789,6 +2866,7 @@ components:
       - $ref: '#/components/schemas/UndoPointChecksOperationRequest'
       - $ref: '#/components/schemas/CreatePointsOperationRequest'
       - $ref: '#/components/schemas/DeletePointsOperationRequest'
+      - $ref: '#/components/schemas/DeleteunusedPointsOperationRequest'
       - $ref: '#/components/schemas/UpdatePointsOperationRequest'
       - $ref: '#/components/schemas/DeleteProjectMembersOperationRequest'
       - $ref: '#/components/schemas/UpdateProjectMembersOperationRequest'
@@ -2811,6 +2889,7 @@ components:
           commandRecords.create: '#/components/schemas/CreateCommandRecordsOperationRequest'
           controllers.create: '#/components/schemas/CreateControllersOperationRequest'
           controllers.delete: '#/components/schemas/DeleteControllersOperationRequest'
+          controllers.deleteUnused: '#/components/schemas/DeleteunusedControllersOperationRequest'
           controllers.update: '#/components/schemas/UpdateControllersOperationRequest'
           documents.delete: '#/components/schemas/DeleteDocumentsOperationRequest'
           documents.update: '#/components/schemas/UpdateDocumentsOperationRequest'
@@ -2824,6 +2903,7 @@ components:
           pointChecks.undo: '#/components/schemas/UndoPointChecksOperationRequest'
           points.create: '#/components/schemas/CreatePointsOperationRequest'
           points.delete: '#/components/schemas/DeletePointsOperationRequest'
+          points.deleteUnused: '#/components/schemas/DeleteunusedPointsOperationRequest'
           points.update: '#/components/schemas/UpdatePointsOperationRequest'
           projectMembers.delete: '#/components/schemas/DeleteProjectMembersOperationRequest'
           projectMembers.update: '#/components/schemas/UpdateProjectMembersOperationRequest'

@@ -1,3 +1,3 @@
-from checkout.sync import checklists, configuration, point_checks, templates, updates
+from checkout.sync import checklists, configuration, deletions, point_checks, templates, updates
 
-__all__ = ["checklists", "configuration", "point_checks", "templates", "updates"]
+__all__ = ["checklists", "configuration", "deletions", "point_checks", "templates", "updates"]

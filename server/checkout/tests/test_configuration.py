@@ -113,6 +113,13 @@ def test_technician_import_keeps_lead_only_fields(point, technician):
     assert (point.tolerance, point.is_protected) == ("1", False)
 
 
+def test_import_omits_invalid_tolerance_and_applies_other_fields(point, lead):
+    push_operations(lead, build_point_import(point, name="Renamed", tolerance="tight"))
+
+    point.refresh_from_db()
+    assert (point.name, point.tolerance) == ("Renamed", "1")
+
+
 def test_import_restores_deleted_point_without_old_values(point, lead):
     push_operations(lead, build_delete("points", point), build_point_import(point))
 

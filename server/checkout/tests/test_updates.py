@@ -3,6 +3,7 @@ import pytest
 from checkout.models import Controller
 from checkout.tests.checklist_factories import ChecklistTemplateFactory
 from checkout.tests.factories import ControllerFactory, PointFactory
+from common.tests.contract import load_contract_cases
 from projects.tests.factories import create_test_project
 from sync.tests.requests import build_operation, push_operations
 
@@ -71,6 +72,17 @@ def test_lead_edits_one_field_of_a_point(project, lead):
 
     point.refresh_from_db()
     assert (point.name, point.terminal) == ("ZN-T", "UI-1")
+
+
+@pytest.mark.parametrize("case", load_contract_cases("tolerances"))
+def test_point_accepts_only_valid_tolerance(project, lead, case):
+    point = PointFactory(project=project)
+
+    [result] = push_operations(
+        lead, build_operation("points.update", project.id, {"tolerance": case["text"]}, record_id=point.id)
+    )
+
+    assert result["outcome"] == ("applied" if case["isValid"] else "rejected")
 
 
 def test_point_object_stays_unique(project, controller, lead):

@@ -1,7 +1,7 @@
 export { buildTemplateDraft } from './application/editTemplates';
 export { MAX_COMMENT_LENGTH, reviewInstalls } from './application/reviewInstalls';
+export { ChecklistProgress } from './components/ChecklistProgress';
 export { ChecklistRow } from './components/ChecklistRow';
-export { ChecklistProgressBar } from './components/EntryStatus';
 export { ReturnedBanner } from './components/ReturnedBanner';
 export { formatAnswer, formatLimits, isAnswered, isFailing } from './domain/answers';
 export {

@@ -89,14 +89,17 @@ export function reorderItems(
   ]);
 }
 
+/** Says why a template that controllers use cannot be deleted. */
+export function describeTemplateUse({ controllerCount }: TemplateOverview): string {
+  return `This template is used by ${formatCount(controllerCount, 'controller')}. Choose another template for them first.`;
+}
+
 export async function deleteTemplate(
   database: Database,
   template: TemplateOverview,
 ): Promise<void> {
   if (template.controllerCount > 0) {
-    throw new UserFacingError(
-      `This template is used by ${formatCount(template.controllerCount, 'controller')}. Choose another template for them first.`,
-    );
+    throw new UserFacingError(describeTemplateUse(template));
   }
   await commitOperations(database, [
     {

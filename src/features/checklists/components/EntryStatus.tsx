@@ -5,10 +5,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
 import { DocumentPageLink } from '@/features/documents';
-import { Icon, ProgressBar, Text } from '@/shared/ui';
+import { Icon, Text } from '@/shared/ui';
 
 import { describeProblem, isAnswered, isFailing } from '../domain/answers';
-import type { ChecklistEntry, ChecklistSummary } from '../domain/checklist';
+import type { ChecklistEntry } from '../domain/checklist';
 
 export function EntryStatusIcon({
   entry,
@@ -46,21 +46,4 @@ export function ManualLink({ entry: { guidance } }: { entry: ChecklistEntry }) {
       <DocumentPageLink documentId={guidance.documentId} page={guidance.documentPage ?? 1} />
     </View>
   ) : null;
-}
-
-export function ChecklistProgressBar({
-  summary: { itemCount, answeredCount, failingCount },
-}: {
-  summary: ChecklistSummary;
-}) {
-  return (
-    <ProgressBar
-      label="Checklist progress"
-      totalCount={itemCount}
-      segments={[
-        { count: answeredCount - failingCount, color: 'primary' },
-        { count: failingCount, color: 'warning' },
-      ]}
-    />
-  );
 }

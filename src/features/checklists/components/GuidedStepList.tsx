@@ -1,16 +1,21 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode, type Ref } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { formatCount, joinDetails } from '@/shared/domain/text';
-import { Badge, Button, Card, ErrorBanner, Icon, mergeClasses, Text, useIsWide } from '@/shared/ui';
+import { Button, Card, ErrorBanner, Icon, mergeClasses, Text, useIsWide } from '@/shared/ui';
 
 import { formatAnswer } from '../domain/answers';
 import type { GuidedInstall } from '../hooks/useGuidedInstall';
-import { ChecklistProgressBar, EntryStatusIcon } from './EntryStatus';
+import { ChecklistProgress } from './ChecklistProgress';
+import { EntryStatusIcon } from './EntryStatus';
 import { PreviousStepButton } from './GuidedStep';
 
+// Keeps a few earlier steps visible above the current one.
+const CURRENT_STEP_MARGIN = 240;
+
 interface StepRowProps {
+  ref?: Ref<View>;
   label: string;
   caption?: string;
   icon: ReactNode;
@@ -20,6 +25,7 @@ interface StepRowProps {
 }
 
 function StepRow({
+  ref,
   label,
   caption,
   icon,
@@ -29,6 +35,7 @@ function StepRow({
 }: StepRowProps) {
   return (
     <Pressable
+      ref={ref}
       role="button"
       aria-label={joinDetails(label, caption)}
       onPress={onPress}
@@ -57,38 +64,44 @@ function StepRow({
 
 /** The pane beside the current step on a tablet. */
 export function GuidedStepList({ guide }: { guide: GuidedInstall }) {
-  const { answeredCount, itemCount, failingCount } = guide.summary;
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const currentRowRef = useRef<View>(null);
+  useEffect(() => {
+    if (contentRef.current) {
+      currentRowRef.current?.measureLayout(contentRef.current, (_left, top) =>
+        scrollRef.current?.scrollTo({ y: Math.max(top - CURRENT_STEP_MARGIN, 0) }),
+      );
+    }
+  }, [guide.stepIndex]);
+
   return (
     <Card className="w-[380px] overflow-hidden p-0">
-      <View className="gap-2 px-5 pb-2 pt-4">
-        <View className="min-h-7 flex-row items-center justify-between">
-          <Text variant="strong">
-            {answeredCount} of {itemCount} answered
-          </Text>
-          {failingCount > 0 && (
-            <Badge label={formatCount(failingCount, 'problem')} tone="warning" />
-          )}
-        </View>
-        <ChecklistProgressBar summary={guide.summary} />
+      <View className="px-5 pb-2 pt-4">
+        <ChecklistProgress summary={guide.summary} labelLength="short" />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-2">
-        {guide.entries.map(entry => (
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <View ref={contentRef} collapsable={false} className="p-2">
+          {guide.entries.map(entry => (
+            <StepRow
+              key={entry.item.id}
+              label={entry.item.label}
+              icon={
+                <EntryStatusIcon entry={entry} isHighlighted={guide.editor.isHighlighted(entry)} />
+              }
+              ref={entry === guide.entry ? currentRowRef : undefined}
+              isCurrent={entry === guide.entry}
+              onPress={() => guide.selectStep(entry.item.id)}
+            />
+          ))}
           <StepRow
-            key={entry.item.id}
-            label={entry.item.label}
-            icon={
-              <EntryStatusIcon entry={entry} isHighlighted={guide.editor.isHighlighted(entry)} />
-            }
-            isCurrent={entry === guide.entry}
-            onPress={() => guide.selectStep(entry.item.id)}
+            label="Review and submit"
+            icon={<Icon icon={ClipboardCheck} color="primary" size={24} />}
+            ref={guide.entry === null ? currentRowRef : undefined}
+            isCurrent={guide.entry === null}
+            onPress={() => guide.selectStep(null)}
           />
-        ))}
-        <StepRow
-          label="Review and submit"
-          icon={<Icon icon={ClipboardCheck} color="primary" size={24} />}
-          isCurrent={guide.entry === null}
-          onPress={() => guide.selectStep(null)}
-        />
+        </View>
       </ScrollView>
     </Card>
   );

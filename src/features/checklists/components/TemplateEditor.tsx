@@ -21,6 +21,7 @@ import {
   ErrorBanner,
   Icon,
   IconButton,
+  Sheet,
   StateMessage,
   Text,
 } from '@/shared/ui';
@@ -28,6 +29,7 @@ import {
 import {
   deleteItem,
   deleteTemplate,
+  describeTemplateUse,
   renameTemplate,
   reorderItems,
 } from '../application/editTemplates';
@@ -160,7 +162,18 @@ export function TemplateEditor({ template, isEditable, onDeleted }: TemplateEdit
           onClose={closeSheet}
         />
       )}
-      {sheet?.type === 'deleteTemplate' && (
+      {sheet?.type === 'deleteTemplate' && template.controllerCount > 0 && (
+        <Sheet
+          title={`${template.name} can’t be deleted`}
+          onClose={closeSheet}
+          footer={
+            <Button label="Keep it" variant="secondary" className="flex-1" onPress={closeSheet} />
+          }
+        >
+          <Text tone="muted">{describeTemplateUse(template)}</Text>
+        </Sheet>
+      )}
+      {sheet?.type === 'deleteTemplate' && template.controllerCount === 0 && (
         <ConfirmSheet
           title={`Delete ${template.name}?`}
           message="Its items are deleted with it. Answers already given are kept."

@@ -9,7 +9,7 @@ import { joinDetails } from '@/shared/domain/text';
 import { useProjectNavigation, type ProjectScreenProps } from '@/shared/navigation/routes';
 import { Button, Card, QueryBoundary, StateMessage, useIsWide } from '@/shared/ui';
 
-import { ChecklistProgressBar } from '../components/EntryStatus';
+import { ChecklistProgress } from '../components/ChecklistProgress';
 import { GuidedStep } from '../components/GuidedStep';
 import { GuidedReview, GuidedStepList } from '../components/GuidedStepList';
 import { ReturnedBanner } from '../components/ReturnedBanner';
@@ -99,7 +99,7 @@ function Guide({ checklist }: { checklist: ControllerChecklist }) {
   return (
     <>
       <ReturnedBanner controller={controller} />
-      {!hasTwoPanes && <ChecklistProgressBar summary={guide.summary} />}
+      {!hasTwoPanes && <ChecklistProgress summary={guide.summary} labelLength="none" />}
       <View className="flex-1 flex-row gap-4">
         {hasTwoPanes && <GuidedStepList guide={guide} />}
         <Card className="flex-1 overflow-hidden p-0">

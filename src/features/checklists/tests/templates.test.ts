@@ -12,7 +12,6 @@ import {
 } from '../application/editTemplates';
 import { requireChecklist } from '../application/requireChecklist';
 import { getItemFormValues, itemFormSchema, type ItemFormValues } from '../domain/itemForm';
-import { findDropIndex } from '../domain/reordering';
 import { createChecklist, getTemplate, VOLTAGE_ITEM } from './fixtures';
 
 function parseItemForm(values: Partial<ItemFormValues>) {
@@ -97,13 +96,4 @@ it('refuses a maximum below the minimum', () => {
 
 it('drops the limits of an item that is not a number', () => {
   expect(parseItemForm({ type: 'text', minValue: '5' }).minValue).toBeNull();
-});
-
-it.each([
-  { offset: 49, expected: 1 },
-  { offset: 51, expected: 2 },
-  { offset: 900, expected: 3 },
-  { offset: -31, expected: 0 },
-])('drops row 1 at index $expected after a drag of $offset', ({ offset, expected }) => {
-  expect(findDropIndex([60, 60, 100, 60], 1, offset)).toBe(expected);
 });

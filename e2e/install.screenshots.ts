@@ -1,6 +1,12 @@
-import type { Page } from '@playwright/test';
-
-import { getChecklistItem, openController, openControllers, scanCode } from './support/controllers';
+import {
+  chooseManageAction,
+  getChecklistItem,
+  openController,
+  openControllers,
+  pressHeaderAction,
+  returnToList,
+  scanCode,
+} from './support/controllers';
 import {
   getField,
   getText,
@@ -11,17 +17,6 @@ import {
   takeScreenshot,
   test,
 } from './support/fixtures';
-
-function isSinglePane(): boolean {
-  return !test.info().project.name.includes('tablet');
-}
-
-async function pressHeaderAction(page: Page, name: string | RegExp) {
-  if (isSinglePane()) {
-    await pressButton(page, 'More actions');
-  }
-  await pressButton(page, name);
-}
 
 test('install checkout as a technician', async ({ openDevice }) => {
   const page = await openDevice((await seedScenario('many-installs')).technician);
@@ -34,9 +29,7 @@ test('install checkout as a technician', async ({ openDevice }) => {
   await getField(page, 'Name, device instance or label').fill('VAV-3-1');
   await openController(page, 'VAV-3-13');
   await takeScreenshot(page, 'controller-returned');
-  if (isSinglePane()) {
-    await pressButton(page, 'Back');
-  }
+  await returnToList(page);
   await openController(page, 'VAV-3-12');
   await getChecklistItem(page, 'Enclosure and transformer grounded')
     .getByRole('button', { name: 'Mark as a problem' })
@@ -81,18 +74,26 @@ test('install checkout as a lead', async ({ openDevice }) => {
   await pressHeaderAction(page, /^Review \(/);
   await page.getByRole('checkbox', { name: 'Select all' }).click();
   await takeScreenshot(page, 'review');
+  await openController(page, 'AHU-5');
+  await takeScreenshot(page, 'controller-submitted');
+  await pressButton(page, 'Reject');
+  await pressButton(page, 'Reject and return');
+  await takeScreenshot(page, 'controller-reject');
+  await pressButton(page, 'Close');
+  await returnToList(page);
   await pressButton(page, 'Back');
 
   await pressHeaderAction(page, 'Templates');
   await pressButton(page, 'VAV box');
   await takeScreenshot(page, 'template');
+  await pressButton(page, 'Delete template');
+  await takeScreenshot(page, 'template-delete-refused');
+  await pressButton(page, 'Keep it');
   await pressButton(page, 'Supply voltage');
   await takeScreenshot(page, 'template-item');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
-  if (isSinglePane()) {
-    await pressButton(page, 'Back');
-  }
+  await returnToList(page);
 
   await pressButton(page, 'Scan label');
   await page.getByText('Point the camera').waitFor();
@@ -105,7 +106,7 @@ test('install checkout as a lead', async ({ openDevice }) => {
   await getField(page, 'Device instance or label code').fill('1001');
   await pressButton(page, 'Find');
   await takeScreenshot(page, 'controller-approved');
-  await pressButton(page, 'Edit points');
+  await chooseManageAction(page, 'Edit points');
   await takeScreenshot(page, 'controller-points');
   await pressButton(page, 'Edit SA-T');
   await takeScreenshot(page, 'point-form');

@@ -1,4 +1,12 @@
-import { getChecklistItem, openController, openControllers, scanCode } from './support/controllers';
+import {
+  addController,
+  addPoint,
+  chooseManageAction,
+  getChecklistItem,
+  openController,
+  openControllers,
+  scanCode,
+} from './support/controllers';
 import {
   expect,
   getField,
@@ -139,21 +147,69 @@ test('a lead adds an item and drags it up, and the checklist follows', async ({ 
   await expect(page.getByRole('checkbox')).toHaveText(['Drain tested', 'Filter fitted']);
 });
 
+test('dragging a template item to the edge scrolls the list', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('small')).lead);
+  await openControllers(page);
+  await pressButton(page, 'Templates');
+  const handles = page.getByRole('button', { name: /^Reorder / });
+  await expect(handles.last()).not.toBeInViewport();
+
+  await handles.first().hover();
+  await page.mouse.down();
+  await page.mouse.move(530, 720, { steps: 8 });
+  await expect(handles.last()).toBeInViewport({ ratio: 1 });
+  await page.waitForTimeout(500); // The last row moves aside just before the list reaches its end.
+  await page.mouse.up();
+
+  await expect(handles.last()).toHaveAccessibleName('Reorder Panel mounted and sealed');
+});
+
+test('a lead deletes a controller after checkout has begun on others', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('installs')).lead);
+  await openControllers(page);
+  await addController(page, { Name: 'CH-1', 'Device instance': '9001' });
+  await expect(page.getByRole('heading', { name: 'CH-1' })).toBeVisible();
+
+  await chooseManageAction(page, 'Delete controller');
+  await pressButton(page, 'Yes, delete it');
+
+  await expect(getText(page, '3 controllers')).toBeVisible();
+  await waitUntilSynced(page);
+});
+
+test('a lead is told beforehand that a controller with answers cannot be deleted', async ({
+  openDevice,
+}) => {
+  const page = await openDevice((await seedScenario('installs')).lead);
+  await openControllers(page);
+
+  await chooseManageAction(page, 'Delete controller');
+
+  await expect(page.getByRole('dialog')).toContainText('It has checklist answers');
+  await expect(page.getByRole('button', { name: 'Yes, delete it' })).toBeHidden();
+});
+
+test('a lead deletes a point', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('installs')).lead);
+  await openControllers(page);
+  await chooseManageAction(page, 'Edit points');
+  await pressButton(page, 'Edit SA-T');
+
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Yes, delete it');
+
+  await expect(getText(page, '13 points')).toBeVisible();
+  await waitUntilSynced(page);
+});
+
 test('a controller and point added by hand are found by scanning its label', async ({
   openDevice,
 }) => {
   const page = await openDevice((await seedScenario('empty')).lead);
   await openControllers(page);
-  await pressButton(page, 'Add controller');
-  await getField(page, 'Name').fill('CH-1');
-  await getField(page, 'Device instance').fill('9001');
-  await getField(page, 'Label code').fill('PLANT-7');
-  await pressButton(page, 'Save controller');
-  await pressButton(page, 'Edit points');
-  await pressButton(page, 'Add point');
-  await getField(page, 'Name').fill('CHWS-T');
-  await getField(page, 'Object instance').fill('1');
-  await pressButton(page, 'Save point');
+  await addController(page, { Name: 'CH-1', 'Device instance': '9001', 'Label code': 'PLANT-7' });
+  await chooseManageAction(page, 'Edit points');
+  await addPoint(page, { Name: 'CHWS-T', 'Object instance': '1' });
   await pressButton(page, 'Back');
   await waitUntilSynced(page);
 
@@ -163,5 +219,5 @@ test('a controller and point added by hand are found by scanning its label', asy
   await expect(getText(page, 'No controller matches “PLANT-8”')).toBeVisible();
   await scanCode(page, 'PLANT-7');
 
-  await expect(getText(page, '0 of 1 point complete')).toBeVisible();
+  await expect(getText(page, '0 of 1 point checked')).toBeVisible();
 });

@@ -28,7 +28,7 @@ test('Live controller: values and commands', async ({ openDevice }) => {
     device.objects.splice(4, 1);
   });
   await openLiveController(page);
-  await expect(getPointRow(page, 'SA-SP')).toContainText('unknown object');
+  await expect(getPointRow(page, 'SA-SP')).toContainText('Not on this controller');
   await takeScreenshot(page, 'live-controller');
 
   await page.getByRole('textbox', { name: 'Search points' }).fill('valve');

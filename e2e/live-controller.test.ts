@@ -167,5 +167,5 @@ test('each link failure is named, and a typed address recovers', async ({ openDe
   await pressButton(page, 'Enter address');
   await getField(page, 'IP address').fill('198.51.100.7');
   await getField(page, 'IP address').press('Enter');
-  await expect(getPointRow(page, 'OA-T')).toContainText('—Object: unknown object');
+  await expect(getPointRow(page, 'OA-T')).toContainText('—Not on this controllerObject error');
 });

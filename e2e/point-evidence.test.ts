@@ -87,6 +87,17 @@ test('point-evidence: Pass out of tolerance needs a note', async ({ openDevice }
   await expect(getText(page, 'OA-T: Pass')).toBeVisible();
 });
 
+test('point-evidence: leaving with a reading but no verdict asks first', async ({ openDevice }) => {
+  const page = await openCheckout(openDevice);
+  await getField(page, READING_LABEL).fill('48');
+
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('dialog')).toContainText('What you entered for OA-T');
+  await pressButton(page, 'Leave');
+
+  await expect(getText(page, 'Controllers by floor')).toBeVisible();
+});
+
 test('point-evidence: a lead widens a tolerance', async ({ openDevice }) => {
   const page = await openCheckout(openDevice, 'lead');
   await getField(page, READING_LABEL).fill('51');
@@ -196,7 +207,7 @@ test('point-evidence: a floor audit turns a leftover override into a punch item'
   await pressButton(page, 'Audit floor L1');
   await expect(getText(page, '3 of 3 controllers · 1 finding')).toBeVisible();
 
-  await pressButton(page, 'Punch');
+  await pressButton(page, 'Raise item');
 
   await expect(getText(page, 'On punch list')).toBeVisible();
   await openPunchItem(page, 'DMP-POS (AO:1) is overridden at priority 8');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openProject, openTab, pressButton } from './fixtures';
+import { getField, openProject, openTab, pressButton } from './fixtures';
 
 export async function openControllers(page: Page) {
   await openProject(page);
@@ -13,6 +13,50 @@ export function openController(page: Page, name: string) {
 
 export function getChecklistItem(page: Page, label: string) {
   return page.getByRole('listitem', { name: label, exact: true });
+}
+
+const TWO_PANE_WIDTH = 960;
+
+function isSinglePane(page: Page): boolean {
+  return (page.viewportSize()?.width ?? 0) < TWO_PANE_WIDTH;
+}
+
+/** A narrow window has the Controllers screen's actions in a menu. */
+export async function pressHeaderAction(page: Page, name: string | RegExp) {
+  if (isSinglePane(page)) {
+    await pressButton(page, 'More actions');
+  }
+  await pressButton(page, name);
+}
+
+/** Leaves a detail screen. A wide window already shows the list beside the detail. */
+export async function returnToList(page: Page) {
+  if (isSinglePane(page)) {
+    await pressButton(page, 'Back');
+  }
+}
+
+export async function chooseManageAction(page: Page, name: string) {
+  await pressButton(page, 'Manage');
+  await pressButton(page, name);
+}
+
+async function fillFields(page: Page, valuesByLabel: Record<string, string>) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    await getField(page, label).fill(value);
+  }
+}
+
+export async function addController(page: Page, valuesByLabel: Record<string, string>) {
+  await pressHeaderAction(page, 'Add controller');
+  await fillFields(page, valuesByLabel);
+  await pressButton(page, 'Save controller');
+}
+
+export async function addPoint(page: Page, valuesByLabel: Record<string, string>) {
+  await pressButton(page, 'Add point');
+  await fillFields(page, valuesByLabel);
+  await pressButton(page, 'Save point');
 }
 
 /** Plays the camera seeing a code. */

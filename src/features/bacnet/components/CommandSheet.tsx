@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 
+import { parseNumber } from '@/shared/domain/numbers';
 import { ChipGroup, Text, TextField } from '@/shared/ui';
 
 import { getValueError } from '../domain/commands';
@@ -29,7 +30,7 @@ interface CommandSheetProps {
 export function CommandSheet({ commands, point, onClose }: CommandSheetProps) {
   const [text, setText] = useState('');
   const states = listStates(point).map(({ value, label }) => ({ value: String(value), label }));
-  const value = /^[-+]?(\d+\.?\d*|\.\d+)$/.test(text.trim()) ? Number(text) : NaN;
+  const value = parseNumber(text) ?? NaN;
   const valueError = getValueError(value, point);
   // The confirmation names the number exactly as it will be written, never rounded.
   const valueText =
@@ -57,7 +58,7 @@ export function CommandSheet({ commands, point, onClose }: CommandSheetProps) {
             suffix={point.units}
             value={text}
             onChangeText={setText}
-            errorMessage={/^[-+.]?$/.test(text) ? null : valueError}
+            errorMessage={/^[-+.,]?$/.test(text) ? null : valueError}
           />
           {point.units === '%' && (
             <ChipGroup

@@ -16,6 +16,11 @@ const ACCESS_STEPS = Platform.select({
   ios: 'Open Settings, choose Ringout, and turn on Local Network.',
   default: 'Open Settings, choose Permissions, and allow Nearby devices.',
 });
+const NO_DEVICES_STEPS = `Check that this is the controllers’ Wi-Fi, and the BACnet port and BBMD in Project settings.${
+  Platform.OS === 'android'
+    ? ' Turn off mobile data: Android may use it when Wi-Fi has no internet.'
+    : ''
+}`;
 
 interface LinkStateMessageProps {
   link: ControllerLink;
@@ -90,7 +95,7 @@ export function LinkStateMessage({
           message={
             otherDeviceCount
               ? `${formatCount(otherDeviceCount, 'other device')} did. Check its power, its wiring and its device instance.`
-              : 'Check that this is the controllers’ Wi-Fi, and the BACnet port and BBMD in Project settings. Turn off mobile data: Android may use it when Wi-Fi has no internet.'
+              : NO_DEVICES_STEPS
           }
         >
           {onEnterAddress && (

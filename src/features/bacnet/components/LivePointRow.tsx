@@ -4,10 +4,12 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { View } from 'react-native';
 
 import { OBJECT_TYPES } from '@/shared/domain/objectTypes';
+import { joinDetails } from '@/shared/domain/text';
 import { Badge, Button, IconButton, mergeClasses, Text } from '@/shared/ui';
 
 import { formatExpectedValue, type PointRow } from '../domain/liveRows';
 import { formatReadingAge, formatValue, isReadingStale } from '../domain/readings';
+import { describeReadError } from './describeReadError';
 import { ReadingFlags } from './ReadingFlags';
 
 export const COLUMN_CLASSES = { expected: 'w-28', live: 'w-36', actions: 'w-44' };
@@ -48,7 +50,7 @@ export function LivePointRow({
       {onToggleProtection && row.isProtected && (
         <Button
           label="Unprotect"
-          variant="plain"
+          variant="secondary"
           className={isTable ? undefined : 'flex-1'}
           onPress={onToggleProtection}
         />
@@ -125,20 +127,26 @@ function LiveValue({ row, now, className }: { row: PointRow; now: number; classN
   const { reading } = row;
   const isStale = reading !== null && isReadingStale(reading, now);
   const isDoubtful = isStale || reading?.flags?.isFaulted || reading?.flags?.isOutOfService;
-  const statusText = reading
-    ? (reading.error ?? `${isStale ? 'Stale · ' : ''}${formatReadingAge(reading, now)}`)
+  const readError = reading?.error ? describeReadError(reading.error) : null;
+  const ageText = reading
+    ? joinDetails(isStale && 'Stale', formatReadingAge(reading, now))
     : 'Reading…';
   return (
     <View className={className}>
       <Text variant="mono" tone={isDoubtful ? 'muted' : undefined} className="text-right text-lg">
         {reading?.value == null ? '—' : formatValue(reading.value, row)}
       </Text>
+      {readError && (
+        <Text variant="label" tone="destructive" className="text-right text-xs">
+          {readError.explanation}
+        </Text>
+      )}
       <Text
         variant="caption"
-        tone={reading?.error ? 'destructive' : isStale ? 'warning' : 'muted'}
+        tone={isStale && !readError ? 'warning' : 'muted'}
         className="text-right text-xs"
       >
-        {statusText}
+        {readError?.errorClass ?? ageText}
       </Text>
     </View>
   );

@@ -7,7 +7,9 @@ import { ProjectScreen } from '@/features/projects';
 import type { Controller } from '@/shared/database/schema/controllers';
 import { joinDetails } from '@/shared/domain/text';
 import type { ProjectScreenProps } from '@/shared/navigation/routes';
+import { useHardwareBack } from '@/shared/navigation/useHardwareBack';
 import {
+  Button,
   Card,
   ChipGroup,
   ErrorBanner,
@@ -72,6 +74,8 @@ function LiveController({ controllers, initialInstance, onAudit, onBack }: LiveC
   const deviceName = controller?.name ?? `Device ${instance}`;
   const hasDevices = deviceRows.length > 0;
   const showsDevices = hasDevices && (hasTwoPanes || pane === 'devices');
+  const AuditButton = hasTwoPanes ? Button : IconButton;
+  useHardwareBack(showsDevices && !hasTwoPanes, () => setPane('points'));
 
   return (
     <ProjectScreen
@@ -89,9 +93,10 @@ function LiveController({ controllers, initialInstance, onAudit, onBack }: LiveC
       }
       actions={
         controller && (
-          <IconButton
+          <AuditButton
             label="Audit controller"
             icon={ScanSearch}
+            variant="secondary"
             onPress={() => onAudit(controller.id)}
           />
         )

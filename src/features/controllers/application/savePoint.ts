@@ -1,5 +1,6 @@
 import { v4 as uuidV4 } from 'uuid';
 
+import { listControllerPoints } from '@/features/points';
 import {
   createRecord,
   enqueueOperations,
@@ -15,7 +16,6 @@ import { derivePointId } from '@/shared/domain/recordIds';
 import { UserFacingError } from '@/shared/domain/UserFacingError';
 
 import type { PointFields } from '../domain/configurationForms';
-import { listPoints } from '../infrastructure/configurationRepository';
 
 interface PointInput {
   controller: Controller;
@@ -29,7 +29,7 @@ export function savePoint(
   { controller, point, fields }: PointInput,
 ): Promise<void> {
   return database.runTransaction(async transaction => {
-    const otherPoints = (await listPoints(transaction, controller.id)).filter(
+    const otherPoints = (await listControllerPoints(transaction, [controller.id])).filter(
       ({ id }) => id !== point?.id,
     );
     const identifier = formatObjectIdentifier(fields);

@@ -1,10 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
 import Cpu from 'lucide-react-native/icons/cpu';
-import Footprints from 'lucide-react-native/icons/footprints';
 import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
-import Send from 'lucide-react-native/icons/send';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { ScrollView, View } from 'react-native';
 
 import {
@@ -15,25 +10,24 @@ import {
   type ControllerChecklist,
 } from '@/features/checklists';
 import { ControllerPunchItems } from '@/features/punch';
+import type { InstallStatus } from '@/shared/database/schema/controllers';
 import { useProjectNavigation } from '@/shared/navigation/routes';
-import {
-  Badge,
-  Button,
-  Card,
-  ErrorBanner,
-  QueryBoundary,
-  StateMessage,
-  Text,
-  useIsWide,
-} from '@/shared/ui';
+import { Badge, Button, Card, ErrorBanner, QueryBoundary, StateMessage, Text } from '@/shared/ui';
 
 import { useControllerDetail, type ControllerDetailModel } from '../hooks/useControllerDetail';
 import { HistoryCard, NotesCard } from './ControllerRecordCards';
 import { ControllerSheet } from './ControllerSheet';
 import { ControllerSummaryCard } from './ControllerSummaryCard';
+import { DeleteControllerSheet } from './DeleteSheets';
+import { InstallActions } from './InstallActions';
 import { getInstallStatusBadge } from './installStatusBadges';
 import { AssignSheet, TemplateSheet } from './PlanningSheets';
 import { ReturnSheet } from './ReturnSheet';
+
+const LOCKED_CAPTIONS: Partial<Record<InstallStatus, string>> = {
+  submitted: 'As submitted, waiting for review',
+  approved: 'As approved',
+};
 
 interface ControllerDetailProps {
   controllerId: string;
@@ -65,6 +59,7 @@ export function ControllerDetail({ controllerId, isPane = false }: ControllerDet
 function LoadedDetail({ checklist, isPane }: { checklist: ControllerChecklist; isPane: boolean }) {
   const model = useControllerDetail(checklist);
   const { controller, sheet, closeSheet } = model;
+  const navigation = useProjectNavigation();
   return (
     <>
       {isPane && (
@@ -98,6 +93,13 @@ function LoadedDetail({ checklist, isPane }: { checklist: ControllerChecklist; i
       {sheet?.type === 'edit' && (
         <ControllerSheet controller={sheet.controller} onClose={closeSheet} />
       )}
+      {sheet?.type === 'delete' && (
+        <DeleteControllerSheet
+          controller={sheet.controller}
+          onDeleted={isPane ? closeSheet : navigation.goBack}
+          onClose={closeSheet}
+        />
+      )}
       {sheet?.type === 'assign' && (
         <AssignSheet controllers={[sheet.controller]} onSaved={closeSheet} onClose={closeSheet} />
       )}
@@ -120,10 +122,10 @@ function ChecklistCard({ model }: { model: ControllerDetailModel }) {
         <View className="flex-1">
           <Text variant="heading">Install checklist</Text>
           <Text variant="caption">
-            {isLocked ? 'As submitted' : (template?.name ?? 'No template')}
+            {LOCKED_CAPTIONS[controller.installStatus] ?? template?.name ?? 'No template'}
           </Text>
         </View>
-        {isLocked && <Badge label="Locked" icon={Lock} />}
+        {!editor.isEditable && <Badge label={isLocked ? 'Locked' : 'View only'} icon={Lock} />}
         {!isLocked && can('editTemplates') && (
           <Button
             label="Change"
@@ -152,69 +154,4 @@ function ChecklistCard({ model }: { model: ControllerDetailModel }) {
       </View>
     </Card>
   );
-}
-
-function InstallActions({ model }: { model: ControllerDetailModel }) {
-  const { controller, editor, summary, approve, can } = model;
-  const navigation = useProjectNavigation();
-  const isWide = useIsWide();
-
-  if (editor.isEditable && summary.itemCount > 0) {
-    const isReady = summary.missingCount === 0;
-    return (
-      <View className="flex-row gap-3">
-        <Button
-          label={controller.installStatus === 'not_started' ? 'Start guide' : 'Resume guide'}
-          icon={isWide ? Footprints : undefined}
-          variant={isReady ? 'secondary' : 'primary'}
-          size="large"
-          className="flex-auto"
-          onPress={() => navigation.navigate('GuidedInstall', { controllerId: controller.id })}
-        />
-        <Button
-          label="Submit"
-          icon={Send}
-          variant={isReady ? 'primary' : 'secondary'}
-          size="large"
-          className="flex-auto"
-          isLoading={editor.submit.isPending}
-          onPress={editor.submit.run}
-        />
-      </View>
-    );
-  }
-  if (controller.installStatus === 'submitted' && can('reviewInstall')) {
-    return (
-      <View className="flex-row gap-3">
-        <Button
-          label="Reject"
-          icon={Undo2}
-          variant="destructiveOutline"
-          size="large"
-          className="flex-1"
-          onPress={() => model.openSheet('reject')}
-        />
-        <Button
-          label="Approve"
-          icon={Check}
-          variant="success"
-          size="large"
-          className="flex-1"
-          isLoading={approve.isPending}
-          onPress={approve.run}
-        />
-      </View>
-    );
-  }
-  if (controller.installStatus === 'approved' && can('reopenInstall')) {
-    return (
-      <Button
-        label="Reopen"
-        icon={LockOpen}
-        variant="secondary"
-        onPress={() => model.openSheet('reopen')}
-      />
-    );
-  }
-  return null;
 }

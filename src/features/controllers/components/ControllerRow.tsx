@@ -28,6 +28,7 @@ export function ControllerRow({
   onPress,
 }: ControllerRowProps) {
   const statusBadge = getInstallStatusBadge(controller);
+  const detailClass = isOpened ? 'text-accent-foreground' : 'text-muted-foreground';
   return (
     <Pressable
       role={isChecked === undefined ? 'button' : 'checkbox'}
@@ -41,21 +42,23 @@ export function ControllerRow({
       )}
     >
       {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
-      <View className="flex-1">
-        <Text variant="strong" numberOfLines={1}>
-          {controller.name}
-          {'  '}
-          <Text variant="mono" tone="muted" className="text-[13px]">
-            {controller.deviceInstance}
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <Text variant="strong" numberOfLines={1} className="flex-1">
+            {controller.name}
+            {'  '}
+            <Text variant="mono" className={mergeClasses('text-[13px]', detailClass)}>
+              {controller.deviceInstance}
+            </Text>
           </Text>
-        </Text>
+          {badge ?? <Badge {...statusBadge} />}
+        </View>
         {caption !== '' && (
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={2} className={detailClass}>
             {caption}
           </Text>
         )}
       </View>
-      {badge ?? <Badge {...statusBadge} />}
     </Pressable>
   );
 }

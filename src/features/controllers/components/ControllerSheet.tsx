@@ -41,6 +41,7 @@ export function ControllerSheet({ controller, onSaved, onClose }: ControllerShee
   return (
     <Sheet
       title={controller ? `Edit ${controller.name}` : 'New controller'}
+      subtitle="Only the name and device instance are required."
       onClose={onClose}
       isDirty={formState.isDirty}
       errorMessage={save.errorMessage}

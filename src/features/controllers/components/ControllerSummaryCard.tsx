@@ -1,21 +1,16 @@
-import Cable from 'lucide-react-native/icons/cable';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import Pencil from 'lucide-react-native/icons/pencil';
-import ScanSearch from 'lucide-react-native/icons/scan-search';
-import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
-import Wifi from 'lucide-react-native/icons/wifi';
 import { View } from 'react-native';
 
-import { ChecklistProgressBar } from '@/features/checklists';
+import { ChecklistProgress } from '@/features/checklists';
+import { CheckoutProgress, useControllerPoints } from '@/features/points';
 import { useMembers } from '@/features/projects';
 import { formatDate } from '@/shared/domain/calendarDates';
-import { formatCount, joinDetails } from '@/shared/domain/text';
-import { useProjectNavigation } from '@/shared/navigation/routes';
-import { Badge, Button, Card, Panel, ProgressBar, Text, useIsWide } from '@/shared/ui';
+import { joinDetails } from '@/shared/domain/text';
+import { Card, Panel, Text, useIsWide } from '@/shared/ui';
 
 import type { ControllerDetailModel } from '../hooks/useControllerDetail';
-import { useControllerPoints } from '../hooks/useControllerPoints';
+import { ControllerActions } from './ControllerActions';
+
+const PROGRESS_PANEL_CLASS = 'min-w-56 flex-1 border border-border bg-background py-3';
 
 function Fact({
   label,
@@ -42,15 +37,9 @@ function Fact({
 }
 
 export function ControllerSummaryCard({ model }: { model: ControllerDetailModel }) {
-  const { controller, summary, can } = model;
-  const navigation = useProjectNavigation();
+  const { controller, summary } = model;
   const { getMemberName } = useMembers();
-  const { data: points = [] } = useControllerPoints(controller.id);
-  const completedCount = points.filter(
-    ({ checkStatus }) => checkStatus === 'pass' || checkStatus === 'na',
-  ).length;
-  const failCount = points.filter(({ checkStatus }) => checkStatus === 'fail').length;
-  const params = { controllerId: controller.id };
+  const points = useControllerPoints(controller.id).data?.points;
 
   return (
     <Card className="gap-4">
@@ -75,97 +64,14 @@ export function ControllerSummaryCard({ model }: { model: ControllerDetailModel 
         <Fact label="Due" value={controller.dueDate && formatDate(controller.dueDate)} />
       </View>
       <View className="flex-row flex-wrap gap-3">
-        <Panel className="min-w-56 flex-1 gap-2 border border-border bg-background py-3">
-          <View className="min-h-7 flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text variant="label">
-              {summary.answeredCount} of {formatCount(summary.itemCount, 'item')} answered
-            </Text>
-            {summary.failingCount > 0 && (
-              <Badge label={formatCount(summary.failingCount, 'problem')} tone="warning" />
-            )}
-          </View>
-          <ChecklistProgressBar summary={summary} />
+        <Panel className={PROGRESS_PANEL_CLASS}>
+          <ChecklistProgress summary={summary} labelLength="long" />
         </Panel>
-        <Panel className="min-w-56 flex-1 gap-2 border border-border bg-background py-3">
-          <View className="min-h-7 flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text variant="label">
-              {points.length === 0
-                ? 'No points yet'
-                : `${completedCount} of ${formatCount(points.length, 'point')} complete`}
-            </Text>
-            {failCount > 0 && <Badge label={`${failCount} failed`} tone="destructive" />}
-          </View>
-          <ProgressBar
-            label="Point progress"
-            totalCount={points.length}
-            segments={[
-              { count: completedCount, color: 'success' },
-              { count: failCount, color: 'destructive' },
-            ]}
-          />
+        <Panel className={PROGRESS_PANEL_CLASS}>
+          {points && <CheckoutProgress points={points} labelLength="long" />}
         </Panel>
       </View>
-      <View className="flex-row flex-wrap gap-2">
-        {points.length > 0 && (
-          <Button
-            label="Point checkout"
-            icon={ListChecks}
-            variant="secondary"
-            className="grow px-3"
-            onPress={() => navigation.navigate('PointCheckout', params)}
-          />
-        )}
-        {can('commandPoint') && (
-          <Button
-            label="Connect"
-            icon={Wifi}
-            variant="secondary"
-            className="grow px-3"
-            onPress={() => navigation.navigate('LiveController', params)}
-          />
-        )}
-        <Button
-          label="Audit"
-          icon={ScanSearch}
-          variant="secondary"
-          className="grow px-3"
-          onPress={() => navigation.navigate('ControllerAudit', params)}
-        />
-        <Button
-          label="Ask"
-          icon={MessageSquareText}
-          variant="secondary"
-          className="grow px-3"
-          onPress={() => navigation.navigate('Assistant', params)}
-        />
-        {can('assignWork') && (
-          <Button
-            label="Assign"
-            icon={UserRoundPen}
-            variant="secondary"
-            className="grow px-3"
-            onPress={() => model.openSheet('assign')}
-          />
-        )}
-        {can('editConfiguration') && (
-          <Button
-            label="Edit"
-            icon={Pencil}
-            variant="secondary"
-            className="grow px-3"
-            onPress={() => model.openSheet('edit')}
-          />
-        )}
-        {can('editConfiguration') && (
-          <Button
-            label="Edit points"
-            icon={Cable}
-            variant="secondary"
-            className="grow px-3"
-            onPress={() => navigation.navigate('ControllerPoints', params)}
-          />
-        )}
-      </View>
+      <ControllerActions model={model} />
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { useTemplates } from '@/features/checklists';
 import { useMembers, useProject } from '@/features/projects';
@@ -6,8 +7,7 @@ import { useDatabase } from '@/shared/database/DatabaseContext';
 import type { Controller } from '@/shared/database/schema/controllers';
 import { formatCount } from '@/shared/domain/text';
 import { useAction } from '@/shared/react/useAction';
-import { Button, ChipGroup, Sheet, Text, useShowToast } from '@/shared/ui';
-import { DateField } from '@/shared/ui/DateField';
+import { Button, ChipGroup, DateField, Sheet, Text, useShowToast } from '@/shared/ui';
 
 import { updateControllers, type ControllerUpdate } from '../application/editControllers';
 
@@ -67,15 +67,18 @@ export function AssignSheet(props: PlanningSheetProps) {
   const installers = useMembers().members.filter(member => member.role !== 'manager');
   return (
     <Sheet title="Assign" onClose={props.onClose} {...form.sheetProps}>
-      <ChipGroup<string | null | undefined>
-        label="Assignee"
-        options={[
-          ...installers.map(member => ({ value: member.userId, label: member.displayName })),
-          { value: null, label: 'Unassigned' },
-        ]}
-        value={form.getValue('assigneeId')}
-        onChange={assigneeId => form.update({ assigneeId })}
-      />
+      <View>
+        <Text variant="label">Assignee</Text>
+        <ChipGroup<string | null | undefined>
+          label="Assignee"
+          options={[
+            ...installers.map(member => ({ value: member.userId, label: member.displayName })),
+            { value: null, label: 'Unassigned' },
+          ]}
+          value={form.getValue('assigneeId')}
+          onChange={assigneeId => form.update({ assigneeId })}
+        />
+      </View>
       <DateField
         label="Due date"
         value={form.getValue('dueDate') ?? null}

@@ -1,4 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -12,9 +14,11 @@ import { Button, Checkbox, FormTextField, Select, Sheet } from '@/shared/ui';
 import { savePoint } from '../application/savePoint';
 import {
   getPointFormValues,
+  hasTolerance,
   pointFormSchema,
   type PointFields,
 } from '../domain/configurationForms';
+import { DeletePointSheet } from './DeleteSheets';
 
 const OBJECT_TYPE_OPTIONS = Object.entries(OBJECT_TYPES).map(([value, { label }]) => ({
   value: value as ObjectType,
@@ -41,7 +45,20 @@ export function PointSheet({ controller, point, onClose }: PointSheetProps) {
   const [objectType, isProtected] = watch(['objectType', 'isProtected']);
   const { valueKind } = OBJECT_TYPES[objectType];
   const fieldProps = { control, className: 'flex-1', autoCorrect: false };
+  const [isDeleting, setIsDeleting] = useState(false);
 
+  function changeObjectType(nextType: ObjectType): void {
+    setValue('objectType', nextType, { shouldDirty: true });
+    if (!hasTolerance(nextType)) {
+      setValue('tolerance', '');
+    }
+  }
+
+  if (point && isDeleting) {
+    return (
+      <DeletePointSheet point={point} onDeleted={onClose} onClose={() => setIsDeleting(false)} />
+    );
+  }
   return (
     <Sheet
       title={point ? `Edit ${point.name}` : 'New point'}
@@ -50,12 +67,22 @@ export function PointSheet({ controller, point, onClose }: PointSheetProps) {
       isDirty={formState.isDirty}
       errorMessage={save.errorMessage}
       footer={
-        <Button
-          label="Save point"
-          className="flex-1"
-          isLoading={save.isPending}
-          onPress={handleSubmit(save.run)}
-        />
+        <>
+          {point && (
+            <Button
+              label="Delete"
+              icon={Trash2}
+              variant="destructiveOutline"
+              onPress={() => setIsDeleting(true)}
+            />
+          )}
+          <Button
+            label="Save point"
+            className="flex-1"
+            isLoading={save.isPending}
+            onPress={handleSubmit(save.run)}
+          />
+        </>
       }
     >
       <View className="flex-row gap-3">
@@ -74,7 +101,7 @@ export function PointSheet({ controller, point, onClose }: PointSheetProps) {
             label="Object type"
             options={OBJECT_TYPE_OPTIONS}
             value={objectType}
-            onChange={value => setValue('objectType', value, { shouldDirty: true })}
+            onChange={changeObjectType}
           />
         </View>
         <FormTextField
@@ -93,10 +120,17 @@ export function PointSheet({ controller, point, onClose }: PointSheetProps) {
         {valueKind === 'analog' && (
           <FormTextField {...fieldProps} name="units" label="Units" autoCapitalize="none" />
         )}
-        {valueKind === 'analog' && (
-          <FormTextField {...fieldProps} name="tolerance" label="Tolerance" placeholder="1 or 5%" />
-        )}
       </View>
+      {hasTolerance(objectType) && (
+        <FormTextField
+          control={control}
+          name="tolerance"
+          label="Tolerance"
+          placeholder="0.5 or 10%"
+          hint="Leave empty to use the project’s tolerance."
+          keyboardType="numbers-and-punctuation"
+        />
+      )}
       {valueKind !== 'analog' && (
         <FormTextField
           control={control}

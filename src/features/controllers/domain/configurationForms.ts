@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { toleranceSchema } from '@/features/points';
 import type { Controller } from '@/shared/database/schema/controllers';
 import type { ObjectType, Point } from '@/shared/database/schema/points';
 import {
@@ -60,7 +61,7 @@ export const pointFormSchema = z.object({
   objectInstance: requiredInteger(MAX_INSTANCE),
   units: optionalText(MAX_POINT_LENGTHS.units),
   expectedValue: optionalText(MAX_POINT_LENGTHS.expectedValue),
-  tolerance: optionalText(MAX_POINT_LENGTHS.tolerance),
+  tolerance: toleranceSchema,
   terminal: optionalText(MAX_POINT_LENGTHS.terminal),
   signalType: optionalText(MAX_POINT_LENGTHS.signalType),
   // One state per line.
@@ -86,6 +87,11 @@ export const pointFormSchema = z.object({
 export type PointFormValues = z.input<typeof pointFormSchema>;
 export type PointFields = z.output<typeof pointFormSchema>;
 
+/** Otherwise the form hides the field and keeps it empty, so that no hidden error blocks saving. */
+export function hasTolerance(objectType: ObjectType): boolean {
+  return OBJECT_TYPES[objectType].valueKind === 'analog';
+}
+
 export function getPointFormValues(point: Point | null): PointFormValues {
   return {
     name: point?.name ?? '',
@@ -94,7 +100,7 @@ export function getPointFormValues(point: Point | null): PointFormValues {
     objectInstance: String(point?.objectInstance ?? ''),
     units: point?.units ?? '',
     expectedValue: point?.expectedValue ?? '',
-    tolerance: point?.tolerance ?? '',
+    tolerance: point && hasTolerance(point.objectType) ? (point.tolerance ?? '') : '',
     terminal: point?.terminal ?? '',
     signalType: point?.signalType ?? '',
     stateTexts: point?.stateTexts?.join('\n') ?? '',

@@ -18,7 +18,7 @@ export type ControllerDetailModel = ReturnType<typeof useControllerDetail>;
 
 /** `controller` is the record as it stood when the sheet opened. */
 interface OpenSheet {
-  type: 'edit' | 'assign' | 'template' | 'reject' | 'reopen';
+  type: 'edit' | 'delete' | 'assign' | 'template' | 'reject' | 'reopen';
   controller: Controller;
 }
 

@@ -2,15 +2,6 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Queryable } from '@/shared/database/Database';
 import { controllers, type Controller } from '@/shared/database/schema/controllers';
-import { points, type Point } from '@/shared/database/schema/points';
-
-export function listPoints(reader: Queryable, controllerId: string): Promise<Point[]> {
-  return reader
-    .select()
-    .from(points)
-    .where(eq(points.controllerId, controllerId))
-    .orderBy(points.objectType, points.objectInstance);
-}
 
 export function findControllerByInstance(
   reader: Queryable,

@@ -10,13 +10,12 @@ import {
   listRemainingInstalls,
   summarizeChecklist,
 } from '@/features/checklists';
+import { listControllerPoints } from '@/features/points';
 import type { Queryable } from '@/shared/database/Database';
 import { checklistResponses, type InstallReview } from '@/shared/database/schema/checklists';
 import { controllers, type Controller } from '@/shared/database/schema/controllers';
 import { pointChecks, points } from '@/shared/database/schema/points';
 import { formatCount, sortNaturally } from '@/shared/domain/text';
-
-import { listPoints } from './configurationRepository';
 
 export interface ResumableWork {
   type: 'install' | 'points';
@@ -133,7 +132,9 @@ async function findResumableCheckout(
     .where(and(eq(pointChecks.projectId, projectId), eq(pointChecks.checkedById, userId)))
     .orderBy(desc(pointChecks.checkedAt))
     .limit(1);
-  const controllerPoints = latestCheck ? await listPoints(reader, latestCheck.controller.id) : [];
+  const controllerPoints = latestCheck
+    ? await listControllerPoints(reader, [latestCheck.controller.id])
+    : [];
   const uncheckedCount = controllerPoints.filter(point => point.checkStatus === 'unchecked').length;
   if (!latestCheck || uncheckedCount === 0) {
     return null;

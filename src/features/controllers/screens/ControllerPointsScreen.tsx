@@ -6,79 +6,74 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { useControllerChecklist } from '@/features/checklists';
+import { ControllerBoundary, type ControllerPoints } from '@/features/points';
 import { ProjectScreen, useProject } from '@/features/projects';
 import type { Point } from '@/shared/database/schema/points';
 import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
 import { formatCount, joinDetails } from '@/shared/domain/text';
 import type { ProjectScreenProps } from '@/shared/navigation/routes';
-import {
-  Badge,
-  Button,
-  Card,
-  Icon,
-  IconButton,
-  QueryBoundary,
-  StateMessage,
-  Text,
-  useIsWide,
-} from '@/shared/ui';
+import { Badge, Button, Card, Icon, IconButton, StateMessage, Text, useIsWide } from '@/shared/ui';
 
 import { PointSheet } from '../components/PointSheet';
-import { useControllerPoints } from '../hooks/useControllerPoints';
 
 export function ControllerPointsScreen({
   route,
   navigation,
 }: ProjectScreenProps<'ControllerPoints'>) {
-  const { controllerId } = route.params;
-  const controller = useControllerChecklist(controllerId).data?.controller;
-  const query = useControllerPoints(controllerId);
-  const isEditable = useProject().can('editConfiguration') && controller !== undefined;
+  return (
+    <ControllerBoundary controllerId={route.params.controllerId} title="Points">
+      {data => <PointsEditor {...data} onBack={navigation.goBack} />}
+    </ControllerBoundary>
+  );
+}
+
+function PointsEditor({ controller, points, onBack }: ControllerPoints & { onBack: () => void }) {
+  const isEditable = useProject().can('editConfiguration');
   const [sheet, setSheet] = useState<{ point: Point | null } | null>(null);
   const AddButton = useIsWide() ? Button : IconButton;
+  const openNewPoint = () => setSheet({ point: null });
 
   return (
     <ProjectScreen
-      title={joinDetails(controller?.name, 'Points')}
-      subtitle={query.data && formatCount(query.data.length, 'point')}
-      onBack={navigation.goBack}
+      title={joinDetails(controller.name, 'Points')}
+      subtitle={formatCount(points.length, 'point')}
+      onBack={onBack}
       actions={
         isEditable && (
-          <AddButton
-            label="Add point"
-            icon={Plus}
-            variant="primary"
-            onPress={() => setSheet({ point: null })}
-          />
+          <AddButton label="Add point" icon={Plus} variant="primary" onPress={openNewPoint} />
         )
       }
     >
-      <QueryBoundary query={query}>
-        {points =>
-          points.length === 0 ? (
-            <StateMessage
-              icon={Cable}
-              title="No points yet"
-              message="Add this controller’s inputs and outputs by hand, or import a point list."
+      {points.length === 0 ? (
+        <StateMessage
+          icon={Cable}
+          title="No points yet"
+          message="Add this controller’s inputs and outputs by hand, or import a point list."
+        >
+          {isEditable && (
+            <Button
+              label="Add the first point"
+              icon={Plus}
+              variant="secondary"
+              onPress={openNewPoint}
             />
-          ) : (
-            <Card className="flex-1 overflow-hidden p-0">
-              <FlashList
-                data={points}
-                keyExtractor={point => point.id}
-                renderItem={({ item }) => (
-                  <PointRow
-                    point={item}
-                    onPress={isEditable ? () => setSheet({ point: item }) : undefined}
-                  />
-                )}
+          )}
+        </StateMessage>
+      ) : (
+        <Card className="flex-1 overflow-hidden p-0">
+          <FlashList
+            data={points}
+            keyExtractor={point => point.id}
+            renderItem={({ item }) => (
+              <PointRow
+                point={item}
+                onPress={isEditable ? () => setSheet({ point: item }) : undefined}
               />
-            </Card>
-          )
-        }
-      </QueryBoundary>
-      {sheet && controller && (
+            )}
+          />
+        </Card>
+      )}
+      {sheet && (
         <PointSheet controller={controller} point={sheet.point} onClose={() => setSheet(null)} />
       )}
     </ProjectScreen>
@@ -99,11 +94,11 @@ function PointRow({ point, onPress }: { point: Point; onPress?: () => void }) {
         {formatObjectIdentifier(point)}
       </Text>
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           {point.name}
         </Text>
         {caption !== '' && (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={2}>
             {caption}
           </Text>
         )}

@@ -10,8 +10,9 @@ import { View } from 'react-native';
 import { ProjectScreen } from '@/features/projects';
 import { useProjectNavigation } from '@/shared/navigation/routes';
 import { useHardwareBack } from '@/shared/navigation/useHardwareBack';
-import { Button, IconButton, MenuRow, QueryBoundary, Sheet, StateMessage } from '@/shared/ui';
+import { Button, IconButton, QueryBoundary, StateMessage } from '@/shared/ui';
 
+import { ActionMenuSheet } from '../components/ActionMenuSheet';
 import { ControllerDetail } from '../components/ControllerDetail';
 import { ControllerFilterBar } from '../components/ControllerFilterBar';
 import { ControllerList } from '../components/ControllerList';
@@ -38,19 +39,19 @@ export function ControllersScreen() {
       isAllowed: can('reviewInstall'),
       label: model.submittedCount > 0 ? `Review (${model.submittedCount})` : 'Review',
       icon: ClipboardCheck,
-      perform: () => navigation.navigate('InstallReview'),
+      onPress: () => navigation.navigate('InstallReview'),
     },
     {
       isAllowed: can('editTemplates'),
       label: 'Templates',
       icon: ClipboardList,
-      perform: () => navigation.navigate('ChecklistTemplates'),
+      onPress: () => navigation.navigate('ChecklistTemplates'),
     },
     {
       isAllowed: can('editConfiguration'),
       label: 'Add controller',
       icon: Plus,
-      perform: () => setSheet('add'),
+      onPress: () => setSheet('add'),
     },
   ].filter(action => action.isAllowed);
 
@@ -61,8 +62,8 @@ export function ControllersScreen() {
       actions={
         <>
           {model.hasTwoPanes &&
-            actions.map(({ label, icon, perform }) => (
-              <Button key={label} label={label} icon={icon} variant="secondary" onPress={perform} />
+            actions.map(({ label, icon, onPress }) => (
+              <Button key={label} label={label} icon={icon} variant="secondary" onPress={onPress} />
             ))}
           <ScanLabelButton />
           {!model.hasTwoPanes && actions.length > 0 && (
@@ -73,21 +74,7 @@ export function ControllersScreen() {
     >
       <QueryBoundary query={model.query}>{() => <ControllersBody model={model} />}</QueryBoundary>
       {sheet === 'menu' && (
-        <Sheet title="Controllers" onClose={closeSheet}>
-          <View>
-            {actions.map(({ label, icon, perform }) => (
-              <MenuRow
-                key={label}
-                label={label}
-                icon={icon}
-                onPress={() => {
-                  closeSheet();
-                  perform();
-                }}
-              />
-            ))}
-          </View>
-        </Sheet>
+        <ActionMenuSheet title="Controllers" actions={actions} onClose={closeSheet} />
       )}
       {sheet === 'add' && (
         <ControllerSheet controller={null} onSaved={model.openController} onClose={closeSheet} />

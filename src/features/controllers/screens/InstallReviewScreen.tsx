@@ -142,6 +142,7 @@ function SubmissionRow({ model, submission }: { model: ReviewModel; submission: 
             <Badge label={formatNumber(failingCount)} icon={TriangleAlert} tone="warning" />
           )
         }
+        isOpened={controller.id === model.openedId}
         className={mergeClasses('flex-1', model.canReview && 'pl-0')}
         onPress={() => model.openController(controller.id)}
       />

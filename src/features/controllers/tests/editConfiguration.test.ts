@@ -1,3 +1,4 @@
+import { listControllerPoints } from '@/features/points';
 import type { Database } from '@/shared/database/Database';
 import type { Controller } from '@/shared/database/schema/controllers';
 import { syncOperations } from '@/shared/database/schema/sync';
@@ -19,7 +20,6 @@ import {
   pointFormSchema,
   type ControllerFormValues,
 } from '../domain/configurationForms';
-import { listPoints } from '../infrastructure/configurationRepository';
 
 let database: Database;
 
@@ -109,9 +109,20 @@ it('adds a point with one state name for each line', async () => {
 
   await savePoint(database, { controller, point: null, fields });
 
-  expect(await listPoints(database.reader, controller.id)).toMatchObject([
+  expect(await listControllerPoints(database.reader, [controller.id])).toMatchObject([
     { name: 'SF-CMD', stateTexts: ['Off', 'On'] },
   ]);
+});
+
+it('rejects a point tolerance that cannot be parsed', () => {
+  const result = pointFormSchema.safeParse({
+    ...getPointFormValues(null),
+    name: 'SA-T',
+    objectInstance: '1',
+    tolerance: 'tight',
+  });
+
+  expect(result.error?.issues.map(issue => issue.path[0])).toEqual(['tolerance']);
 });
 
 it('refuses a second point for the same object', async () => {

@@ -4,9 +4,13 @@ import type { Database } from '@/shared/database/Database';
 import type { Point } from '@/shared/database/schema/points';
 import type { Project } from '@/shared/database/schema/projects';
 
-/** An empty text removes the point's own tolerance. */
-export function savePointTolerance(database: Database, point: Point, text: string): Promise<void> {
-  const payload = { tolerance: text || null };
+/** Null removes the point's own tolerance. */
+export function savePointTolerance(
+  database: Database,
+  point: Point,
+  tolerance: string | null,
+): Promise<void> {
+  const payload = { tolerance };
   return commitOperations(database, [
     {
       kind: 'points.update',
@@ -19,14 +23,14 @@ export function savePointTolerance(database: Database, point: Point, text: strin
   ]);
 }
 
-/** An empty text returns the unit to its default. */
+/** Null returns the unit to its default. */
 export function saveUnitTolerance(
   database: Database,
   project: Project,
   units: string,
-  text: string,
+  tolerance: string | null,
 ): Promise<void> {
-  const entries = Object.entries({ ...project.tolerances, [units]: text }).filter(
+  const entries = Object.entries({ ...project.tolerances, [units]: tolerance ?? '' }).filter(
     ([, value]) => value !== '',
   );
   return updateProject(database, project, { tolerances: Object.fromEntries(entries) });

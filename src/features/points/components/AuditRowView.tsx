@@ -45,7 +45,7 @@ export function AuditRowView({
         ) : (
           canRaise && (
             <Button
-              label="Punch"
+              label="Raise item"
               icon={Plus}
               variant="secondary"
               onPress={() => raising.run({ controllerId: controller.id, finding })}

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 
 import {
+  describeReadError,
   formatExpectedValue,
   formatReadingAge,
   formatValue,
@@ -57,6 +58,7 @@ function LiveValue({
 }: LivePanelProps) {
   const isAnalog = OBJECT_TYPES[point.objectType].valueKind === 'analog';
   const isStale = reading?.value != null && assessment.liveValue === null;
+  const readError = reading?.error ? describeReadError(reading.error) : null;
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap justify-between gap-x-2">
@@ -71,7 +73,9 @@ function LiveValue({
       {reading?.value == null ? (
         <View className="flex-row flex-wrap items-center gap-3 pt-1">
           <Text tone="muted" className="min-w-40 flex-1 text-[15px]">
-            {reading?.error ? `— ${reading.error}` : LINK_MESSAGES[link.status]}
+            {readError
+              ? `— ${readError.explanation} (${readError.errorClass})`
+              : LINK_MESSAGES[link.status]}
           </Text>
           {['notFound', 'failed', 'clash', 'denied'].includes(link.status) && (
             <Button label="Search again" variant="secondary" onPress={link.retry} />

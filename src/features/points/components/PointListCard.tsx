@@ -8,6 +8,7 @@ import { formatValue, useLiveReadings } from '@/features/bacnet';
 import type { Point } from '@/shared/database/schema/points';
 import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
 import { formatCount } from '@/shared/domain/text';
+import { useHardwareBack } from '@/shared/navigation/useHardwareBack';
 import { useAction } from '@/shared/react/useAction';
 import {
   Button,
@@ -104,6 +105,8 @@ export function PointListCard({ checkout, className, onChosen }: PointListCardPr
     },
   );
 
+  useHardwareBack(selectedIds !== null, () => setSelectedIds(null));
+
   const list = useRef<FlashListRef<Point>>(null);
   const currentIndex = shownPoints.indexOf(currentPoint);
   useEffect(() => {
@@ -134,7 +137,7 @@ export function PointListCard({ checkout, className, onChosen }: PointListCardPr
   return (
     <Card className={mergeClasses('gap-1 px-2 pb-2 pt-4', className)}>
       <View className="gap-3 px-3 pb-1">
-        <CheckoutProgress points={points} hasLabels />
+        <CheckoutProgress points={points} labelLength="short" />
         <View className="flex-row justify-between gap-2">
           <Select
             label="Filter points"
@@ -159,7 +162,9 @@ export function PointListCard({ checkout, className, onChosen }: PointListCardPr
           tone="neutral"
           title="No matching points"
           message="Choose another filter to see the rest."
-        />
+        >
+          <Button label="Show all points" variant="secondary" onPress={() => setFilter('all')} />
+        </StateMessage>
       ) : (
         <FlashList
           ref={list}

@@ -87,6 +87,7 @@ export function PointPane({ checkout }: { checkout: PointCheckout }) {
   const isWide = useIsWide();
   const Frame = isWide ? Card : View;
   const HistoryButton = isWide || !canRecord ? Button : IconButton;
+  const wiringText = joinDetails(point.terminal && `Terminal ${point.terminal}`, point.signalType);
 
   return (
     <Frame className={isWide ? 'flex-1 gap-2 p-6' : 'flex-1 gap-2'}>
@@ -107,11 +108,7 @@ export function PointPane({ checkout }: { checkout: PointCheckout }) {
               <Text variant="mono" tone="muted">
                 {joinDetails(point.description && point.name, formatObjectIdentifier(point))}
               </Text>
-              {joinDetails(
-                ' ',
-                point.terminal && `Terminal ${point.terminal}`,
-                point.signalType,
-              ).slice(1)}
+              {wiringText && ` · ${wiringText}`}
             </Text>
           </View>
           {isWide && <LiveToolButton checkout={checkout} />}

@@ -1,82 +1,74 @@
-import { useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 
 import { useProject } from '@/features/projects';
 import { useDatabase } from '@/shared/database/DatabaseContext';
 import type { Point } from '@/shared/database/schema/points';
 import { useAction } from '@/shared/react/useAction';
-import { Button, Sheet, TextField } from '@/shared/ui';
+import { Button, FormTextField, Sheet } from '@/shared/ui';
 
 import { savePointTolerance, saveUnitTolerance } from '../application/saveTolerance';
-import { formatTolerance, getDefaultTolerance, parseTolerance } from '../domain/tolerance';
+import { formatTolerance, getDefaultTolerance, toleranceSchema } from '../domain/tolerance';
 
-const MAX_LENGTH = 32;
+const formSchema = z.object({ pointTolerance: toleranceSchema, unitTolerance: toleranceSchema });
 
 export function ToleranceSheet({ point, onClose }: { point: Point; onClose: () => void }) {
   const database = useDatabase();
   const { project } = useProject();
   const { units } = point;
-  const [initialTexts] = useState({
-    point: point.tolerance ?? '',
-    unit: project.tolerances[units ?? ''] ?? '',
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      pointTolerance: point.tolerance ?? '',
+      unitTolerance: project.tolerances[units ?? ''] ?? '',
+    },
   });
-  const [texts, setTexts] = useState(initialTexts);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { isDirty, dirtyFields } = formState;
   const defaultTolerance = getDefaultTolerance(units);
-  const saving = useAction(async () => {
-    if (texts.point !== initialTexts.point) {
-      await savePointTolerance(database, point, texts.point.trim());
+  const save = useAction(async (fields: z.output<typeof formSchema>) => {
+    if (dirtyFields.pointTolerance) {
+      await savePointTolerance(database, point, fields.pointTolerance);
     }
-    if (units && texts.unit !== initialTexts.unit) {
-      await saveUnitTolerance(database, project, units, texts.unit.trim());
+    if (units && dirtyFields.unitTolerance) {
+      await saveUnitTolerance(database, project, units, fields.unitTolerance);
     }
   }, onClose);
-
-  const isValid = (text: string): boolean =>
-    text.trim() === '' || parseTolerance(text, units) !== null;
-  function getFieldProps(name: keyof typeof texts) {
-    return {
-      value: texts[name],
-      onChangeText: (text: string) => setTexts({ ...texts, [name]: text }),
-      maxLength: MAX_LENGTH,
-      errorMessage:
-        hasSubmitted && !isValid(texts[name])
-          ? 'Enter an amount such as 0.5, or a share of the reading such as 10%.'
-          : null,
-    };
-  }
-
-  function submit(): void {
-    setHasSubmitted(true);
-    if (Object.values(texts).every(isValid)) {
-      saving.run();
-    }
-  }
 
   return (
     <Sheet
       title="Tolerance"
       subtitle="An amount such as 0.5, or a share of the reading such as 10%."
-      isDirty={texts !== initialTexts}
-      errorMessage={saving.errorMessage}
+      isDirty={isDirty}
+      errorMessage={save.errorMessage}
       onClose={onClose}
       footer={
-        <Button label="Save" className="flex-1" isLoading={saving.isPending} onPress={submit} />
+        <Button
+          label="Save"
+          className="flex-1"
+          isLoading={save.isPending}
+          onPress={handleSubmit(save.run)}
+        />
       }
     >
-      <TextField
+      <FormTextField
+        control={control}
+        name="pointTolerance"
         label={`${point.name} only`}
         hint={units ? 'Leave empty to use the project’s tolerance.' : undefined}
-        {...getFieldProps('point')}
+        keyboardType="numbers-and-punctuation"
       />
       {units && (
-        <TextField
+        <FormTextField
+          control={control}
+          name="unitTolerance"
           label={`Every ${units} point in the project`}
           hint={
             defaultTolerance
               ? `Leave empty for ${formatTolerance(defaultTolerance, units)}.`
               : undefined
           }
-          {...getFieldProps('unit')}
+          keyboardType="numbers-and-punctuation"
         />
       )}
     </Sheet>

@@ -32,12 +32,12 @@ export function VerdictBar({
   checkout: PointCheckout;
   evidence: PointEvidence;
 }) {
-  const { lastChecks, undo, recording, send } = checkout;
+  const { lastChecks, undo, recording, send, isKeyboardOpen } = checkout;
   const [lastCheck] = lastChecks;
   return (
     <View className="gap-1">
       <ErrorBanner message={recording.errorMessage ?? undo.errorMessage} className="mb-2" />
-      {lastCheck && (
+      {lastCheck && !isKeyboardOpen && (
         <View role="status" className="flex-row items-center gap-2">
           <CheckStatusIcon status={lastCheck.checkStatus} />
           <Text variant="caption" numberOfLines={1} className="flex-1">

@@ -11,6 +11,10 @@ export interface PointDraft {
 
 export const EMPTY_DRAFT: PointDraft = { observedText: '', note: '', steps: null };
 
+export function hasEntries({ observedText, note, steps }: PointDraft = EMPTY_DRAFT): boolean {
+  return observedText.trim() !== '' || note !== '' || steps !== null;
+}
+
 export type CheckoutTool =
   'note' | 'history' | 'tolerance' | 'wireTrace' | 'strokeTest' | 'command';
 

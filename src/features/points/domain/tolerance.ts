@@ -1,4 +1,6 @@
 import type { Point } from '@/shared/database/schema/points';
+import { MAX_POINT_LENGTHS } from '@/shared/domain/configurationLimits';
+import { optionalText } from '@/shared/domain/formFields';
 import { parseNumber } from '@/shared/domain/numbers';
 
 export interface Tolerance {
@@ -33,6 +35,12 @@ export function parseTolerance(text: string, units: string | null): Tolerance | 
     ? null
     : { amount, isRelative: percentSign === '%' && !units?.startsWith('%') };
 }
+
+/** A tolerance input. An empty one becomes null. */
+export const toleranceSchema = optionalText(MAX_POINT_LENGTHS.tolerance).refine(
+  text => text === null || parseTolerance(text, null) !== null,
+  'Enter an amount such as 0.5, or a share of the reading such as 10%.',
+);
 
 export function getDefaultTolerance(units: string | null): Tolerance | null {
   return parseTolerance(DEFAULT_TOLERANCES[normalizeUnits(units ?? '')] ?? '', units);

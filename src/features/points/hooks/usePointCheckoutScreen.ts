@@ -18,6 +18,7 @@ import { checkoutMachine, EMPTY_DRAFT, type PointDraft } from '../domain/checkou
 import { findNextPoint, type PointFilter } from '../domain/pointFilter';
 import type { Verdict } from '../domain/verdict';
 import type { ControllerPoints } from '../infrastructure/pointRepository';
+import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
 export type PointCheckout = ReturnType<typeof usePointCheckoutScreen>;
 
@@ -86,6 +87,8 @@ export function usePointCheckoutScreen(
         await recordNotApplicable(database, { points: selectedPoints, naReason, userId }),
       );
     },
+    /** Secondary rows then make room for the reading and the verdict buttons. */
+    isKeyboardOpen: useIsKeyboardOpen(),
     canRecord: can('recordCheckout'),
     canEditTolerance: can('editConfiguration'),
   };

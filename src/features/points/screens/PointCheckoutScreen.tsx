@@ -1,11 +1,12 @@
 import List from 'lucide-react-native/icons/list';
 import ListX from 'lucide-react-native/icons/list-x';
+import Plus from 'lucide-react-native/icons/plus';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { HeldCommandBanner } from '@/features/bacnet';
-import { ProjectScreen } from '@/features/projects';
+import { ProjectScreen, useProject } from '@/features/projects';
 import type { Point } from '@/shared/database/schema/points';
 import { joinDetails } from '@/shared/domain/text';
 import { useProjectNavigation, type ProjectScreenProps } from '@/shared/navigation/routes';
@@ -15,6 +16,7 @@ import { Button, IconButton, StateMessage, useIsWide } from '@/shared/ui';
 import { CheckoutLinkBadge } from '../components/CheckoutLinkBadge';
 import { CheckoutProgress } from '../components/CheckoutProgress';
 import { ControllerBoundary } from '../components/ControllerBoundary';
+import { LeaveConfirmation } from '../components/LeaveConfirmation';
 import { PointListCard } from '../components/PointListCard';
 import { PointPane } from '../components/PointPane';
 import { findNextPoint } from '../domain/pointFilter';
@@ -36,6 +38,7 @@ function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Po
   const AuditButton = hasTwoPanes ? Button : IconButton;
   const [isListOpen, setIsListOpen] = useState(false);
   const isListOnly = isListOpen && !isListPinned;
+  const stackedHeightClass = checkout.isKeyboardOpen ? 'h-1/4' : 'h-2/5';
   const closeList = (): void => setIsListOpen(false);
   useHardwareBack(isListOnly, closeList);
 
@@ -68,24 +71,28 @@ function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Po
         </>
       }
     >
-      <HeldCommandBanner commands={commands} />
-      {!isListPinned && !isListOpen && <CheckoutProgress points={points} hasLabels={isWide} />}
+      {!checkout.isKeyboardOpen && <HeldCommandBanner commands={commands} />}
+      {!isListPinned && !isListOpen && (
+        <CheckoutProgress points={points} labelLength={isWide ? 'short' : 'none'} />
+      )}
       <View className={isStacked ? 'flex-1 gap-4' : 'flex-1 flex-row gap-4'}>
         {(isListPinned || isListOpen) && (
           <PointListCard
             checkout={checkout}
-            className={hasTwoPanes ? 'w-1/3' : isStacked ? 'h-2/5' : 'flex-1'}
+            className={hasTwoPanes ? 'w-1/3' : isStacked ? stackedHeightClass : 'flex-1'}
             onChosen={closeList}
           />
         )}
         {!isListOnly && <PointPane key={point.id} checkout={checkout} />}
       </View>
+      <LeaveConfirmation checkout={checkout} />
     </ProjectScreen>
   );
 }
 
 export function PointCheckoutScreen({ navigation, route }: ProjectScreenProps<'PointCheckout'>) {
   const { controllerId, pointId } = route.params;
+  const { can } = useProject();
   return (
     <ControllerBoundary controllerId={controllerId} title="Point checkout">
       {data => {
@@ -104,6 +111,14 @@ export function PointCheckoutScreen({ navigation, route }: ProjectScreenProps<'P
               title="No points yet"
               message="Import its point list. With no export, a lead can add the device’s own objects from an audit."
             >
+              {can('editConfiguration') && (
+                <Button
+                  label="Add by hand"
+                  icon={Plus}
+                  variant="secondary"
+                  onPress={() => navigation.navigate('ControllerPoints', { controllerId })}
+                />
+              )}
               <Button
                 label="Audit controller"
                 icon={ScanSearch}

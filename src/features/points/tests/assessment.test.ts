@@ -1,5 +1,6 @@
+import toleranceCases from '../../../../contract/tolerances.json';
 import { assessEvidence } from '../domain/assessment';
-import { findTolerance, formatTolerance } from '../domain/tolerance';
+import { findTolerance, formatTolerance, toleranceSchema } from '../domain/tolerance';
 
 const NOW = 1_000_000;
 
@@ -40,6 +41,10 @@ it.each([
   ['cfm', '±10 %'],
 ])('defaults the tolerance of %s to %s', (units, expected) => {
   expect(formatTolerance(findTolerance({ units, tolerance: null }, {}), units)).toBe(expected);
+});
+
+it.each(toleranceCases)('validates the tolerance "$text" as $isValid', ({ text, isValid }) => {
+  expect(toleranceSchema.safeParse(text).success).toBe(isValid);
 });
 
 it('prefers the project’s tolerance to the default', () => {

@@ -1,0 +1,5 @@
+export { CheckoutProgress } from './components/CheckoutProgress';
+export { ControllerBoundary } from './components/ControllerBoundary';
+export { toleranceSchema } from './domain/tolerance';
+export { useControllerPoints } from './hooks/useControllerPoints';
+export { listControllerPoints, type ControllerPoints } from './infrastructure/pointRepository';

@@ -13,7 +13,7 @@ export async function withBacnetNetwork<Result>(
   return page.evaluate(action, await page.evaluateHandle(() => window.bacnetNetwork));
 }
 
-export async function connectToController(page: Page, name = 'AHU-1') {
+async function connectToController(page: Page, name = 'AHU-1') {
   await openTab(page, 'Controllers');
   await openController(page, name);
   await pressButton(page, 'Connect');

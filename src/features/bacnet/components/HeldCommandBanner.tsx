@@ -14,8 +14,8 @@ function describeHeldCommand({ target, slot, value }: ActiveCommand): string {
 
 /** One banner for all of a screen's commands, so that several never crowd out the screen. */
 export function HeldCommandBanner({ commands }: { commands: PointCommands }) {
-  const now = useNow();
   const { heldCommands } = commands;
+  const now = useNow(heldCommands.length > 0);
   const [firstCommand] = heldCommands;
   if (!firstCommand) {
     return null;

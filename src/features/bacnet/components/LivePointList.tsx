@@ -32,7 +32,7 @@ export function LivePointList({ model }: { model: LiveControllerModel }) {
   const isWide = useIsWide();
   const [listWidth, setListWidth] = useState<number | null>(null);
   const isTable = listWidth === null ? isWide : listWidth >= MIN_TABLE_WIDTH;
-  const now = useNow();
+  const now = useNow(rows.length > 0);
   const [sheet, setSheet] = useState<{ type: 'command' | 'unprotect'; key: string } | null>(null);
   const sheetRow = allRows.find(row => row.key === sheet?.key);
   const unprotectedPoint = sheet?.type === 'unprotect' && sheetRow?.point;

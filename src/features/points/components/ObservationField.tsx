@@ -1,20 +1,14 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { listStates } from '@/features/bacnet';
-import { Banner, ChipGroup, Text, TextField, useIsWide } from '@/shared/ui';
+import { Banner, ChipGroup, SIGNED_NUMBER_KEYBOARD, Text, TextField, useIsWide } from '@/shared/ui';
 
 import type { Comparison } from '../domain/assessment';
 import { MAX_VALUE_LENGTH } from '../domain/verdict';
 import type { PointCheckout } from '../hooks/usePointCheckoutScreen';
-
-// iOS's decimal pad has no minus sign, which outdoor temperatures need.
-const SIGNED_NUMBER_KEYBOARD = Platform.select({
-  ios: 'numbers-and-punctuation',
-  default: 'numeric',
-} as const);
 
 function ComparisonBanner({ comparison: { isMatch, title, detail } }: { comparison: Comparison }) {
   if (isMatch === null) {
@@ -60,7 +54,6 @@ export function ObservationField({
             size="large"
             suffix={point.units}
             keyboardType={SIGNED_NUMBER_KEYBOARD}
-            returnKeyType="done"
             maxLength={MAX_VALUE_LENGTH}
             value={draft.observedText}
             onChangeText={onChange}

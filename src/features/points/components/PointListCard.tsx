@@ -1,8 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
 
 import { formatValue, useLiveReadings } from '@/features/bacnet';
 import type { Point } from '@/shared/database/schema/points';
@@ -10,23 +9,14 @@ import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
 import { formatCount } from '@/shared/domain/text';
 import { useHardwareBack } from '@/shared/navigation/useHardwareBack';
 import { useAction } from '@/shared/react/useAction';
-import {
-  Button,
-  Card,
-  CheckMark,
-  Icon,
-  mergeClasses,
-  Select,
-  StateMessage,
-  Text,
-} from '@/shared/ui';
+import { Button, Card, mergeClasses, Select, StateMessage } from '@/shared/ui';
 
 import { POINT_FILTERS, type PointFilter } from '../domain/pointFilter';
-import { CHECK_STATUS_LABELS, formatPointValue } from '../domain/verdict';
+import { formatPointValue } from '../domain/verdict';
 import type { PointCheckout } from '../hooks/usePointCheckoutScreen';
 import { CheckoutProgress } from './CheckoutProgress';
-import { CheckStatusIcon } from './CheckStatusIcon';
 import { NaReasonSheet } from './ExplanationSheet';
+import { PointRow } from './PointRow';
 
 const POLL_INTERVAL_MS = 3000;
 const FILTER_OPTIONS = Object.entries(POINT_FILTERS).map(([value, { label }]) => ({
@@ -34,60 +24,10 @@ const FILTER_OPTIONS = Object.entries(POINT_FILTERS).map(([value, { label }]) =>
   label,
 }));
 
-interface PointRowProps {
-  point: Point;
-  valueText: string | null;
-  isCurrent: boolean;
-  /** Undefined unless the list is selecting points. */
-  isSelected: boolean | undefined;
-  onPress: () => void;
-}
-
-function PointRow({ point, valueText, isCurrent, isSelected, onPress }: PointRowProps) {
-  const detailClass = isCurrent ? 'text-accent-foreground' : 'text-muted-foreground';
-  return (
-    <Pressable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-checked={isSelected}
-      aria-label={`${point.name}, ${CHECK_STATUS_LABELS[point.checkStatus]}`}
-      onPress={onPress}
-      className={mergeClasses(
-        'min-h-[60px] flex-row items-center gap-3 rounded-xl px-3 py-1.5 active:opacity-70',
-        isCurrent && 'bg-accent',
-      )}
-    >
-      {isSelected !== undefined && <CheckMark isChecked={isSelected} />}
-      {isCurrent && point.checkStatus === 'unchecked' ? (
-        <Icon icon={CircleDot} color="primary" size={24} />
-      ) : (
-        <CheckStatusIcon status={point.checkStatus} />
-      )}
-      <View className="flex-1">
-        <View className="flex-row items-baseline gap-1.5">
-          <Text numberOfLines={1} className="shrink font-semibold text-[15px]">
-            {point.name}
-          </Text>
-          <Text variant="mono" className={`text-xs ${detailClass}`}>
-            {formatObjectIdentifier(point)}
-          </Text>
-        </View>
-        {point.description !== null && (
-          <Text numberOfLines={1} className={`text-[13px] leading-5 ${detailClass}`}>
-            {point.description}
-          </Text>
-        )}
-      </View>
-      <Text variant="mono" numberOfLines={1} className="max-w-32">
-        {valueText ?? '—'}
-      </Text>
-    </Pressable>
-  );
-}
-
 interface PointListCardProps {
   checkout: PointCheckout;
   className: string;
-  onChosen?: () => void;
+  onChosen: () => void;
 }
 
 export function PointListCard({ checkout, className, onChosen }: PointListCardProps) {
@@ -123,16 +63,20 @@ export function PointListCard({ checkout, className, onChosen }: PointListCardPr
     return value == null ? null : formatValue(value, point);
   }
 
-  function pressRow({ id }: Point): void {
-    if (selectedIds) {
+  const togglePoint = useCallback(
+    (id: string) =>
       setSelectedIds(
-        selectedIds.includes(id) ? selectedIds.filter(other => other !== id) : [...selectedIds, id],
-      );
-    } else {
-      send({ type: 'selectPoint', pointId: id });
-      onChosen?.();
-    }
-  }
+        ids => ids && (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id]),
+      ),
+    [],
+  );
+  const choosePoint = useCallback(
+    (pointId: string) => {
+      send({ type: 'selectPoint', pointId });
+      onChosen();
+    },
+    [send, onChosen],
+  );
 
   return (
     <Card className={mergeClasses('gap-1 px-2 pb-2 pt-4', className)}>
@@ -177,7 +121,7 @@ export function PointListCard({ checkout, className, onChosen }: PointListCardPr
               valueText={getValueText(item)}
               isCurrent={!selectedIds && item === currentPoint}
               isSelected={selectedIds?.includes(item.id)}
-              onPress={() => pressRow(item)}
+              onPress={selectedIds ? togglePoint : choosePoint}
             />
           )}
         />

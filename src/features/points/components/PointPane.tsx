@@ -3,14 +3,14 @@ import History from 'lucide-react-native/icons/history';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Radar from 'lucide-react-native/icons/radar';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useMembers } from '@/features/projects';
 import type { Point } from '@/shared/database/schema/points';
 import { formatDateTime } from '@/shared/domain/dates';
 import { formatObjectIdentifier, OBJECT_TYPES } from '@/shared/domain/objectTypes';
 import { joinDetails } from '@/shared/domain/text';
-import { Button, Card, IconButton, Text, useIsWide } from '@/shared/ui';
+import { Button, Card, FormScrollView, IconButton, Text, useIsWide } from '@/shared/ui';
 
 import type { CheckoutTool } from '../domain/checkoutMachine';
 import { listStrokePositions } from '../domain/strokeMachine';
@@ -91,8 +91,7 @@ export function PointPane({ checkout }: { checkout: PointCheckout }) {
 
   return (
     <Frame className={isWide ? 'flex-1 gap-2 p-6' : 'flex-1 gap-2'}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         showsVerticalScrollIndicator={false}
         contentContainerClassName={isWide ? 'gap-4' : 'gap-3'}
       >
@@ -138,7 +137,7 @@ export function PointPane({ checkout }: { checkout: PointCheckout }) {
             onPress={() => send({ type: 'openTool', tool: 'history' })}
           />
         </View>
-      </ScrollView>
+      </FormScrollView>
       {canRecord ? (
         <VerdictBar checkout={checkout} evidence={evidence} />
       ) : (

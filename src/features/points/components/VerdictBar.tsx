@@ -3,27 +3,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
-import { formatCount, joinDetails } from '@/shared/domain/text';
 import { Button, ErrorBanner, Text } from '@/shared/ui';
 
-import type { RecordedCheck } from '../application/recordPointCheck';
-import { CHECK_STATUS_LABELS } from '../domain/verdict';
 import type { PointCheckout } from '../hooks/usePointCheckoutScreen';
 import type { PointEvidence } from '../hooks/usePointEvidence';
 import { CheckStatusIcon } from './CheckStatusIcon';
-
-const PUNCH_OUTCOMES = { create: 'Punch item raised', resolve: 'Punch item resolved', none: null };
-
-function describeChecks(
-  { previousPoint, checkStatus, punchPlan }: RecordedCheck,
-  count: number,
-): string {
-  const subject = count === 1 ? previousPoint.name : formatCount(count, 'point');
-  return joinDetails(
-    `${subject}: ${CHECK_STATUS_LABELS[checkStatus]}`,
-    PUNCH_OUTCOMES[punchPlan.action],
-  );
-}
 
 export function VerdictBar({
   checkout,
@@ -32,7 +16,7 @@ export function VerdictBar({
   checkout: PointCheckout;
   evidence: PointEvidence;
 }) {
-  const { lastChecks, undo, recording, send, isKeyboardOpen } = checkout;
+  const { lastChecks, lastCheckText, undo, recording, send, isKeyboardOpen } = checkout;
   const [lastCheck] = lastChecks;
   return (
     <View className="gap-1">
@@ -41,7 +25,7 @@ export function VerdictBar({
         <View role="status" className="flex-row items-center gap-2">
           <CheckStatusIcon status={lastCheck.checkStatus} />
           <Text variant="caption" numberOfLines={1} className="flex-1">
-            {describeChecks(lastCheck, lastChecks.length)}
+            {lastCheckText}
           </Text>
           <Button label="Undo" icon={Undo2} variant="plain" onPress={undo.run} />
         </View>

@@ -6,7 +6,9 @@ import { useControllerLink, usePointCommands } from '@/features/bacnet';
 import { useProject } from '@/features/projects';
 import { useDatabase } from '@/shared/database/DatabaseContext';
 import type { Point } from '@/shared/database/schema/points';
+import { formatCount, joinDetails } from '@/shared/domain/text';
 import { useAction } from '@/shared/react/useAction';
+import { useAnnouncement } from '@/shared/ui';
 
 import {
   recordNotApplicable,
@@ -16,11 +18,24 @@ import {
 import { undoPointChecks } from '../application/undoPointChecks';
 import { checkoutMachine, EMPTY_DRAFT, type PointDraft } from '../domain/checkoutMachine';
 import { findNextPoint, type PointFilter } from '../domain/pointFilter';
-import type { Verdict } from '../domain/verdict';
+import { CHECK_STATUS_LABELS, type Verdict } from '../domain/verdict';
 import type { ControllerPoints } from '../infrastructure/pointRepository';
 import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
 export type PointCheckout = ReturnType<typeof usePointCheckoutScreen>;
+
+const PUNCH_OUTCOMES = { create: 'Punch item raised', resolve: 'Punch item resolved', none: null };
+
+function describeChecks(
+  { previousPoint, checkStatus, punchPlan }: RecordedCheck,
+  count: number,
+): string {
+  const subject = count === 1 ? previousPoint.name : formatCount(count, 'point');
+  return joinDetails(
+    `${subject}: ${CHECK_STATUS_LABELS[checkStatus]}`,
+    PUNCH_OUTCOMES[punchPlan.action],
+  );
+}
 
 /** True once another user's verdict has taken the place of check, which can then not be undone. */
 function isCheckReplaced({ id, previousPoint }: RecordedCheck, points: Point[]): boolean {
@@ -42,6 +57,8 @@ export function usePointCheckoutScreen(
   const [filter, setFilter] = useState<PointFilter>('all');
   const [recordedChecks, setRecordedChecks] = useState<RecordedCheck[]>([]);
   const lastChecks = recordedChecks.filter(check => !isCheckReplaced(check, points));
+  const lastCheckText = lastChecks[0] && describeChecks(lastChecks[0], lastChecks.length);
+  useAnnouncement(lastCheckText);
   const point = points.find(({ id }) => id === state.context.pointId) ?? firstPoint;
 
   const recording = useAction(
@@ -81,6 +98,7 @@ export function usePointCheckoutScreen(
     setFilter,
     recording,
     lastChecks,
+    lastCheckText,
     undo,
     async setNotApplicable(selectedPoints: Point[], naReason: string): Promise<void> {
       setRecordedChecks(

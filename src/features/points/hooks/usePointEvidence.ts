@@ -16,8 +16,8 @@ export type PointEvidence = ReturnType<typeof usePointEvidence>;
 /** The current point's live value, its assessment, and the verdict actions that record them. Mount it per point. */
 export function usePointEvidence({ point, draft, link, recording, send }: PointCheckout) {
   const { project } = useProject();
-  const now = useNow();
   const reading = useLiveReadings(link.connection, [point]).get(formatObjectIdentifier(point));
+  const now = useNow(reading !== undefined);
   const [trend, setTrend] = useState<number[]>([]);
   useEffect(() => {
     const value = reading?.value;

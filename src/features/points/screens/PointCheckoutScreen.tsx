@@ -2,7 +2,7 @@ import List from 'lucide-react-native/icons/list';
 import ListX from 'lucide-react-native/icons/list-x';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { HeldCommandBanner } from '@/features/bacnet';
@@ -39,7 +39,7 @@ function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Po
   const [isListOpen, setIsListOpen] = useState(false);
   const isListOnly = isListOpen && !isListPinned;
   const stackedHeightClass = checkout.isKeyboardOpen ? 'h-1/4' : 'h-2/5';
-  const closeList = (): void => setIsListOpen(false);
+  const closeList = useCallback(() => setIsListOpen(false), []);
   useHardwareBack(isListOnly, closeList);
 
   return (

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { Platform } from 'react-native';
 
-import { Button, Sheet, TextField } from '@/shared/ui';
+import { Button, IP_ADDRESS_KEYBOARD, Sheet, TextField } from '@/shared/ui';
 
 import { parseEndpoint } from '../domain/addresses';
 
@@ -39,7 +38,7 @@ export function AddressSheet({ defaultPort, onSubmit, onClose }: AddressSheetPro
         errorMessage={
           isSubmitted && !isValid ? 'Enter an address like 10.0.4.21 or 10.0.4.21:47809.' : null
         }
-        keyboardType={Platform.select({ ios: 'numbers-and-punctuation', default: 'url' } as const)}
+        keyboardType={IP_ADDRESS_KEYBOARD}
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { parseNumber } from '@/shared/domain/numbers';
-import { ChipGroup, Text, TextField } from '@/shared/ui';
+import { ChipGroup, SIGNED_NUMBER_KEYBOARD, Text, TextField } from '@/shared/ui';
 
 import { getValueError } from '../domain/commands';
 import type { CommandablePoint } from '../domain/liveRows';
@@ -14,11 +14,6 @@ const PERCENT_PRESETS = ['0', '50', '100'].map(value => ({
   value,
   label: `${value} %`,
 }));
-/** The decimal pad of iOS has no minus sign. */
-const NUMBER_KEYBOARD = Platform.select({
-  ios: 'numbers-and-punctuation',
-  default: 'numeric',
-} as const);
 
 interface CommandSheetProps {
   commands: PointCommands;
@@ -54,7 +49,7 @@ export function CommandSheet({ commands, point, onClose }: CommandSheetProps) {
           <TextField
             label="Test value"
             size="large"
-            keyboardType={NUMBER_KEYBOARD}
+            keyboardType={SIGNED_NUMBER_KEYBOARD}
             suffix={point.units}
             value={text}
             onChangeText={setText}

@@ -1,7 +1,5 @@
-import { Platform } from 'react-native';
-
 import { PhotoStrip } from '@/features/photos';
-import { TextField } from '@/shared/ui';
+import { SIGNED_NUMBER_KEYBOARD, TextField } from '@/shared/ui';
 
 import { formatLimits, MAX_ANSWER_LENGTH } from '../domain/answers';
 import type { ChecklistEntry } from '../domain/checklist';
@@ -12,9 +10,6 @@ export interface EntryProps {
   entry: ChecklistEntry;
   editor: ChecklistEditor;
 }
-
-// iOS has no numeric keypad with a minus sign.
-export const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** The input of a text or number item. */
 export function ValueField({
@@ -29,7 +24,6 @@ export function ValueField({
     group: editor.autosaveGroup,
   });
   const limits = formatLimits(item);
-  const numberKeyboardType = (item.minValue ?? -1) >= 0 ? 'decimal-pad' : SIGNED_KEYBOARD_TYPE;
   return (
     <TextField
       {...fieldProps}
@@ -37,10 +31,9 @@ export function ValueField({
       size={size}
       suffix={item.unit}
       hint={limits === null ? undefined : `Expected ${limits}`}
-      keyboardType={item.type === 'number' ? numberKeyboardType : 'default'}
+      keyboardType={item.type === 'number' ? SIGNED_NUMBER_KEYBOARD : 'default'}
       maxLength={MAX_ANSWER_LENGTH}
       autoCorrect={false}
-      returnKeyType="done"
     />
   );
 }

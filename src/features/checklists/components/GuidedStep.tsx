@@ -6,7 +6,7 @@ import Info from 'lucide-react-native/icons/info';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { joinDetails } from '@/shared/domain/text';
 import {
@@ -14,6 +14,7 @@ import {
   Banner,
   Button,
   ErrorBanner,
+  FormScrollView,
   Icon,
   IconButton,
   Panel,
@@ -41,7 +42,7 @@ export function GuidedStep({ guide, entry }: GuidedStepProps) {
 
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-5">
+      <FormScrollView contentContainerClassName="gap-4 p-5">
         <View className="gap-1">
           <View className="min-h-7 flex-row items-center justify-between gap-3">
             <Text variant="overline">
@@ -91,7 +92,7 @@ export function GuidedStep({ guide, entry }: GuidedStepProps) {
             onPress={() => setIsAddingNote(true)}
           />
         )}
-      </ScrollView>
+      </FormScrollView>
       <ErrorBanner message={guide.answerCheck.errorMessage} className="mx-5" />
       <View className={isWide ? 'flex-row gap-3 p-5' : 'flex-row gap-2 p-3'}>
         <PreviousStepButton guide={guide} />

@@ -6,7 +6,15 @@ import { View } from 'react-native';
 import { DocumentPageField } from '@/features/documents';
 import { useDatabase } from '@/shared/database/DatabaseContext';
 import { useAction } from '@/shared/react/useAction';
-import { Button, Checkbox, ChipGroup, FormTextField, Sheet, Text } from '@/shared/ui';
+import {
+  Button,
+  Checkbox,
+  ChipGroup,
+  FormTextField,
+  Sheet,
+  SIGNED_NUMBER_KEYBOARD,
+  Text,
+} from '@/shared/ui';
 
 import { addItem, updateItem } from '../application/editTemplates';
 import type { ItemType } from '../domain/answers';
@@ -17,7 +25,6 @@ import {
   type ItemFields,
 } from '../domain/itemForm';
 import type { TemplateItem, TemplateOverview } from '../infrastructure/listTemplateOverviews';
-import { SIGNED_KEYBOARD_TYPE } from './AnswerInputs';
 
 const TYPE_OPTIONS = Object.entries(ITEM_TYPE_LABELS).map(([value, label]) => ({
   value: value as ItemType,
@@ -108,14 +115,14 @@ export function ItemSheet({ template, item, onDelete, onClose }: ItemSheetProps)
               name="minValue"
               label="Minimum"
               className="flex-1"
-              keyboardType={SIGNED_KEYBOARD_TYPE}
+              keyboardType={SIGNED_NUMBER_KEYBOARD}
             />
             <FormTextField
               control={control}
               name="maxValue"
               label="Maximum"
               className="flex-1"
-              keyboardType={SIGNED_KEYBOARD_TYPE}
+              keyboardType={SIGNED_NUMBER_KEYBOARD}
             />
           </View>
           <Text variant="caption">A reading outside the limits creates a punch item.</Text>

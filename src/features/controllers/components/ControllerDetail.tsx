@@ -1,6 +1,6 @@
 import Cpu from 'lucide-react-native/icons/cpu';
 import Lock from 'lucide-react-native/icons/lock';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   ChecklistRow,
@@ -12,7 +12,16 @@ import {
 import { ControllerPunchItems } from '@/features/punch';
 import type { InstallStatus } from '@/shared/database/schema/controllers';
 import { useProjectNavigation } from '@/shared/navigation/routes';
-import { Badge, Button, Card, ErrorBanner, QueryBoundary, StateMessage, Text } from '@/shared/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  ErrorBanner,
+  FormScrollView,
+  QueryBoundary,
+  StateMessage,
+  Text,
+} from '@/shared/ui';
 
 import { useControllerDetail, type ControllerDetailModel } from '../hooks/useControllerDetail';
 import { HistoryCard, NotesCard } from './ControllerRecordCards';
@@ -73,7 +82,7 @@ function LoadedDetail({ checklist, isPane }: { checklist: ControllerChecklist; i
           </Text>
         </View>
       )}
-      <ScrollView ref={model.scrollRef} keyboardShouldPersistTaps="handled" className="flex-1">
+      <FormScrollView ref={model.scrollRef} className="flex-1">
         <View ref={model.contentRef} collapsable={false} className="gap-3">
           <ReturnedBanner controller={controller} />
           <ControllerSummaryCard model={model} />
@@ -82,7 +91,7 @@ function LoadedDetail({ checklist, isPane }: { checklist: ControllerChecklist; i
           <ControllerPunchItems controllerId={controller.id} />
           <HistoryCard controllerId={controller.id} />
         </View>
-      </ScrollView>
+      </FormScrollView>
       <ErrorBanner
         message={
           model.editor.isEditable ? model.editor.submit.errorMessage : model.approve.errorMessage

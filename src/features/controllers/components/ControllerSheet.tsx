@@ -6,7 +6,7 @@ import { useProject } from '@/features/projects';
 import { useDatabase } from '@/shared/database/DatabaseContext';
 import type { Controller } from '@/shared/database/schema/controllers';
 import { useAction } from '@/shared/react/useAction';
-import { Button, FormTextField, Sheet } from '@/shared/ui';
+import { Button, FormTextField, IP_ADDRESS_KEYBOARD, Sheet } from '@/shared/ui';
 
 import { saveController } from '../application/editControllers';
 import {
@@ -82,7 +82,7 @@ export function ControllerSheet({ controller, onSaved, onClose }: ControllerShee
           {...fieldProps}
           name="ipAddress"
           label="IP address"
-          keyboardType="numbers-and-punctuation"
+          keyboardType={IP_ADDRESS_KEYBOARD}
         />
         <FormTextField
           {...fieldProps}

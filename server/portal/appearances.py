@@ -28,9 +28,9 @@ APPEARANCES = {
     "resolved": Appearance("Resolved", "tone-success", "icon-[check]"),
     "closed": Appearance("Closed", "tone-neutral", "icon-[lock]"),
     "reopened": Appearance("Reopened", "tone-warning", "icon-[rotate-ccw]"),
-    "low": Appearance("Low", "tone-neutral", "icon-[arrow-down]"),
+    "low": Appearance("Low", "tone-neutral", "icon-[chevron-down]"),
     "medium": Appearance("Medium", "tone-neutral", "icon-[equal]"),
-    "high": Appearance("High", "tone-warning", "icon-[arrow-up]"),
+    "high": Appearance("High", "tone-warning", "icon-[chevrons-up]"),
     "critical": Appearance("Critical", "tone-destructive", "icon-[triangle-alert]"),
     "comment": Appearance("Comment", "tone-accent", "icon-[message-square]"),
 }

@@ -156,6 +156,12 @@
   .grid-cell.tone-neutral > * {
     @apply invisible;
   }
+  .workload-cell {
+    @apply flex min-h-11 flex-col items-center justify-center rounded-lg font-bold leading-tight hover:ring-2 hover:ring-primary;
+  }
+  .workload-cell small {
+    @apply text-xs font-medium;
+  }
   .chart-line {
     @apply fill-none stroke-current [stroke-linecap:round] [stroke-linejoin:round] [vector-effect:non-scaling-stroke];
   }

@@ -14,16 +14,19 @@ from portal.forms.fields import NONE_CHOICE, set_choices
 from portal.selectors.controllers import SORT_COLUMNS, build_overdue_condition, list_floors
 from projects.models import Project, ProjectMember
 from punch.models import OPEN_PUNCH_STATUSES, PunchItem, PunchPriority, PunchStatus
+from reports.models import Report, ReportKind
+from reports.selectors import list_project_reports
 
 OVERDUE_CHOICE = "overdue"
 RETURNED_CHOICE = "returned"
 UNAPPROVED_CHOICE = "unapproved"
 ALL_CHOICE = "all"
+PROJECT_CHOICE = "project"
+CONTROLLER_CHOICE = "controller"
 
 
-class ProjectFilterForm(forms.Form):
+class SearchForm(forms.Form):
     q = forms.CharField(label="Search", required=False, max_length=200, widget=forms.SearchInput())
-    assignee = forms.ChoiceField(required=False)
 
     search_placeholder: str
 
@@ -31,12 +34,6 @@ class ProjectFilterForm(forms.Form):
         super().__init__(query, auto_id="filter_%s")
         self.project = project
         self.fields["q"].widget.attrs["placeholder"] = self.search_placeholder
-        # Removed members are listed, because work can still be assigned to them.
-        members = ProjectMember.with_deleted.filter(project=project).order_by("user__display_name")
-        names = [
-            (str(user_id), name) for user_id, name in members.values_list("user_id", "user__display_name")
-        ]
-        set_choices(self, "assignee", [("", "Anyone"), (NONE_CHOICE, "Unassigned"), *names])
 
     @property
     def is_filtering(self) -> bool:
@@ -49,6 +46,19 @@ class ProjectFilterForm(forms.Form):
             condition &= Q(*((f"{name}__icontains", word) for name in column_names), _connector=Q.OR)
         return condition
 
+
+class AssigneeFilterForm(SearchForm):
+    assignee = forms.ChoiceField(required=False)
+
+    def __init__(self, query: QueryDict, *, project: Project) -> None:
+        super().__init__(query, project=project)
+        # Removed members are listed, because work can still be assigned to them.
+        members = ProjectMember.with_deleted.filter(project=project).order_by("user__display_name")
+        names = [
+            (str(user_id), name) for user_id, name in members.values_list("user_id", "user__display_name")
+        ]
+        set_choices(self, "assignee", [("", "Anyone"), (NONE_CHOICE, "Unassigned"), *names])
+
     def build_assignee_condition(self) -> Q:
         assignee = self.cleaned_data["assignee"]
         if not assignee:
@@ -56,7 +66,7 @@ class ProjectFilterForm(forms.Form):
         return Q(assignee=None if assignee == NONE_CHOICE else UUID(assignee))
 
 
-class ControllerFilterForm(ProjectFilterForm):
+class ControllerFilterForm(AssigneeFilterForm):
     floor = forms.ChoiceField(required=False)
     status = forms.ChoiceField(
         required=False,
@@ -128,7 +138,7 @@ class ControllerFilterForm(ProjectFilterForm):
         return Q(due_date__range=(week_start, week_start + timedelta(days=6)))
 
 
-class PunchFilterForm(ProjectFilterForm):
+class PunchFilterForm(AssigneeFilterForm):
     status = forms.ChoiceField(
         required=False,
         choices=[
@@ -175,3 +185,23 @@ class PunchFilterForm(ProjectFilterForm):
         if status == OVERDUE_CHOICE:
             return Q(status__in=OPEN_PUNCH_STATUSES, due_date__lt=timezone.localdate())
         return Q() if status == ALL_CHOICE else Q(status=status)
+
+
+class ReportFilterForm(SearchForm):
+    kind = forms.ChoiceField(required=False, choices=[("", "Any kind"), *ReportKind.choices])
+    scope = forms.ChoiceField(
+        required=False,
+        choices=[("", "Any scope"), (PROJECT_CHOICE, "Whole project"), (CONTROLLER_CHOICE, "One controller")],
+    )
+
+    search_placeholder = "Controller or person"
+
+    def filter_reports(self) -> QuerySet[Report]:
+        reports = list_project_reports(project_id=self.project.id)
+        if not self.is_valid():
+            return reports.none()
+        if kind := self.cleaned_data["kind"]:
+            reports = reports.filter(kind=kind)
+        if scope := self.cleaned_data["scope"]:
+            reports = reports.filter(controller__isnull=scope == PROJECT_CHOICE)
+        return reports.filter(self.build_search_condition("controller__name", "requested_by__display_name"))

@@ -6,11 +6,18 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import Count
+from django.db.models import Count, Q
 from django.db.models.functions import TruncDate
 
-from checkout.models import COMPLETED_CHECK_STATUSES, Controller, InstallReview, InstallStatus, Point
-from checkout.selectors.progress import Progress, get_progress_by_controller, get_project_progress
+from checkout.models import (
+    COMPLETED_CHECK_STATUSES,
+    CheckStatus,
+    Controller,
+    InstallReview,
+    InstallStatus,
+    Point,
+)
+from checkout.selectors.progress import Progress, get_project_progress
 from common.sorting import get_natural_sort_key
 from portal.chart import ProgressChart, Series, build_progress_chart
 from portal.schedule import Forecast, PlanStatus, forecast_finish, get_project_finish_date
@@ -27,7 +34,9 @@ class ControllerSummary(NamedTuple):
     due_date: date | None
     install_status: str
     is_returned: bool
-    progress: Progress
+    point_count: int = 0
+    completed_point_count: int = 0
+    fail_count: int = 0
 
 
 @dataclass
@@ -41,9 +50,9 @@ class ControllerGroup:
 
     def add_controller(self, controller: ControllerSummary) -> None:
         self.controllers.append(controller)
-        self.approved_count += controller.progress.approved_count
-        self.point_count += controller.progress.point_count
-        self.completed_point_count += controller.progress.completed_point_count
+        self.approved_count += controller.install_status == InstallStatus.APPROVED
+        self.point_count += controller.point_count
+        self.completed_point_count += controller.completed_point_count
 
 
 @dataclass(frozen=True)
@@ -115,12 +124,27 @@ def get_overview(*, project: Project, today: date) -> Overview:
 
 
 def _list_controller_summaries(project: Project) -> list[ControllerSummary]:
-    progress_by_controller = get_progress_by_controller(project_id=project.id)
+    point_counts = _count_points_by_controller(project)
     rows = Controller.objects.filter(project=project).values_list(
         "id", "name", "floor", "assignee_id", "due_date", "install_status", "is_returned"
     )
-    controllers = [ControllerSummary(*row, progress_by_controller[row[0]]) for row in rows]
+    controllers = [ControllerSummary(*row, *point_counts.get(row[0], ())) for row in rows]
     return sorted(controllers, key=lambda controller: get_natural_sort_key(controller.name))
+
+
+def _count_points_by_controller(project: Project) -> dict[UUID, list[int]]:
+    """Return the counts of all, completed and failed points."""
+    rows = (
+        Point.objects.filter(project=project)
+        .values("controller_id")
+        .annotate(
+            point_count=Count("*"),
+            completed_count=Count("id", filter=Q(check_status__in=COMPLETED_CHECK_STATUSES)),
+            fail_count=Count("id", filter=Q(check_status=CheckStatus.FAIL)),
+        )
+        .values_list("controller_id", "point_count", "completed_count", "fail_count")
+    )
+    return {controller_id: counts for controller_id, *counts in rows}
 
 
 def _count_daily_approvals(project: Project) -> dict[date, int]:

@@ -1,13 +1,10 @@
-from collections import Counter
-from collections.abc import Iterable
 from datetime import datetime, timedelta
 from typing import Any
 
 from django import template
 from django.template.defaultfilters import date as format_date
-from django.urls import reverse
 from django.utils import timezone
-from django.utils.html import format_html, format_html_join
+from django.utils.html import format_html
 from django.utils.safestring import SafeString
 from django.utils.timesince import timesince
 
@@ -15,13 +12,9 @@ from checkout.models import Controller, InstallStatus
 from checkout.progress import calculate_percent
 from portal.appearances import (
     APPEARANCES,
-    INSTALL_STATES,
-    POINT_STATES,
     Appearance,
     get_install_state,
-    get_point_state,
 )
-from portal.selectors.overview import ControllerGroup, ControllerSummary
 from punch.models import OPEN_PUNCH_STATUSES, PunchItem
 
 register = template.Library()
@@ -33,7 +26,7 @@ def get_appearance(state: str) -> Appearance:
 
 
 @register.filter(name="install_state")
-def get_controller_install_state(controller: Controller | ControllerSummary) -> str:
+def get_controller_install_state(controller: Controller) -> str:
     return get_install_state(install_status=controller.install_status, is_returned=controller.is_returned)
 
 
@@ -108,48 +101,3 @@ def build_sort_header(
     query["sort"] = f"-{column}" if sort == column else column
     direction = {column: "ascending", f"-{column}": "descending"}.get(sort)
     return {"label": label, "classes": classes, "direction": direction, "query": query.urlencode()}
-
-
-@register.simple_tag(name="grid_cells", takes_context=True)
-def render_grid_cells(context: template.Context, controllers: Iterable[ControllerSummary]) -> SafeString:
-    """Built here because a template loop over 1,000 cells is several times slower."""
-    list_url = reverse("portal:controllers", args=[context["project"].id])
-    is_point_grid = context["is_point_grid"]
-    return format_html_join(
-        "",
-        '<a href="{}{}/" title="{}: {}" tabindex="-1" class="grid-cell {}"><span class="{}"></span></a>',
-        (
-            (
-                list_url,
-                controller.id,
-                controller.name,
-                *APPEARANCES[_get_cell_state(controller, is_point_grid)],
-            )
-            for controller in controllers
-        ),
-    )
-
-
-@register.simple_tag(name="grid_legend", takes_context=True)
-def render_grid_legend(
-    context: template.Context, floors: Iterable[tuple[str, ControllerGroup]]
-) -> SafeString:
-    is_point_grid = context["is_point_grid"]
-    counts = Counter(
-        _get_cell_state(controller, is_point_grid) for _, group in floors for controller in group.controllers
-    )
-    states = POINT_STATES if is_point_grid else INSTALL_STATES
-    return format_html_join(
-        "", "{}", ((render_badge(state, counts[state]),) for state in states if counts[state])
-    )
-
-
-def _get_cell_state(controller: ControllerSummary, is_point_grid: bool) -> str:
-    if not is_point_grid:
-        return get_controller_install_state(controller)
-    progress = controller.progress
-    return get_point_state(
-        point_count=progress.point_count,
-        completed_count=progress.completed_point_count,
-        fail_count=progress.fail_count,
-    )

@@ -127,9 +127,10 @@ def test_held_command_is_shown(project, lead):
 
 
 def test_pull_shows_as_last_synced(project, lead):
+    ControllerFactory(project=project)
     pull_changes(lead)
 
-    assert "Never synced" not in get_page(lead, "overview", project).text
+    assert "Synced <time" in get_page(lead, "overview", project).text
 
 
 def test_last_sync_is_written_at_most_once_a_minute(lead):

@@ -103,3 +103,9 @@ def test_week_filter_lists_that_weeks_controllers(project, controller, manager):
     ControllerFactory(project=project, due_date=date(2027, 3, 22))
 
     assert get_page(manager, "plan", project, due=MONDAY).context["controllers"] == [controller]
+
+
+def test_workload_count_links_to_its_controllers(project, lead, controller):
+    html = get_page(lead, "plan", project, week=MONDAY).text
+
+    assert f'href="?assignee={lead.id}&amp;week={MONDAY}&amp;due={MONDAY}#assign"' in html

@@ -1,7 +1,9 @@
 """Reports, documents, team and settings."""
 
+import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 
+from checkout.tests.factories import ControllerFactory
 from documents.models import Document
 from documents.tests.factories import build_pdf, create_document
 from portal.tests.requests import get_message_text, get_page, post_form, pull_row
@@ -16,6 +18,27 @@ def test_generated_report_can_be_downloaded(project, manager):
     generate_report(report_id=Report.objects.get().id)
 
     assert Report.objects.get().file_url in get_page(manager, "reports", project).text
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_kinds"),
+    [
+        ({"q": "ahu"}, ["install"]),
+        ({"kind": "punch"}, ["punch"]),
+        ({"scope": "project"}, ["punch"]),
+        ({"scope": "controller"}, ["install"]),
+        ({"kind": "unknown"}, []),
+    ],
+)
+def test_reports_are_filtered(project, manager, query, expected_kinds):
+    ReportFactory(
+        project=project, kind="install", controller=ControllerFactory(project=project, name="AHU-1")
+    )
+    ReportFactory(project=project, kind="punch")
+
+    page = get_page(manager, "reports", project, **query).context["page"]
+
+    assert [report.kind for report in page] == expected_kinds
 
 
 def test_failed_report_can_be_retried(project, manager):

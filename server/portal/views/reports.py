@@ -6,6 +6,7 @@ from django.http import HttpRequest, HttpResponse
 from django.utils import timezone
 from django.views.decorators.http import require_POST
 
+from portal.forms.filters import ReportFilterForm
 from portal.forms.project import ReportForm
 from portal.views.base import (
     PAGE_SIZE,
@@ -17,7 +18,6 @@ from portal.views.base import (
 )
 from projects.models import ProjectMember
 from reports.models import ReportKind
-from reports.selectors import list_project_reports
 from reports.services import request_report, retry_report
 
 _DESCRIPTIONS = {
@@ -36,12 +36,14 @@ def manage_reports(request: HttpRequest, member: ProjectMember) -> HttpResponse:
             request_report(change, time_zone=timezone.get_current_timezone_name(), **values)
             messages.success(request, "Report requested. You can download it here once it’s ready.")
         return redirect_to_page(member, "reports")
-    reports = Paginator(list_project_reports(project_id=member.project_id), PAGE_SIZE)
+    filter_form = ReportFilterForm(request.GET, project=member.project)
+    reports = Paginator(filter_form.filter_reports(), PAGE_SIZE)
     return render_project_page(
         request,
         member,
         "reports",
         kinds=_DESCRIPTIONS.items(),
+        filter_form=filter_form,
         page=reports.get_page(request.GET.get("page")),
     )
 

@@ -819,6 +819,11 @@ input:is([type='checkbox'], [type='radio']) {
           mask: url("data:image/svg+xml,%3C!--%20%40license%20lucide-static%20v1.99.0%20-%20ISC%20--%3E%20%3Csvg%20class%3D%22lucide%20lucide-check%22%20xmlns%3D%22http%3A%2F%2Fwww.w3.org%2F2000%2Fsvg%22%20width%3D%2224%22%20height%3D%2224%22%20viewBox%3D%220%200%2024%2024%22%20fill%3D%22none%22%20stroke%3D%22currentColor%22%20stroke-width%3D%222%22%20stroke-linecap%3D%22round%22%20stroke-linejoin%3D%22round%22%20%3E%20%3Cpath%20d%3D%22M20%206%209%2017l-5-5%22%20%2F%3E%20%3C%2Fsvg%3E%20") center / contain no-repeat;
 }
 
+.icon-\[chevron-down\] {
+  -webkit-mask: url("data:image/svg+xml,%3C!--%20%40license%20lucide-static%20v1.99.0%20-%20ISC%20--%3E%20%3Csvg%20class%3D%22lucide%20lucide-chevron-down%22%20xmlns%3D%22http%3A%2F%2Fwww.w3.org%2F2000%2Fsvg%22%20width%3D%2224%22%20height%3D%2224%22%20viewBox%3D%220%200%2024%2024%22%20fill%3D%22none%22%20stroke%3D%22currentColor%22%20stroke-width%3D%222%22%20stroke-linecap%3D%22round%22%20stroke-linejoin%3D%22round%22%20%3E%20%3Cpath%20d%3D%22m6%209%206%206%206-6%22%20%2F%3E%20%3C%2Fsvg%3E%20") center / contain no-repeat;
+          mask: url("data:image/svg+xml,%3C!--%20%40license%20lucide-static%20v1.99.0%20-%20ISC%20--%3E%20%3Csvg%20class%3D%22lucide%20lucide-chevron-down%22%20xmlns%3D%22http%3A%2F%2Fwww.w3.org%2F2000%2Fsvg%22%20width%3D%2224%22%20height%3D%2224%22%20viewBox%3D%220%200%2024%2024%22%20fill%3D%22none%22%20stroke%3D%22currentColor%22%20stroke-width%3D%222%22%20stroke-linecap%3D%22round%22%20stroke-linejoin%3D%22round%22%20%3E%20%3Cpath%20d%3D%22m6%209%206%206%206-6%22%20%2F%3E%20%3C%2Fsvg%3E%20") center / contain no-repeat;
+}
+
 .icon-\[chevron-left\] {
   -webkit-mask: url("data:image/svg+xml,%3C!--%20%40license%20lucide-static%20v1.99.0%20-%20ISC%20--%3E%20%3Csvg%20class%3D%22lucide%20lucide-chevron-left%22%20xmlns%3D%22http%3A%2F%2Fwww.w3.org%2F2000%2Fsvg%22%20width%3D%2224%22%20height%3D%2224%22%20viewBox%3D%220%200%2024%2024%22%20fill%3D%22none%22%20stroke%3D%22currentColor%22%20stroke-width%3D%222%22%20stroke-linecap%3D%22round%22%20stroke-linejoin%3D%22round%22%20%3E%20%3Cpath%20d%3D%22m15%2018-6-6%206-6%22%20%2F%3E%20%3C%2Fsvg%3E%20") center / contain no-repeat;
           mask: url("data:image/svg+xml,%3C!--%20%40license%20lucide-static%20v1.99.0%20-%20ISC%20--%3E%20%3Csvg%20class%3D%22lucide%20lucide-chevron-left%22%20xmlns%3D%22http%3A%2F%2Fwww.w3.org%2F2000%2Fsvg%22%20width%3D%2224%22%20height%3D%2224%22%20viewBox%3D%220%200%2024%2024%22%20fill%3D%22none%22%20stroke%3D%22currentColor%22%20stroke-width%3D%222%22%20stroke-linecap%3D%22round%22%20stroke-linejoin%3D%22round%22%20%3E%20%3Cpath%20d%3D%22m15%2018-6-6%206-6%22%20%2F%3E%20%3C%2Fsvg%3E%20") center / contain no-repeat;
@@ -832,6 +837,11 @@ input:is([type='checkbox'], [type='radio']) {
 .icon-\[chevrons-up-down\] {
   -webkit-mask: url("data:image/svg+xml,%3C!--%20%40license%20lucide-static%20v1.99.0%20-%20ISC%20--%3E%20%3Csvg%20class%3D%22lucide%20lucide-chevrons-up-down%22%20xmlns%3D%22http%3A%2F%2Fwww.w3.org%2F2000%2Fsvg%22%20width%3D%2224%22%20height%3D%2224%22%20viewBox%3D%220%200%2024%2024%22%20fill%3D%22none%22%20stroke%3D%22currentColor%22%20stroke-width%3D%222%22%20stroke-linecap%3D%22round%22%20stroke-linejoin%3D%22round%22%20%3E%20%3Cpath%20d%3D%22m7%2015%205%205%205-5%22%20%2F%3E%20%3Cpath%20d%3D%22m7%209%205-5%205%205%22%20%2F%3E%20%3C%2Fsvg%3E%20") center / contain no-repeat;
           mask: url("data:image/svg+xml,%3C!--%20%40license%20lucide-static%20v1.99.0%20-%20ISC%20--%3E%20%3Csvg%20class%3D%22lucide%20lucide-chevrons-up-down%22%20xmlns%3D%22http%3A%2F%2Fwww.w3.org%2F2000%2Fsvg%22%20width%3D%2224%22%20height%3D%2224%22%20viewBox%3D%220%200%2024%2024%22%20fill%3D%22none%22%20stroke%3D%22currentColor%22%20stroke-width%3D%222%22%20stroke-linecap%3D%22round%22%20stroke-linejoin%3D%22round%22%20%3E%20%3Cpath%20d%3D%22m7%2015%205%205%205-5%22%20%2F%3E%20%3Cpath%20d%3D%22m7%209%205-5%205%205%22%20%2F%3E%20%3C%2Fsvg%3E%20") center / contain no-repeat;
+}
+
+.icon-\[chevrons-up\] {
+  -webkit-mask: url("data:image/svg+xml,%3C!--%20%40license%20lucide-static%20v1.99.0%20-%20ISC%20--%3E%20%3Csvg%20class%3D%22lucide%20lucide-chevrons-up%22%20xmlns%3D%22http%3A%2F%2Fwww.w3.org%2F2000%2Fsvg%22%20width%3D%2224%22%20height%3D%2224%22%20viewBox%3D%220%200%2024%2024%22%20fill%3D%22none%22%20stroke%3D%22currentColor%22%20stroke-width%3D%222%22%20stroke-linecap%3D%22round%22%20stroke-linejoin%3D%22round%22%20%3E%20%3Cpath%20d%3D%22m17%2011-5-5-5%205%22%20%2F%3E%20%3Cpath%20d%3D%22m17%2018-5-5-5%205%22%20%2F%3E%20%3C%2Fsvg%3E%20") center / contain no-repeat;
+          mask: url("data:image/svg+xml,%3C!--%20%40license%20lucide-static%20v1.99.0%20-%20ISC%20--%3E%20%3Csvg%20class%3D%22lucide%20lucide-chevrons-up%22%20xmlns%3D%22http%3A%2F%2Fwww.w3.org%2F2000%2Fsvg%22%20width%3D%2224%22%20height%3D%2224%22%20viewBox%3D%220%200%2024%2024%22%20fill%3D%22none%22%20stroke%3D%22currentColor%22%20stroke-width%3D%222%22%20stroke-linecap%3D%22round%22%20stroke-linejoin%3D%22round%22%20%3E%20%3Cpath%20d%3D%22m17%2011-5-5-5%205%22%20%2F%3E%20%3Cpath%20d%3D%22m17%2018-5-5-5%205%22%20%2F%3E%20%3C%2Fsvg%3E%20") center / contain no-repeat;
 }
 
 .icon-\[circle-alert\] {
@@ -1423,6 +1433,31 @@ input:is([type='checkbox'], [type='radio']) {
   visibility: hidden;
 }
 
+.workload-cell {
+  display: flex;
+  min-height: 2.75rem;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
+  border-radius: 0.5rem;
+  font-weight: 700;
+  line-height: 1.25;
+}
+
+.workload-cell:hover {
+  --tw-ring-offset-shadow: var(--tw-ring-inset) 0 0 0 var(--tw-ring-offset-width) var(--tw-ring-offset-color);
+  --tw-ring-shadow: var(--tw-ring-inset) 0 0 0 calc(2px + var(--tw-ring-offset-width)) var(--tw-ring-color);
+  box-shadow: var(--tw-ring-offset-shadow), var(--tw-ring-shadow), var(--tw-shadow, 0 0 #0000);
+  --tw-ring-opacity: 1;
+  --tw-ring-color: rgb(var(--primary) / var(--tw-ring-opacity, 1));
+}
+
+.workload-cell small {
+  font-size: 0.75rem;
+  line-height: 1rem;
+  font-weight: 500;
+}
+
 .chart-line {
   fill: none;
   stroke: currentColor;
@@ -2001,10 +2036,6 @@ form[aria-busy] button {
   border-radius: 9999px;
 }
 
-.rounded-lg {
-  border-radius: 0.5rem;
-}
-
 .rounded-xl {
   border-radius: 0.75rem;
 }
@@ -2265,10 +2296,6 @@ form[aria-busy] button {
   line-height: 1.375;
 }
 
-.leading-tight {
-  line-height: 1.25;
-}
-
 .text-border {
   --tw-text-opacity: 1;
   color: rgb(var(--border) / var(--tw-text-opacity, 1));
@@ -2343,8 +2370,20 @@ form[aria-busy] button {
   display: flex;
 }
 
+.\*\:min-w-0 > * {
+  min-width: 0px;
+}
+
+.\*\:flex-1 > * {
+  flex: 1 1 0%;
+}
+
 .\*\:grow > * {
   flex-grow: 1;
+}
+
+.\*\:basis-36 > * {
+  flex-basis: 9rem;
 }
 
 .\*\:items-center > * {
@@ -2415,17 +2454,6 @@ form[aria-busy] button {
 
 .hover\:opacity-90:hover {
   opacity: 0.9;
-}
-
-.hover\:ring-2:hover {
-  --tw-ring-offset-shadow: var(--tw-ring-inset) 0 0 0 var(--tw-ring-offset-width) var(--tw-ring-offset-color);
-  --tw-ring-shadow: var(--tw-ring-inset) 0 0 0 calc(2px + var(--tw-ring-offset-width)) var(--tw-ring-color);
-  box-shadow: var(--tw-ring-offset-shadow), var(--tw-ring-shadow), var(--tw-shadow, 0 0 #0000);
-}
-
-.hover\:ring-primary:hover {
-  --tw-ring-opacity: 1;
-  --tw-ring-color: rgb(var(--primary) / var(--tw-ring-opacity, 1));
 }
 
 .focus\:translate-y-0:focus {
@@ -2508,10 +2536,6 @@ form[aria-busy] button {
 
   .md\:grid-cols-3 {
     grid-template-columns: repeat(3, minmax(0, 1fr));
-  }
-
-  .md\:grid-cols-4 {
-    grid-template-columns: repeat(4, minmax(0, 1fr));
   }
 }
 
@@ -2614,10 +2638,6 @@ form[aria-busy] button {
     grid-template-columns: repeat(4, minmax(0, 1fr));
   }
 
-  .xl\:grid-cols-6 {
-    grid-template-columns: repeat(6, minmax(0, 1fr));
-  }
-
   .xl\:grid-cols-\[2fr_1fr_1fr_5\.5rem_12\.5rem\] {
     grid-template-columns: 2fr 1fr 1fr 5.5rem 12.5rem;
   }
@@ -2639,13 +2659,17 @@ form[aria-busy] button {
   padding: 1.25rem;
 }
 
-.\[\&\>\:first-child\]\:col-span-full>:first-child {
-  grid-column: 1 / -1;
+.\[\&\>\:first-child\]\:basis-full>:first-child {
+  flex-basis: 100%;
 }
 
 @media (min-width: 1280px) {
-  .xl\:\[\&\>\:first-child\]\:col-span-2>:first-child {
-    grid-column: span 2 / span 2;
+  .xl\:\[\&\>\:first-child\]\:grow-\[2\]>:first-child {
+    flex-grow: 2;
+  }
+
+  .xl\:\[\&\>\:first-child\]\:basis-64>:first-child {
+    flex-basis: 16rem;
   }
 }
 

@@ -26,6 +26,8 @@
         </section>
       </div>
     </div>
-    <div class="grid items-start gap-4 xl:grid-cols-2">{% include "portal/overview/breakdowns.html" %}</div>
+    {% if progress.controller_count %}
+      <div class="grid items-start gap-4 xl:grid-cols-2">{% include "portal/overview/breakdowns.html" %}</div>
+    {% endif %}
   </div>
 {% endblock %}

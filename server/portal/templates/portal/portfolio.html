@@ -11,7 +11,7 @@
           <span class="tone-accent flex size-11 shrink-0 items-center justify-center rounded-xl"><span class="icon-[building-2] text-lg"></span></span>
           <div class="min-w-0">
             <h2 class="card-title leading-snug"><a href="{% url 'portal:overview' project.id %}" class="after:absolute after:inset-0">{{ project.name }}</a></h2>
-            <p class="caption">{% if project.site_name %}{{ project.site_name }} · {% endif %}{{ progress.controller_count|floatformat:"g" }} controller{{ progress.controller_count|pluralize }}</p>
+            <p class="caption">{% if project.site_name %}{{ project.site_name }} · {% endif %}{{ progress.controller_count|floatformat:"g" }}&nbsp;controller{{ progress.controller_count|pluralize }}</p>
           </div>
         </div>
         <div><p class="eyebrow mb-1">Installed</p>{% progress_bar progress.approved_count progress.controller_count "install" %}</div>

@@ -17,7 +17,9 @@
       </div>
     {% endfor %}
   </form>
-  <section id="reports" data-live aria-label="Generated reports" class="card p-0">
+  <h2 class="card-title mt-2">History</h2>
+  {% include "portal/components/filters.html" %}
+  <section id="results" data-live aria-label="Generated reports" class="card p-0 [&.htmx-request]:opacity-60">
     <ul class="divide-y">
       {% for report in page %}
         <li class="flex flex-wrap items-center gap-3 px-5 py-3">
@@ -34,11 +36,17 @@
           {% elif report.state == "failed" %}
             <form method="post" action="{% url 'portal:retry-report' project.id report.id %}">{% csrf_token %}<button class="button button-small">Try again</button></form>
           {% else %}
-            <span class="badge tone-warning"><span class="icon-[clock]"></span>{% if report.is_waiting_for_photos %}Waiting for photos{% else %}Generating{% endif %}</span>
+            <span class="badge {{ report.is_waiting_for_photos|yesno:'tone-warning,tone-accent' }}"><span class="icon-[clock]"></span>{% if report.is_waiting_for_photos %}Waiting for photos{% else %}Generating{% endif %}</span>
           {% endif %}
         </li>
       {% empty %}
-        <li>{% include "portal/components/empty_state.html" with icon="icon-[file-check]" title="No reports yet" text="Generate one above. Finished work also gets its reports automatically." %}</li>
+        <li>
+          {% if filter_form.is_filtering %}
+            {% include "portal/components/no_match.html" %}
+          {% else %}
+            {% include "portal/components/empty_state.html" with icon="icon-[file-check]" title="No reports yet" text="Generate one above. Finished work also gets its reports automatically." %}
+          {% endif %}
+        </li>
       {% endfor %}
     </ul>
     {% include "portal/components/pagination.html" %}

@@ -4,15 +4,17 @@
   {% if points %}
     <div class="overflow-x-auto">
       <table class="data-table">
-        <thead><tr><th scope="col">Point</th><th scope="col">Verdict</th><th scope="col" class="max-sm:hidden">Observed</th><th scope="col" class="max-sm:hidden">Live</th><th scope="col" class="max-md:hidden">Checked</th></tr></thead>
+        <thead><tr><th scope="col">Point</th><th scope="col">Verdict</th><th scope="col" class="max-sm:hidden">Expected</th><th scope="col" class="max-sm:hidden">Observed</th><th scope="col" class="max-sm:hidden">Live</th><th scope="col" class="max-md:hidden">Checked</th></tr></thead>
         <tbody>
           {% for point in points %}
             <tr>
               <th scope="row" class="font-semibold [overflow-wrap:anywhere]">
                 {{ point.name }}
                 <p class="text-xs font-normal text-muted-foreground"><span class="font-mono">{{ point.object_type }}:{{ point.object_instance }}</span>{% if point.description %} · {{ point.description }}{% endif %}{% if point.units %} · {{ point.units }}{% endif %}</p>
+                {% if point.observed_value %}<p class="text-xs font-normal sm:hidden">Observed {{ point.observed_value }}{% if point.expected_value %}, expected {{ point.expected_value }}{% endif %}</p>{% endif %}
               </th>
               <td>{% badge point.check_status %}{% if point.na_reason %}<p class="mt-1 text-xs text-muted-foreground">{{ point.na_reason }}</p>{% endif %}</td>
+              <td class="font-mono max-sm:hidden">{{ point.expected_value|default:"—" }}</td>
               <td class="font-mono max-sm:hidden">{{ point.observed_value|default:"—" }}</td>
               <td class="font-mono max-sm:hidden">{{ point.live_value|default:"—" }}</td>
               <td class="max-md:hidden">

@@ -22,21 +22,19 @@
     </tbody>
   </table>
 </section>
-{% if overview.floors %}
-  <section id="floor-progress" class="card overflow-hidden p-0" aria-labelledby="floors-title">
-    <h2 id="floors-title" class="card-title px-5 pt-5">Progress by floor</h2>
-    <table class="data-table table-fixed">
-      <thead><tr><th scope="col" class="w-2/5">Floor</th><th scope="col">Installed</th><th scope="col">Points</th></tr></thead>
-      <tbody>
-        {% for floor, group in page %}
-          <tr class="h-12">
-            <th scope="row"><a href="{{ list_url }}?floor={{ floor|default:'none'|urlencode }}" class="row-link">{{ floor|default:"No floor" }}</a></th>
-            <td>{% progress_bar group.approved_count group.controllers|length "install" %}</td>
-            <td>{% progress_bar group.completed_point_count group.point_count "points" %}</td>
-          </tr>
-        {% endfor %}
-      </tbody>
-    </table>
-    {% include "portal/components/pagination.html" with anchor="#floor-progress" unit="floors" %}
-  </section>
-{% endif %}
+<section id="floor-progress" class="card overflow-hidden p-0" aria-labelledby="floors-title">
+  <h2 id="floors-title" class="card-title px-5 pt-5">Progress by floor</h2>
+  <table class="data-table table-fixed">
+    <thead><tr><th scope="col" class="w-2/5">Floor</th><th scope="col">Installed</th><th scope="col">Points</th></tr></thead>
+    <tbody>
+      {% for floor, group in page %}
+        <tr class="h-12">
+          <th scope="row"><a href="{{ list_url }}?floor={{ floor|default:'none'|urlencode }}" class="row-link">{{ floor|default:"No floor" }}</a></th>
+          <td>{% progress_bar group.approved_count group.controllers|length "install" %}</td>
+          <td>{% progress_bar group.completed_point_count group.point_count "points" %}</td>
+        </tr>
+      {% endfor %}
+    </tbody>
+  </table>
+  {% include "portal/components/pagination.html" with anchor="#floor-progress" unit="floors" %}
+</section>

@@ -1,4 +1,4 @@
-{% load portal %}
+{% load grids %}
 {% url 'portal:controllers' project.id as list_url %}
 <section id="floors" class="card" aria-labelledby="grid-title">
   <div class="mb-4 flex flex-wrap items-center justify-between gap-3">

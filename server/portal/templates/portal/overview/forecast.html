@@ -1,6 +1,6 @@
 <section class="card" aria-labelledby="forecast-title">
   <h2 id="forecast-title" class="card-title">Forecast finish</h2>
-  <div class="tone-accent mt-3 rounded-xl p-4">
+  <div class="{% if overview.forecast_delay_days > 0 %}tone-warning{% else %}tone-accent{% endif %} mt-3 rounded-xl p-4">
     {% if overview.forecast_finish_date %}
       <p class="text-2xl font-bold">{{ overview.forecast_finish_date|date:"M j, Y" }}</p>
       <p class="mt-0.5 text-sm">

@@ -1,3 +1,4 @@
+{% load grids %}
 <section id="workload" data-live aria-labelledby="workload-title" class="card overflow-hidden p-0">
   <div class="flex flex-wrap items-center justify-between gap-3 px-5 pt-4">
     <h2 id="workload-title" class="card-title">Installs due by week</h2>
@@ -23,11 +24,7 @@
         {% for workload in workloads %}
           <tr class="hover:bg-transparent">
             <th scope="row" class="sticky left-0 bg-card text-left font-semibold">{{ workload.name }}</th>
-            <td>{% include "portal/plan/workload_cell.html" with count=workload.overdue_count due="overdue" tone="tone-destructive" %}</td>
-            {% for week in workload.weeks %}
-              <td>{% include "portal/plan/workload_cell.html" with count=week.due_count approved_count=week.approved_count due=week.start.isoformat tone="tone-accent" %}</td>
-            {% endfor %}
-            <td>{% include "portal/plan/workload_cell.html" with count=workload.undated_count due="none" status="unapproved" tone="tone-neutral" %}</td>
+            {% workload_cells workload %}
           </tr>
         {% empty %}
           <tr><td colspan="9" class="caption">Invite technicians on the Team page to plan their work.</td></tr>

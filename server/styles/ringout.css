@@ -123,6 +123,9 @@
     @apply flex min-h-11 shrink-0 items-center gap-3 rounded-xl px-3 text-sm font-semibold text-muted-foreground -outline-offset-2;
     @apply hover:bg-muted aria-[current]:bg-accent aria-[current]:text-accent-foreground;
   }
+  nav .nav-link {
+    @apply relative max-lg:mb-1 max-lg:min-h-14 max-lg:flex-col max-lg:justify-center max-lg:gap-1 max-lg:px-0 max-lg:text-[11px];
+  }
   .data-table {
     @apply w-full text-left text-sm;
   }
@@ -134,6 +137,9 @@
   }
   .data-table :where(tbody tr) {
     @apply h-14 border-t hover:bg-muted/40;
+  }
+  .data-table :where(tbody th) {
+    @apply [overflow-wrap:anywhere];
   }
   .row-link {
     @apply font-semibold [overflow-wrap:anywhere] hover:text-primary hover:underline;

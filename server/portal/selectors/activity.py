@@ -46,7 +46,7 @@ def list_recent_events(*, project: Project) -> list[Event]:
     count = RECENT_EVENT_COUNT
     checks = PointCheck.objects.filter(project=project, is_applied=True).order_by("-version")
     events = [
-        *_describe_checks(checks[:count]),
+        *_describe_checks(checks[:count], names_controller=True),
         *_describe_reviews(InstallReview.objects.filter(project=project).order_by("-version")[:count]),
         *_describe_punch_items(PunchItem.objects.filter(project=project).order_by("-number")[:count]),
         *_describe_comments(PunchComment.objects.filter(project=project).order_by("-version")[:count]),
@@ -60,7 +60,9 @@ def list_recent_events(*, project: Project) -> list[Event]:
 def list_controller_events(*, controller: Controller) -> list[Event]:
     """Return every install review and verdict, newest first."""
     checks = PointCheck.objects.filter(point__controller=controller)
-    return _sort_events([*_describe_checks(checks), *_describe_reviews(controller.reviews.all())])[::-1]
+    return _sort_events(
+        [*_describe_checks(checks, names_controller=False), *_describe_reviews(controller.reviews.all())]
+    )[::-1]
 
 
 def list_punch_events(*, item: PunchItem) -> list[Event]:
@@ -82,14 +84,14 @@ def _get_controller_url(project_id: UUID, controller_id: UUID) -> str:
     return reverse("portal:controller", args=[project_id, controller_id])
 
 
-def _describe_checks(checks: QuerySet[PointCheck]) -> list[Event]:
+def _describe_checks(checks: QuerySet[PointCheck], *, names_controller: bool) -> list[Event]:
     return [
         Event(
             occurred_at=check.checked_at,
             kind=CheckStatus.UNCHECKED if check.is_undo else check.check_status,
             author_name=check.checked_by.display_name,
             verb="undid a verdict on" if check.is_undo else _CHECK_VERBS[check.check_status],
-            subject=f"{check.point.name} on {check.point.controller.name}",
+            subject=check.point.name + (f" on {check.point.controller.name}" if names_controller else ""),
             url=_get_controller_url(check.project_id, check.point.controller_id),
             detail=_get_check_detail(check),
         )

@@ -1321,6 +1321,23 @@ input:is([type='checkbox'], [type='radio']) {
   color: rgb(var(--accent-foreground) / var(--tw-text-opacity, 1));
 }
 
+nav .nav-link {
+  position: relative;
+}
+
+@media not all and (min-width: 1024px) {
+  nav .nav-link {
+    margin-bottom: 0.25rem;
+    min-height: 3.5rem;
+    flex-direction: column;
+    justify-content: center;
+    gap: 0.25rem;
+    padding-left: 0px;
+    padding-right: 0px;
+    font-size: 11px;
+  }
+}
+
 .data-table {
   width: 100%;
   text-align: left;
@@ -1364,6 +1381,10 @@ input:is([type='checkbox'], [type='radio']) {
 
 .data-table :where(tbody tr):hover {
   background-color: rgb(var(--muted) / 0.4);
+}
+
+.data-table :where(tbody th) {
+  overflow-wrap: anywhere;
 }
 
 .row-link {
@@ -1757,6 +1778,10 @@ form[aria-busy] button {
   width: 0px;
 }
 
+.w-1\/3 {
+  width: 33.333333%;
+}
+
 .w-1\/5 {
   width: 20%;
 }
@@ -1767,10 +1792,6 @@ form[aria-busy] button {
 
 .w-11 {
   width: 2.75rem;
-}
-
-.w-2\/5 {
-  width: 40%;
 }
 
 .w-32 {
@@ -1830,6 +1851,10 @@ form[aria-busy] button {
   flex-grow: 1;
 }
 
+.basis-36 {
+  flex-basis: 9rem;
+}
+
 .basis-40 {
   flex-basis: 10rem;
 }
@@ -1866,6 +1891,10 @@ form[aria-busy] button {
 
 .grid-cols-2 {
   grid-template-columns: repeat(2, minmax(0, 1fr));
+}
+
+.grid-cols-5 {
+  grid-template-columns: repeat(5, minmax(0, 1fr));
 }
 
 .grid-cols-\[auto_1fr\] {
@@ -2139,6 +2168,11 @@ form[aria-busy] button {
   padding-right: 0px;
 }
 
+.px-2 {
+  padding-left: 0.5rem;
+  padding-right: 0.5rem;
+}
+
 .px-3 {
   padding-left: 0.75rem;
   padding-right: 0.75rem;
@@ -2195,10 +2229,6 @@ form[aria-busy] button {
 
 .pb-1 {
   padding-bottom: 0.25rem;
-}
-
-.pb-2 {
-  padding-bottom: 0.5rem;
 }
 
 .pb-5 {
@@ -2473,6 +2503,33 @@ form[aria-busy] button {
   display: inline-flex;
 }
 
+@media not all and (min-width: 1024px) {
+  .max-lg\:absolute {
+    position: absolute;
+  }
+
+  .max-lg\:left-1\/2 {
+    left: 50%;
+  }
+
+  .max-lg\:top-0\.5 {
+    top: 0.125rem;
+  }
+
+  .max-lg\:ml-2 {
+    margin-left: 0.5rem;
+  }
+
+  .max-lg\:hidden {
+    display: none;
+  }
+
+  .max-lg\:px-1\.5 {
+    padding-left: 0.375rem;
+    padding-right: 0.375rem;
+  }
+}
+
 @media not all and (min-width: 768px) {
   .max-md\:hidden {
     display: none;
@@ -2482,6 +2539,10 @@ form[aria-busy] button {
 @media not all and (min-width: 640px) {
   .max-sm\:hidden {
     display: none;
+  }
+
+  .max-sm\:p-4 {
+    padding: 1rem;
   }
 
   .max-sm\:even\:invisible:nth-child(even) {
@@ -2502,16 +2563,20 @@ form[aria-busy] button {
     min-height: 2.5rem;
   }
 
+  .sm\:w-2\/5 {
+    width: 40%;
+  }
+
   .sm\:w-44 {
     width: 11rem;
   }
 
-  .sm\:grid-cols-2 {
-    grid-template-columns: repeat(2, minmax(0, 1fr));
-  }
-
   .sm\:grid-cols-\[repeat\(auto-fill\2c minmax\(2\.125rem\2c 1fr\)\)\] {
     grid-template-columns: repeat(auto-fill,minmax(2.125rem,1fr));
+  }
+
+  .sm\:gap-4 {
+    gap: 1rem;
   }
 
   .sm\:p-8 {
@@ -2532,6 +2597,10 @@ form[aria-busy] button {
 @media (min-width: 768px) {
   .md\:col-span-2 {
     grid-column: span 2 / span 2;
+  }
+
+  .md\:grid-cols-10 {
+    grid-template-columns: repeat(10, minmax(0, 1fr));
   }
 
   .md\:grid-cols-3 {
@@ -2592,8 +2661,8 @@ form[aria-busy] button {
     align-items: stretch;
   }
 
-  .lg\:overflow-visible {
-    overflow: visible;
+  .lg\:gap-1 {
+    gap: 0.25rem;
   }
 
   .lg\:overflow-y-auto {
@@ -2610,6 +2679,15 @@ form[aria-busy] button {
 
   .lg\:border-t {
     border-top-width: 1px;
+  }
+
+  .lg\:px-3 {
+    padding-left: 0.75rem;
+    padding-right: 0.75rem;
+  }
+
+  .lg\:pb-2 {
+    padding-bottom: 0.5rem;
   }
 }
 

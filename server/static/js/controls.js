@@ -68,10 +68,3 @@ window.addEventListener('pageshow', () => {
     form.ariaBusy = null;
   }
 });
-
-// At phone width the navigation scrolls sideways. scrollIntoView would also scroll the page.
-const currentLink = document.querySelector('header [aria-current]');
-if (currentLink) {
-  const navigation = currentLink.closest('nav');
-  navigation.scrollLeft = currentLink.offsetLeft - (navigation.clientWidth - currentLink.clientWidth) / 2;
-}

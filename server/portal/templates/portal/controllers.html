@@ -10,10 +10,8 @@
         <a href="{% url 'portal:export-points' project.id %}{% querystring page=None %}" download class="button button-small"><span class="icon-[download]"></span>Export points</a>
       </div>
       {% include "portal/components/controller_table.html" %}
-    {% elif filter_form.is_filtering or filter_form.errors %}
-      {% include "portal/components/no_match.html" %}
     {% else %}
-      {% include "portal/components/no_controllers.html" %}
+      {% include "portal/components/no_controller_results.html" %}
     {% endif %}
   </section>
 {% endblock %}

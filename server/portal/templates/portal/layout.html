@@ -13,9 +13,9 @@
       <a href="{% url 'portal:portfolio' %}" class="m-3 flex items-center gap-2.5 rounded-xl text-lg font-bold lg:m-4">
         <img src="{% static 'images/logo.svg' %}" alt="" class="size-10">Ringout
       </a>
-      <nav aria-label="Main" class="order-last flex w-full gap-1 overflow-x-auto px-3 pb-2 lg:order-none lg:grow lg:flex-col lg:overflow-visible">
+      <nav aria-label="Main" class="order-last grid w-full grid-cols-5 px-2 md:grid-cols-10 lg:order-none lg:flex lg:grow lg:flex-col lg:gap-1 lg:px-3 lg:pb-2">
         {% block navigation %}
-          <a href="{% url 'portal:portfolio' %}" class="nav-link" aria-current="page"><span class="icon-[building-2] text-base"></span>All projects</a>
+          <a href="{% url 'portal:portfolio' %}" class="nav-link max-lg:hidden" aria-current="page"><span class="icon-[building-2] text-base"></span>All projects</a>
         {% endblock %}
       </nav>
       <div class="flex items-center gap-2.5 p-3 lg:border-t">

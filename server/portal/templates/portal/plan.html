@@ -28,10 +28,8 @@
       </form>
     {% elif controllers %}
       {% include "portal/components/controller_table.html" %}
-    {% elif filter_form.is_filtering or filter_form.errors %}
-      {% include "portal/components/no_match.html" %}
     {% else %}
-      {% include "portal/components/no_controllers.html" %}
+      {% include "portal/components/no_controller_results.html" %}
     {% endif %}
   </section>
 {% endblock %}

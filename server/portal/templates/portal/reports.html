@@ -7,10 +7,10 @@
   <a href="{% url 'portal:export-punch-items' project.id %}?status=all" download class="button button-small"><span class="icon-[download]"></span>Punch CSV</a>
 {% endblock %}
 {% block page %}
-  <form method="post" class="grid gap-4 sm:grid-cols-2 xl:grid-cols-4">
+  <form method="post" class="grid grid-cols-2 gap-3 sm:gap-4 xl:grid-cols-4">
     {% csrf_token %}
     {% for kind, description in kinds %}
-      <div class="card flex flex-col gap-1">
+      <div class="card flex flex-col gap-1 max-sm:p-4">
         <h2 class="font-bold">{{ kind.label }}</h2>
         <p class="caption mb-3 grow">{{ description }}</p>
         <button name="kind" value="{{ kind }}" class="button button-small" aria-label="Generate {{ kind.label|lower }}"><span class="icon-[file-plus]"></span>Generate</button>
@@ -32,11 +32,11 @@
             {% if report.state == "failed" %}<p class="text-sm text-destructive">{{ report.failure_reason|default:"This report couldn’t be generated." }}</p>{% endif %}
           </div>
           {% if report.state == "ready" %}
-            <a href="{% url 'reports:file' report.id %}" download class="button button-small"><span class="icon-[download]"></span>Download</a>
+            <a href="{% url 'reports:file' report.id %}" download class="button button-small ml-auto"><span class="icon-[download]"></span>Download</a>
           {% elif report.state == "failed" %}
-            <form method="post" action="{% url 'portal:retry-report' project.id report.id %}">{% csrf_token %}<button class="button button-small">Try again</button></form>
+            <form method="post" action="{% url 'portal:retry-report' project.id report.id %}" class="ml-auto">{% csrf_token %}<button class="button button-small">Try again</button></form>
           {% else %}
-            <span class="badge {{ report.is_waiting_for_photos|yesno:'tone-warning,tone-accent' }}"><span class="icon-[clock]"></span>{% if report.is_waiting_for_photos %}Waiting for photos{% else %}Generating{% endif %}</span>
+            <span class="badge ml-auto {{ report.is_waiting_for_photos|yesno:'tone-warning,tone-accent' }}"><span class="icon-[clock]"></span>{% if report.is_waiting_for_photos %}Waiting for photos{% else %}Generating{% endif %}</span>
           {% endif %}
         </li>
       {% empty %}

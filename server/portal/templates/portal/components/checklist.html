@@ -11,7 +11,7 @@
       {% else %}<span class="avatar tone-neutral size-7"><span class="icon-[circle-dashed]"></span></span>{% endif %}
       <div class="min-w-0 grow pt-1">
         <div class="flex flex-wrap justify-between gap-x-4">
-          <p class="min-w-0 font-semibold">{{ entry.item.label }}{% if not entry.item.is_required %} <span class="caption">(optional)</span>{% endif %}</p>
+          <p class="min-w-0 grow basis-36 font-semibold">{{ entry.item.label }}{% if not entry.item.is_required %} <span class="caption">(optional)</span>{% endif %}</p>
           <p class="min-w-0 {% if entry.is_failing %}font-semibold text-destructive{% elif not entry.is_answered %}text-muted-foreground{% endif %}">{{ entry.display_value|default:"Not answered" }}</p>
         </div>
         {% if entry.is_answered and entry.response %}

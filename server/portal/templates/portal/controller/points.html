@@ -8,7 +8,7 @@
         <tbody>
           {% for point in points %}
             <tr>
-              <th scope="row" class="font-semibold [overflow-wrap:anywhere]">
+              <th scope="row" class="font-semibold">
                 {{ point.name }}
                 <p class="text-xs font-normal text-muted-foreground"><span class="font-mono">{{ point.object_type }}:{{ point.object_instance }}</span>{% if point.description %} · {{ point.description }}{% endif %}{% if point.units %} · {{ point.units }}{% endif %}</p>
                 {% if point.observed_value %}<p class="text-xs font-normal sm:hidden">Observed {{ point.observed_value }}{% if point.expected_value %}, expected {{ point.expected_value }}{% endif %}</p>{% endif %}

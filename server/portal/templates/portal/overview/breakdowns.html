@@ -3,7 +3,7 @@
 <section class="card overflow-hidden p-0" aria-labelledby="technicians-title">
   <h2 id="technicians-title" class="card-title px-5 pt-5">Progress by technician</h2>
   <table class="data-table table-fixed">
-    <thead><tr><th scope="col" class="w-2/5">Member</th><th scope="col">Installed</th><th scope="col">Points</th></tr></thead>
+    <thead><tr><th scope="col" class="w-1/3 sm:w-2/5">Member</th><th scope="col">Installed</th><th scope="col">Points</th></tr></thead>
     <tbody>
       {% for teammate, group in overview.members %}
         <tr>
@@ -25,7 +25,7 @@
 <section id="floor-progress" class="card overflow-hidden p-0" aria-labelledby="floors-title">
   <h2 id="floors-title" class="card-title px-5 pt-5">Progress by floor</h2>
   <table class="data-table table-fixed">
-    <thead><tr><th scope="col" class="w-2/5">Floor</th><th scope="col">Installed</th><th scope="col">Points</th></tr></thead>
+    <thead><tr><th scope="col" class="w-1/3 sm:w-2/5">Floor</th><th scope="col">Installed</th><th scope="col">Points</th></tr></thead>
     <tbody>
       {% for floor, group in page %}
         <tr class="h-12">

@@ -30,6 +30,9 @@ test('documents and assistant', async ({ openDevice }) => {
   await getField(page, 'Search titles and text').fill('trunk');
   await expect(getText(page, 'Page 4')).toBeVisible();
   await takeScreenshot(page, 'documents-search');
+  await getField(page, 'Search titles and text').fill('boiler');
+  await expect(getText(page, 'No matches')).toBeVisible();
+  await takeScreenshot(page, 'documents-no-match');
 
   await openTab(page, 'Assistant');
   await takeScreenshot(page, 'assistant-empty');
@@ -68,6 +71,16 @@ test('documents that are missing or cannot be indexed', async ({ openDevice }) =
   await uploadFiles(emptyPage, { 'Notes.pdf': Buffer.from('not a PDF') });
   await expect(getText(emptyPage, 'Not uploaded')).toBeVisible();
   await takeScreenshot(emptyPage, 'documents-empty');
+  await openTab(emptyPage, 'Assistant');
+  await takeScreenshot(emptyPage, 'assistant-no-documents');
+  await askQuestion(emptyPage, 'What is the fuse rating?');
+  await expect(getText(emptyPage, 'Not found in project documents')).toBeVisible();
+  await emptyPage.route('**/api/assistant', route =>
+    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await askQuestion(emptyPage, 'Which breaker feeds the panel?');
+  await expect(emptyPage.getByRole('alert')).toBeVisible();
+  await takeScreenshot(emptyPage, 'assistant-error');
 
   const page = await openDevice((await seedScenario('unindexable-documents')).technician);
   await openProject(page);
@@ -77,4 +90,17 @@ test('documents that are missing or cannot be indexed', async ({ openDevice }) =
   await pressButton(page, 'Open Locked price list');
   await expect(page.getByLabel('Password')).toBeVisible();
   await takeScreenshot(page, 'documents-password');
+});
+
+test('documents and assistant with long names', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('long-names')).lead);
+  await openIndexedDocuments(page);
+  await takeScreenshot(page, 'documents-long');
+  await openTab(page, 'Assistant');
+  await askQuestion(page, 'What is the supply voltage?');
+  await expect(getText(page, '24 VAC ±20%, 50/60 Hz, Class 2')).toBeVisible();
+  await takeScreenshot(page, 'assistant-long');
+  await pressButton(page, /, page 3$/);
+  await expect(getText(page, 'Page 3 of 5')).toBeVisible();
+  await takeScreenshot(page, 'documents-viewer-long');
 });

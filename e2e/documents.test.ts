@@ -50,6 +50,21 @@ test('the chosen controller’s manual answers, and the history survives a resta
   await expect(getText(page, '18 to 30 VAC')).toBeVisible();
 });
 
+test('the latest answer stays in view when the keyboard shortens the screen', async ({
+  openDevice,
+}) => {
+  const page = await openDevice((await seedScenario('documents')).technician);
+  await openIndexedDocuments(page);
+  await openTab(page, 'Assistant');
+  await askQuestion(page, 'What is the supply voltage?');
+  const lastCitation = page.getByRole('button', { name: /, page \d+$/ }).last();
+  await expect(lastCitation).toBeInViewport();
+
+  await page.setViewportSize({ width: 1280, height: 400 });
+
+  await expect(lastCitation).toBeInViewport();
+});
+
 test('a question that fails to send stays in the input', async ({ openDevice }) => {
   const page = await openDevice((await seedScenario('empty')).technician);
   await openProject(page);
@@ -107,7 +122,7 @@ test('an encrypted PDF is not searchable but opens with its password', async ({ 
   const page = await openDevice((await seedScenario('unindexable-documents')).technician);
   await openProject(page);
   await openTab(page, 'Documents');
-  await expect(getText(page, /This PDF needs a password. Upload/)).toBeVisible();
+  await expect(getText(page, /This PDF needs a password. Ask your lead/)).toBeVisible();
 
   await pressButton(page, 'Open Locked price list');
   await page.getByLabel('Password').fill('halden');

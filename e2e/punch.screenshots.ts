@@ -26,6 +26,11 @@ test('punch list', async ({ openDevice }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Cancel');
 
+  if (await page.getByRole('button', { name: 'Filter', exact: true }).isVisible()) {
+    await pressButton(page, 'Filter');
+    await takeScreenshot(page, 'punch-filters');
+    await pressButton(page, 'Close');
+  }
   await getField(page, 'Search punch items').fill('chiller');
   await takeScreenshot(page, 'punch-no-match');
   await pressButton(page, 'Clear filters');
@@ -62,4 +67,20 @@ test('punch form', async ({ openDevice }) => {
   await openPunchList(page);
   await expect(getText(page, 'Unfinished item')).toBeVisible();
   await takeScreenshot(page, 'punch-unfinished');
+});
+
+test('punch item with long names', async ({ openDevice }) => {
+  const { technician } = await seedScenario('long-names');
+  const page = await openPunchList(await openDevice(technician));
+  await expect(getPunchRows(page).first()).toBeVisible();
+  await takeScreenshot(page, 'punch-list-long');
+  await pressButton(page, /^Chilled water valve/);
+  await takeScreenshot(page, 'punch-item-long');
+  await pressButton(page, 'Start work');
+  await pressButton(page, 'Resolve');
+  await getField(page, 'Add a comment').scrollIntoViewIfNeeded();
+  await takeScreenshot(page, 'punch-resolved-long');
+  await pressButton(page, 'Edit item');
+  await page.getByRole('radio', { name: 'In a week' }).scrollIntoViewIfNeeded();
+  await takeScreenshot(page, 'punch-form-long');
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
+  chooseOption,
   expect,
   getField,
   getText,
@@ -12,7 +13,6 @@ import {
 import { removeMember } from './support/members';
 import { addPhoto, getPhotoTiles, PHOTO_FILE, pickFiles } from './support/photos';
 import {
-  chooseOption,
   getPunchDetail,
   getPunchRows,
   openPunchList,
@@ -152,4 +152,19 @@ test('punch: a lead finds the items of a removed member', async ({ openDevice })
   await chooseOption(page, 'Assignee', 'Marcus Okafor (removed)');
 
   await expect(getPunchRows(page)).toHaveText([/^Label is missing/]);
+});
+
+test('the comment button stays in view when the keyboard shortens the screen', async ({
+  openDevice,
+}) => {
+  const page = await openPunchList(await openDevice((await seedScenario('empty')).technician));
+  await startPunchItem(page, 'Loose wire');
+  await submitPunchItem(page);
+  await getField(page, 'Add a comment').fill('Landed and tested.');
+
+  await page.setViewportSize({ width: 1280, height: 400 });
+
+  await expect(page.getByRole('button', { name: 'Comment', exact: true })).toBeInViewport({
+    ratio: 1,
+  });
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   expect,
+  getField,
   getText,
   openProject,
   openTab,
@@ -29,6 +30,9 @@ test('reports', async ({ openDevice }) => {
     page.getByRole('button', { name: 'Share Point checkout report, VAV-1-1' }),
   ).toBeVisible();
   await takeScreenshot(page, 'reports');
+  await getField(page, 'Search reports').fill('boiler');
+  await takeScreenshot(page, 'reports-no-match');
+  await pressButton(page, 'Clear filters');
 
   await pressButton(page, 'View Point checkout report, VAV-1-1');
   await expect(page.getByRole('button', { name: /^Page 1 of/ })).toBeVisible();
@@ -54,4 +58,15 @@ test('reports, empty', async ({ openDevice }) => {
   await openTab(page, 'Reports');
   await expect(getText(page, 'No reports yet')).toBeVisible();
   await takeScreenshot(page, 'reports-empty');
+});
+
+test('reports with long names', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('long-names')).manager);
+  await openProject(page);
+  await openTab(page, 'Reports');
+  await expect(page.getByRole('button', { name: /^Share Point checkout report/ })).toBeVisible();
+  await takeScreenshot(page, 'reports-long');
+  await pressButton(page, /^View Point checkout report/);
+  await expect(page.getByRole('button', { name: /^Page 1 of/ })).toBeVisible();
+  await takeScreenshot(page, 'report-viewer-long');
 });

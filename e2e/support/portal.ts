@@ -31,7 +31,7 @@ export const test = appTest.extend<{ openPortal: OpenPortal }>({
   },
 });
 
-export function waitUntilLive(page: Page) {
+function waitUntilLive(page: Page) {
   return expect(page.locator('#live-indicator')).toHaveAttribute('data-state', 'live');
 }
 

@@ -2,8 +2,6 @@ export { attachDraftPhotos, discardDraftPhotos } from './application/editPhotos'
 export { readPhotoBytes } from './application/loadPhoto';
 export { PhotoUploader } from './application/PhotoUploader';
 export { PhotoStrip } from './components/PhotoStrip';
-export { PhotoThumbnail } from './components/PhotoThumbnail';
 export { PhotoUploadsCard } from './components/PhotoUploadsCard';
 export { getMarkPolyline, getStrokeWidth } from './domain/marks';
 export type { PhotoOwner } from './domain/photos';
-export { usePhotoCount } from './hooks/usePhotoStrip';

@@ -1,6 +1,7 @@
 export { addAssignmentNotices } from './application/assignmentNotices';
 export { createPunchItem } from './application/editPunchItems';
 export { planPointPunchChanges, type PunchPlan } from './application/planPointPunchChanges';
+export { planPunchReversal } from './application/planPunchReversal';
 export {
   enqueueChecklistNote,
   prepareChecklistFix,
@@ -9,4 +10,5 @@ export {
 export { ControllerPunchItems } from './components/ControllerPunchItems';
 export { PunchFormSheet } from './components/PunchFormSheet';
 export { PUNCH_PRIORITY_LABELS, PUNCH_STATUS_LABELS } from './domain/labels';
-export { planPunchReversal } from './application/planPunchReversal';
+export { useControllerNames } from './hooks/useControllerNames';
+export type { ControllerName } from './infrastructure/punchQueries';

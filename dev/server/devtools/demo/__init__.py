@@ -5,6 +5,7 @@ from django.db import transaction
 from devtools.demo.building import add_building, add_small_building
 from devtools.demo.documents import add_documents, add_unindexable_documents
 from devtools.demo.installs import add_installs, add_small_installs
+from devtools.demo.long_names import add_long_punch_item, lengthen_names
 from devtools.demo.photos import add_punch_photos
 from devtools.demo.punch import add_punch_items
 from devtools.demo.reports import add_partly_checked_air_handler, add_reports, complete_first_box
@@ -22,6 +23,15 @@ SCENARIO_STEPS: dict[str, list[Callable[[Project, Team], None]]] = {
     "many-installs": [add_building, add_installs],
     "checked": [add_partly_checked_air_handler],
     "reports": [add_small_building, complete_first_box, add_reports],
+    "long-names": [
+        add_small_building,
+        add_small_installs,
+        complete_first_box,
+        add_documents,
+        add_reports,
+        add_long_punch_item,
+        lengthen_names,
+    ],
     "demo": [
         add_building,
         add_installs,

@@ -1,17 +1,18 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 
 import type { DocumentLocation } from '@/features/documents';
+import type { ControllerName } from '@/features/punch';
 import type { AssistantMessage } from '@/shared/database/schema/assistant';
 import { formatDateTime } from '@/shared/domain/dates';
 import { joinDetails } from '@/shared/domain/text';
 
-import type { ControllerSummary } from '../infrastructure/conversationRepository';
 import { AnswerBubble, PendingAnswerBubble, QuestionBubble } from './MessageBubbles';
 
 interface ConversationProps {
   messages: AssistantMessage[];
-  controllers: ControllerSummary[];
+  controllers: ControllerName[];
   pendingQuestion: string | null;
   onOpenCitation: (location: DocumentLocation) => void;
 }
@@ -24,6 +25,14 @@ export function Conversation({
 }: ConversationProps) {
   const list = useRef<FlashListRef<AssistantMessage>>(null);
   useEffect(() => void list.current?.scrollToEnd(), [messages.length, pendingQuestion]);
+
+  const listHeight = useRef(0);
+  function showEndIfShortened({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height < listHeight.current) {
+      list.current?.scrollToEnd();
+    }
+    listHeight.current = layout.height;
+  }
 
   function renderItem({ item: message }: { item: AssistantMessage }) {
     if (message.role === 'assistant') {
@@ -45,6 +54,8 @@ export function Conversation({
       keyExtractor={message => message.id}
       getItemType={message => message.role}
       renderItem={renderItem}
+      // The keyboard or a banner shortens the list, which would otherwise hide the latest answer.
+      onLayout={showEndIfShortened}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{

@@ -29,7 +29,7 @@ export function QuestionInput({
     >
       <TextInput
         aria-label="Question"
-        placeholder="Ask about a manual or spec"
+        placeholder="Ask a question"
         placeholderTextColor={useColors()['muted-foreground']}
         value={value}
         maxLength={MAX_QUESTION_LENGTH}

@@ -3,23 +3,19 @@ import { useState } from 'react';
 
 import { useDocuments } from '@/features/documents';
 import { useProject } from '@/features/projects';
+import { useControllerNames, type ControllerName } from '@/features/punch';
 import { useIsOffline, useSyncEngine } from '@/features/sync';
 import { useApi } from '@/shared/api/ApiContext';
 import { useDatabaseQuery } from '@/shared/database/DatabaseContext';
 import { assistantMessages, type AssistantMessage } from '@/shared/database/schema/assistant';
-import { controllers } from '@/shared/database/schema/controllers';
 import { useAction } from '@/shared/react/useAction';
 
 import { askQuestion } from '../application/askQuestion';
-import {
-  listControllerSummaries,
-  listMessages,
-  type ControllerSummary,
-} from '../infrastructure/conversationRepository';
+import { listMessages } from '../infrastructure/conversationRepository';
 
 export interface AssistantScreenModel {
   messagesQuery: UseQueryResult<AssistantMessage[]>;
-  controllers: ControllerSummary[];
+  controllers: ControllerName[];
   controllerId: string | null;
   setControllerId: (controllerId: string | null) => void;
   draft: string;
@@ -46,11 +42,6 @@ export function useAssistantScreen(initialControllerId: string | null): Assistan
     tables: [assistantMessages],
     read: reader => listMessages(reader, projectId),
   });
-  const controllersQuery = useDatabaseQuery({
-    queryKey: ['assistant', 'controllers', projectId],
-    tables: [controllers],
-    read: reader => listControllerSummaries(reader, projectId),
-  });
   const messageCount = messagesQuery.data?.length ?? 0;
 
   const sending = useAction(async (question: string) => {
@@ -66,7 +57,7 @@ export function useAssistantScreen(initialControllerId: string | null): Assistan
 
   return {
     messagesQuery,
-    controllers: controllersQuery.data ?? [],
+    controllers: useControllerNames(),
     controllerId,
     setControllerId,
     draft,

@@ -17,7 +17,8 @@ export function DocumentPageLink({ documentId, page, onOpen }: DocumentPageLinkP
   const navigation = useProjectNavigation();
   const document = useDocument(documentId).data;
   if (document === undefined) {
-    return null;
+    // Reserves the link's height, so that a conversation that has scrolled to its end stays there.
+    return <View className="h-12" />;
   }
   if (document === null) {
     return (
@@ -32,11 +33,11 @@ export function DocumentPageLink({ documentId, page, onOpen }: DocumentPageLinkP
       role="button"
       aria-label={`${document.title}, page ${page}`}
       onPress={() => openPage({ documentId, page })}
-      className="min-h-12 max-w-full justify-center self-start active:opacity-70"
+      className="min-h-12 max-w-full justify-center self-start py-1 active:opacity-70"
     >
-      <View className="flex-row items-center gap-2 rounded-full bg-accent px-3.5 py-2">
+      <View className="flex-row items-center gap-2 rounded-[18px] bg-accent px-3.5 py-2">
         <Icon icon={BookOpen} color="accent-foreground" size={16} />
-        <Text variant="label" numberOfLines={1} className="shrink text-accent-foreground">
+        <Text variant="label" numberOfLines={2} className="shrink text-accent-foreground">
           {document.title}
         </Text>
         <Text

@@ -10,7 +10,7 @@ import { Badge, IconButton, mergeClasses, Text, type BadgeProps } from '@/shared
 
 import {
   describeDocument,
-  INDEX_FAILURE_MESSAGES,
+  describeIndexFailure,
   isDownloadNeeded,
   type DocumentWithCopy,
 } from '../domain/documents';
@@ -57,7 +57,7 @@ export function DocumentRow({
           className="flex-1 gap-2 p-4 pr-2 active:opacity-70"
         >
           <View>
-            <Text variant="strong" numberOfLines={2}>
+            <Text variant="strong" numberOfLines={4}>
               {document.title}
             </Text>
             <Text variant="caption">{describeDocument(document)}</Text>
@@ -86,7 +86,7 @@ export function DocumentRow({
       </View>
       {document.indexFailure && (
         <Text variant="caption" className="px-4 pb-4">
-          {INDEX_FAILURE_MESSAGES[document.indexFailure]}
+          {describeIndexFailure(document.indexFailure, onManage !== undefined)}
         </Text>
       )}
       {isMarked && download && (

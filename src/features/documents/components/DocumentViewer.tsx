@@ -4,11 +4,12 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useProject } from '@/features/projects';
 import { Button, Card, LoadingState, QueryBoundary, StateMessage } from '@/shared/ui';
 import { PdfViewer } from '@/shared/ui/PdfViewer';
 
 import {
-  INDEX_FAILURE_MESSAGES,
+  describeIndexFailure,
   isViewable,
   type DocumentLocation,
   type DocumentWithCopy,
@@ -19,6 +20,7 @@ import { TransferProgress } from './TransferProgress';
 
 /** Shows a document at a page, or why it cannot be shown. It fills its parent. */
 export function DocumentViewer({ documentId, page }: DocumentLocation) {
+  const { can } = useProject();
   return (
     <QueryBoundary query={useDocument(documentId)}>
       {document => {
@@ -41,7 +43,7 @@ export function DocumentViewer({ documentId, page }: DocumentLocation) {
                 icon={FileX}
                 tone="destructive"
                 title="Can’t open this PDF"
-                message={INDEX_FAILURE_MESSAGES.corrupt}
+                message={describeIndexFailure('corrupt', can('manageDocuments'))}
               />
             </ViewerFrame>
           );

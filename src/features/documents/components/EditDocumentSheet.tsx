@@ -40,8 +40,6 @@ export function EditDocumentSheet({
     await restartIndexing(api, document.id);
     await syncEngine.syncNow();
   }, onClose);
-  const canRestartIndexing =
-    document.indexState === 'pending' || document.indexFailure === 'interrupted';
 
   if (isConfirmingDelete) {
     return (
@@ -90,7 +88,7 @@ export function EditDocumentSheet({
         label="Title"
         hint="Include the maker and model, so that the assistant knows which product it covers."
       />
-      {canRestartIndexing && (
+      {document.indexFailure === 'interrupted' && (
         <Button
           label="Index again"
           icon={RotateCw}

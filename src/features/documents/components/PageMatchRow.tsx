@@ -12,7 +12,7 @@ export function PageMatchRow({ match, onOpen }: { match: PageMatch; onOpen: () =
       className="mb-2 gap-1.5 rounded-2xl border border-border bg-card p-4 active:opacity-70"
     >
       <View className="flex-row items-center gap-3">
-        <Text variant="label" numberOfLines={1} className="flex-1 font-semibold">
+        <Text variant="label" numberOfLines={2} className="flex-1 font-semibold">
           {match.title}
         </Text>
         <Badge label={`Page ${match.page}`} tone="primary" />

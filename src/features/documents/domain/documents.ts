@@ -34,13 +34,32 @@ export interface DocumentWithCopy extends Document {
   copy: DocumentCopy | null;
 }
 
-export const INDEX_FAILURE_MESSAGES: Record<NonNullable<Document['indexFailure']>, string> = {
-  encrypted: 'This PDF needs a password. Upload a copy without one to search it.',
-  corrupt: 'This PDF is damaged and can’t be opened. Upload another copy.',
-  no_text: 'This PDF has only pictures, like a scan. Upload a copy with text to search it.',
-  too_many_pages: `This PDF has over ${formatCount(MAX_PAGE_COUNT, 'page')}. Split it to search it.`,
-  interrupted: 'Indexing stopped before it finished.',
+type IndexFailure = NonNullable<Document['indexFailure']>;
+
+const INDEX_FAILURES: Record<IndexFailure, { cause: string; remedy: string }> = {
+  encrypted: {
+    cause: 'This PDF needs a password.',
+    remedy: 'Upload a copy without one to make it searchable.',
+  },
+  corrupt: { cause: 'This PDF is damaged and can’t be opened.', remedy: 'Upload another copy.' },
+  no_text: {
+    cause: 'This PDF has only pictures, like a scan.',
+    remedy: 'Upload a copy with text to make it searchable.',
+  },
+  too_many_pages: {
+    cause: `This PDF has over ${formatCount(MAX_PAGE_COUNT, 'page')}.`,
+    remedy: 'Split it to make it searchable.',
+  },
+  interrupted: {
+    cause: 'Indexing stopped before it finished.',
+    remedy: 'Index it again to make it searchable.',
+  },
 };
+
+export function describeIndexFailure(failure: IndexFailure, canManage: boolean): string {
+  const { cause, remedy } = INDEX_FAILURES[failure];
+  return canManage ? `${cause} ${remedy}` : `${cause} Ask your lead to ${remedy.toLowerCase()}`;
+}
 
 export function describeDocument({ pageCount, byteCount }: Document): string {
   return joinDetails(pageCount > 0 && formatCount(pageCount, 'page'), formatByteCount(byteCount));

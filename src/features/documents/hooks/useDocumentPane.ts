@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useProjectNavigation } from '@/shared/navigation/routes';
+import { useHardwareBack } from '@/shared/navigation/useHardwareBack';
 import { useIsWide } from '@/shared/ui';
 
 import type { DocumentLocation } from '../domain/documents';
@@ -18,6 +19,8 @@ export function useDocumentPane(): DocumentPaneModel {
   const navigation = useProjectNavigation();
   const hasTwoPanes = useIsWide('twoPanes');
   const [pane, setPane] = useState<DocumentPaneModel['pane']>(null);
+  const closePane = () => setPane(null);
+  useHardwareBack(hasTwoPanes && pane !== null, closePane);
 
   return {
     hasTwoPanes,
@@ -27,6 +30,6 @@ export function useDocumentPane(): DocumentPaneModel {
       hasTwoPanes
         ? setPane({ key: (pane?.key ?? 0) + 1, location })
         : navigation.navigate('DocumentViewer', location),
-    closePane: () => setPane(null),
+    closePane,
   };
 }

@@ -45,7 +45,7 @@ export function DocumentsScreen() {
         <Banner
           tone="warning"
           icon={CloudOff}
-          message={`You are offline. Saved documents still open and search.${canManage ? ' Uploading needs a connection.' : ''}`}
+          message={`You’re offline. Saved documents still open and search.${canManage ? ' Uploading needs a connection.' : ''}`}
         />
       )}
       {upload.errorMessage !== null && (

@@ -13,8 +13,8 @@ import { usePhotoStrip, type PhotoStripOptions } from '../hooks/usePhotoStrip';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { PhotoViewer } from './PhotoViewer';
 
-// Four tiles fit a row on a 390 dp phone.
-const TILE_SIZE = 78;
+// Four tiles fit a row of a card on a 390 dp phone.
+const TILE_SIZE = 72;
 
 const UPLOAD_INDICATORS = {
   pending: { icon: CloudUpload, label: 'waiting to upload', className: 'bg-overlay/70' },
@@ -127,7 +127,7 @@ function AddTile({
       aria-label={label}
       onPress={onPress}
       style={{ width: TILE_SIZE, minHeight: TILE_SIZE }}
-      className="items-center justify-center gap-1 rounded-xl border border-dashed border-input bg-card p-1 active:opacity-70"
+      className="items-center justify-center gap-1 rounded-xl border border-dashed border-input bg-card py-1 active:opacity-70"
     >
       <Icon icon={icon} color="primary" size={24} />
       <Text
@@ -135,7 +135,7 @@ function AddTile({
         maxFontSizeMultiplier={1.4}
         className="text-center font-semibold text-xs"
       >
-        {label}
+        {label.replace(' ', '\n')}
       </Text>
     </Pressable>
   );

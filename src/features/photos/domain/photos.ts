@@ -25,7 +25,7 @@ export interface OwnerPhoto extends Pick<
 
 export type PhotoVariant = 'original' | 'thumbnail';
 
-export const PHOTOS_DIRECTORY = 'photos';
+const PHOTOS_DIRECTORY = 'photos';
 
 export function getPhotoDirectory(photoId: string): string {
   return `${PHOTOS_DIRECTORY}/${photoId}`;

@@ -12,7 +12,6 @@ import {
   MAX_PHOTO_COUNT,
   MAX_PHOTO_EDGE,
   PHOTO_LIMIT_MESSAGE,
-  type OwnerPhoto,
   type PhotoOwner,
 } from '../domain/photos';
 import { listOwnerPhotos, OWNER_PHOTO_TABLES } from '../infrastructure/photoRepository';
@@ -27,25 +26,15 @@ export interface PhotoStripOptions {
 
 export type PhotoInput = 'camera' | 'library';
 
-function useOwnerPhotos(ownerId: string): OwnerPhoto[] {
-  const query = useDatabaseQuery({
-    queryKey: ['photos', 'owner', ownerId],
-    tables: OWNER_PHOTO_TABLES,
-    read: reader => listOwnerPhotos(reader, ownerId),
-  });
-  return query.data ?? [];
-}
-
-/** Includes draft photos. */
-export function usePhotoCount(ownerId: string): number {
-  return useOwnerPhotos(ownerId).length;
-}
-
 export function usePhotoStrip({ owner, isDraft, onBeforeAdd }: PhotoStripOptions) {
   const database = useDatabase();
   const { fileStore, photoPicker } = useServices();
   const account = useAccount();
-  const photos = useOwnerPhotos(owner.ownerId);
+  const { data: photos = [] } = useDatabaseQuery({
+    queryKey: ['photos', 'owner', owner.ownerId],
+    tables: OWNER_PHOTO_TABLES,
+    read: reader => listOwnerPhotos(reader, owner.ownerId),
+  });
   const [pickStatus, setPickStatus] = useState<PhotoPickResult['status'] | null>(null);
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
 

@@ -16,7 +16,7 @@ import { addKnownAssignments } from '../infrastructure/assignmentRepository';
 import { deleteCommentDraft } from '../infrastructure/draftRepository';
 import { findPunchItem, listPunchItemsByIds } from '../infrastructure/punchQueries';
 
-export async function getPunchItem(reader: Queryable, punchItemId: string): Promise<PunchItem> {
+async function getPunchItem(reader: Queryable, punchItemId: string): Promise<PunchItem> {
   const item = await findPunchItem(reader, punchItemId);
   if (!item) {
     throw new UserFacingError('This punch item is no longer in the project.');

@@ -84,7 +84,7 @@ export function BulkActionBar({
         />
         <Text
           variant="caption"
-          className="shrink"
+          className="shrink text-right"
         >{`${formatNumber(selectedCount)} selected · ${formatNumber(closableCount)} resolved`}</Text>
       </View>
       <View className="flex-row gap-3">

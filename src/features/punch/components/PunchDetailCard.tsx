@@ -3,13 +3,22 @@ import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import Cpu from 'lucide-react-native/icons/cpu';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PhotoStrip } from '@/features/photos';
 import { formatDate } from '@/shared/domain/calendarDates';
 import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
 import { joinDetails } from '@/shared/domain/text';
-import { Card, IconButton, MenuRow, Panel, QueryBoundary, StateMessage, Text } from '@/shared/ui';
+import {
+  Card,
+  FormScrollView,
+  IconButton,
+  MenuRow,
+  Panel,
+  QueryBoundary,
+  StateMessage,
+  Text,
+} from '@/shared/ui';
 
 import { describePunchOrigin } from '../domain/labels';
 import { usePunchDetail, usePunchDetailQuery } from '../hooks/usePunchDetail';
@@ -30,7 +39,7 @@ function LabeledValue({
   emptyText: string;
 }) {
   return (
-    <View className="min-w-28 flex-1 gap-0.5">
+    <View className="max-w-full grow gap-0.5">
       <Text variant="overline">{label}</Text>
       <Text tone={value ? undefined : 'muted'} className="font-medium text-[15px]">
         {value ?? emptyText}
@@ -46,18 +55,20 @@ function PunchDetailContent({ detail }: { detail: PunchDetail }) {
 
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-5">
-        <View className="flex-row items-start gap-3">
-          <View className="flex-1 gap-1">
-            <Text variant="overline">{describePunchOrigin(item)}</Text>
-            <Text variant="heading" selectable className="mb-1 text-xl">
-              {item.title}
-            </Text>
-            <PunchBadges item={item} />
+      <FormScrollView contentContainerClassName="gap-4 p-5">
+        <View className="gap-2">
+          <View className="flex-row items-start gap-3">
+            <View className="flex-1 gap-1">
+              <Text variant="overline">{describePunchOrigin(item)}</Text>
+              <Text variant="heading" selectable className="text-xl">
+                {item.title}
+              </Text>
+            </View>
+            {model.canEdit && (
+              <IconButton label="Edit item" icon={Pencil} onPress={() => setIsEditing(true)} />
+            )}
           </View>
-          {model.canEdit && (
-            <IconButton label="Edit item" icon={Pencil} onPress={() => setIsEditing(true)} />
-          )}
+          <PunchBadges item={item} />
         </View>
         {item.description !== '' && (
           <Text selectable className="text-[15px]">
@@ -73,7 +84,7 @@ function PunchDetailContent({ detail }: { detail: PunchDetail }) {
           }}
           isReadOnly={!model.canEdit}
         />
-        <Panel className="flex-row flex-wrap gap-3">
+        <Panel className="flex-row flex-wrap gap-x-5 gap-y-3">
           <LabeledValue
             label="Assignee"
             value={item.assigneeId && model.getMemberName(item.assigneeId)}
@@ -116,7 +127,7 @@ function PunchDetailContent({ detail }: { detail: PunchDetail }) {
         </Text>
         <PunchTimeline entries={timeline} getMemberName={model.getMemberName} />
         {model.canComment && <CommentComposer punchItemId={item.id} />}
-      </ScrollView>
+      </FormScrollView>
       <PunchStatusActions model={model} point={point} />
       {isEditing && <PunchFormSheet punchItemId={item.id} onClose={() => setIsEditing(false)} />}
     </>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Point } from '@/shared/database/schema/points';
 import type { PunchStatus } from '@/shared/database/schema/punch';
-import { Banner, Button, ErrorBanner } from '@/shared/ui';
+import { Banner, Button, ErrorBanner, Text } from '@/shared/ui';
 
 import type { usePunchDetail } from '../hooks/usePunchDetail';
 import { STATUS_STYLES } from './PunchBadges';
@@ -22,8 +22,8 @@ interface PunchStatusActionsProps {
 }
 
 export function PunchStatusActions({ model, point }: PunchStatusActionsProps) {
-  const { nextStatuses, changeStatus } = model;
-  if (nextStatuses.length === 0) {
+  const { nextStatuses, nextActorText, changeStatus } = model;
+  if (nextStatuses.length === 0 && nextActorText === null) {
     return null;
   }
   return (
@@ -34,17 +34,24 @@ export function PunchStatusActions({ model, point }: PunchStatusActionsProps) {
           <Button label="Retest point" variant="secondary" onPress={() => model.openPoint(point)} />
         </Banner>
       )}
-      <View className="flex-row gap-3">
-        {nextStatuses.map(status => (
-          <Button
-            key={status}
-            {...STATUS_BUTTONS[status]}
-            icon={STATUS_STYLES[status].icon}
-            className="flex-1"
-            onPress={() => changeStatus.run(status)}
-          />
-        ))}
-      </View>
+      {nextActorText !== null && (
+        <Text variant="caption" className="text-center">
+          {nextActorText}
+        </Text>
+      )}
+      {nextStatuses.length > 0 && (
+        <View className="flex-row gap-3">
+          {nextStatuses.map(status => (
+            <Button
+              key={status}
+              {...STATUS_BUTTONS[status]}
+              icon={STATUS_STYLES[status].icon}
+              className="flex-1"
+              onPress={() => changeStatus.run(status)}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

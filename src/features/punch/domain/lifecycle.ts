@@ -26,6 +26,20 @@ export function listNextStatuses(
   return transitions.filter(([, action]) => isAllowed(action)).map(([nextStatus]) => nextStatus);
 }
 
+/** Names who moves the item on, if the member's role cannot. */
+export function describeNextActor(
+  status: PunchStatus,
+  isAllowed: (action: TransitionAction) => boolean,
+): string | null {
+  if (isOpenStatus(status) && !isAllowed('editPunchItem') && isAllowed('closePunchItem')) {
+    return 'You can close it once the field resolves it.';
+  }
+  if (status === 'resolved' && !isAllowed('closePunchItem') && isAllowed('editPunchItem')) {
+    return 'Waiting for a lead or manager to close it.';
+  }
+  return null;
+}
+
 export function isOpenStatus(status: PunchStatus): boolean {
   return status !== 'resolved' && status !== 'closed';
 }

@@ -6,7 +6,7 @@ import { useProjectNavigation } from '@/shared/navigation/routes';
 import { useAction } from '@/shared/react/useAction';
 
 import { changePunchStatus } from '../application/changePunchStatus';
-import { listNextStatuses } from '../domain/lifecycle';
+import { describeNextActor, listNextStatuses } from '../domain/lifecycle';
 import {
   findPunchDetail,
   PUNCH_DETAIL_TABLES,
@@ -33,6 +33,7 @@ export function usePunchDetail({ item, point }: PunchDetail) {
     canEdit: can('editPunchItem'),
     canComment: can('commentOnPunchItem'),
     nextStatuses: listNextStatuses(item.status, can),
+    nextActorText: describeNextActor(item.status, can),
     isRetestOffered:
       item.status === 'resolved' && point?.checkStatus === 'fail' && can('recordCheckout'),
     changeStatus: useAction((toStatus: PunchStatus) =>

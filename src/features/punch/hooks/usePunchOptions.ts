@@ -1,14 +1,14 @@
 /** The choices of the punch list's filters and form fields. */
 import { useAccount } from '@/features/auth';
-import { useProject, useMembers } from '@/features/projects';
+import { useMembers } from '@/features/projects';
 import { useDatabaseQuery } from '@/shared/database/DatabaseContext';
-import { controllers } from '@/shared/database/schema/controllers';
 import { points } from '@/shared/database/schema/points';
 import { joinDetails } from '@/shared/domain/text';
 import type { Option } from '@/shared/ui';
 
-import { listControllerNames, listPointNames } from '../infrastructure/punchQueries';
+import { listPointNames } from '../infrastructure/punchQueries';
 import { punchKeys } from './punchKeys';
+import { useControllerNames } from './useControllerNames';
 
 type IdOption = Option<string | null>;
 
@@ -35,15 +35,9 @@ export function useAssigneeOptions(currentAssigneeId: string | null = null): IdO
 }
 
 export function useControllerOptions(): IdOption[] {
-  const { project } = useProject();
-  const { data = [] } = useDatabaseQuery({
-    queryKey: punchKeys.controllerNames(project.id),
-    tables: [controllers],
-    read: reader => listControllerNames(reader, project.id),
-  });
   return [
     { value: null, label: 'No controller' },
-    ...data.map(({ id, name }) => ({ value: id, label: name })),
+    ...useControllerNames().map(({ id, name }) => ({ value: id, label: name })),
   ];
 }
 

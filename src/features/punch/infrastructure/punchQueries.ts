@@ -3,7 +3,7 @@ import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 
 import { isInList } from '@/shared/database/bulk';
 import type { Queryable } from '@/shared/database/Database';
-import { controllers } from '@/shared/database/schema/controllers';
+import { controllers, type Controller } from '@/shared/database/schema/controllers';
 import { photos } from '@/shared/database/schema/photos';
 import { points } from '@/shared/database/schema/points';
 import { projectMembers } from '@/shared/database/schema/projects';
@@ -109,9 +109,14 @@ export async function findPunchDetail(reader: Queryable, punchItemId: string) {
 
 export type PunchDetail = NonNullable<Awaited<ReturnType<typeof findPunchDetail>>>;
 
-export async function listControllerNames(reader: Queryable, projectId: string) {
+export type ControllerName = Pick<Controller, 'id' | 'name' | 'model'>;
+
+export async function listControllerNames(
+  reader: Queryable,
+  projectId: string,
+): Promise<ControllerName[]> {
   const rows = await reader
-    .select({ id: controllers.id, name: controllers.name })
+    .select({ id: controllers.id, name: controllers.name, model: controllers.model })
     .from(controllers)
     .where(eq(controllers.projectId, projectId));
   return sortNaturally(rows, row => row.name);

@@ -114,6 +114,7 @@ function PunchPanes({ model }: ModelProps) {
           ItemSeparatorComponent={PunchRowSeparator}
           contentContainerStyle={{ padding: 8 }}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           // Without this, a new first item would be inserted above the visible area.
           maintainVisibleContentPosition={{ disabled: true }}
         />

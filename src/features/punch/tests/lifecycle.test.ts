@@ -1,5 +1,10 @@
 import cases from '../../../../contract/punch-transitions.json';
-import { isOverdue, listNextStatuses, PUNCH_TRANSITIONS } from '../domain/lifecycle';
+import {
+  describeNextActor,
+  isOverdue,
+  listNextStatuses,
+  PUNCH_TRANSITIONS,
+} from '../domain/lifecycle';
 
 it('has the transitions of the contract', () => {
   expect(PUNCH_TRANSITIONS).toEqual(
@@ -9,6 +14,20 @@ it('has the transitions of the contract', () => {
 
 it('omits a status whose permission is missing', () => {
   expect(listNextStatuses('resolved', action => action !== 'closePunchItem')).toEqual(['reopened']);
+});
+
+it('tells a technician that a resolved item waits for a lead', () => {
+  expect(describeNextActor('resolved', action => action !== 'closePunchItem')).toMatch(
+    /lead or manager/,
+  );
+});
+
+it('tells a manager that an open item waits for the field', () => {
+  expect(describeNextActor('open', action => action !== 'editPunchItem')).toMatch(/field resolves/);
+});
+
+it('names nobody in a closed project, where no role can act', () => {
+  expect(describeNextActor('resolved', () => false)).toBeNull();
 });
 
 it.each([

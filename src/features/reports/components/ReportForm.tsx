@@ -1,10 +1,20 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatCount } from '@/shared/domain/text';
-import { Banner, Button, Card, ErrorBanner, ProgressBar, Select, Sheet, Text } from '@/shared/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  ErrorBanner,
+  FormScrollView,
+  ProgressBar,
+  Select,
+  Sheet,
+  Text,
+} from '@/shared/ui';
 
 import type { ReportFormModel } from '../hooks/useReportForm';
 import { ReportKindPicker } from './ReportKindPicker';
@@ -13,9 +23,9 @@ export function ReportFormCard({ form }: { form: ReportFormModel }) {
   return (
     <Card className="w-[380px] gap-4">
       <Text variant="heading">New report</Text>
-      <ScrollView contentContainerClassName="gap-4">
+      <FormScrollView contentContainerClassName="gap-4">
         <ReportFields form={form} />
-      </ScrollView>
+      </FormScrollView>
       <ErrorBanner message={form.errorMessage} />
       <GenerateControls form={form} />
     </Card>

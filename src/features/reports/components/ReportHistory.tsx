@@ -94,6 +94,7 @@ function FilteredReports({ history }: { history: ReportHistoryModel }) {
       data={history.visibleEntries}
       keyExtractor={entry => entry.id}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       // A new report must push the list down and be seen.
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => (

@@ -50,7 +50,7 @@ export function ReportRow({ entry, isBusy, onOpen, onShare, onRetry }: ReportRow
               {entry.scope}
             </Text>
           )}
-          <Text variant="caption">
+          <Text variant="caption" numberOfLines={2}>
             {joinDetails(describeOrigin(entry), isWide && pageCountText)}
           </Text>
           {entry.failureReason !== null && (

@@ -1,17 +1,16 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { useAccount } from '@/features/auth';
 import { useProject } from '@/features/projects';
+import { useControllerNames } from '@/features/punch';
 import { useIsOffline, useSyncEngine } from '@/features/sync';
 import { useApi } from '@/shared/api/ApiContext';
-import { useDatabase, useDatabaseQuery } from '@/shared/database/DatabaseContext';
-import { controllers } from '@/shared/database/schema/controllers';
+import { useDatabase } from '@/shared/database/DatabaseContext';
 import { useServices } from '@/shared/platform/Services';
 import { useAction } from '@/shared/react/useAction';
 
 import { generateReport, type GenerationProgress } from '../application/generateReport';
 import { isDeviceReportKind, type ReportKind } from '../domain/reportKinds';
-import { listControllerNames } from '../infrastructure/reportRepository';
 
 export type ReportFormModel = ReturnType<typeof useReportForm>;
 
@@ -30,18 +29,10 @@ export function useReportForm(onGenerated: (reportId: string) => void) {
   const [progress, setProgress] = useState<GenerationProgress | null>(null);
   const [unsentCount, setUnsentCount] = useState(0);
 
-  const { data: controllerNames } = useDatabaseQuery({
-    queryKey: ['reports', 'controllerNames', projectId],
-    tables: [controllers],
-    read: reader => listControllerNames(reader, projectId),
-  });
-  const scopeOptions = useMemo(
-    () => [
-      { value: null, label: 'Whole project' },
-      ...(controllerNames ?? []).map(({ id, name }) => ({ value: id, label: name })),
-    ],
-    [controllerNames],
-  );
+  const scopeOptions = [
+    { value: null, label: 'Whole project' },
+    ...useControllerNames().map(({ id, name }) => ({ value: id, label: name })),
+  ];
 
   const generation = useAction(
     (ignoresUnsentWork: boolean) => {

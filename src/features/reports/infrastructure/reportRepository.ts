@@ -9,7 +9,6 @@ import {
   downloadedReports,
   reports,
 } from '@/shared/database/schema/reports';
-import { sortNaturally } from '@/shared/domain/text';
 
 import type { HistoryEntry } from '../domain/reportHistory';
 
@@ -66,14 +65,6 @@ export async function listReportHistory(
 
 function describeScope(controllerId: string | null, controllerName: string | null): string {
   return controllerId === null ? 'Whole project' : (controllerName ?? 'Removed controller');
-}
-
-export async function listControllerNames(reader: Queryable, projectId: string) {
-  const rows = await reader
-    .select({ id: controllers.id, name: controllers.name })
-    .from(controllers)
-    .where(eq(controllers.projectId, projectId));
-  return sortNaturally(rows, controller => controller.name);
 }
 
 export async function insertDeviceReport(

@@ -1,6 +1,7 @@
 """Invitations by mail. A token is random, expires, works once, and is stored only as a hash."""
 
 from datetime import timedelta
+from functools import partial
 from uuid import UUID, uuid4
 
 from django.core.exceptions import ValidationError
@@ -9,11 +10,11 @@ from django.utils import timezone
 
 from accounts.models import User
 from common.rate_limits import consume_rate_limit
+from jobs.dispatch import dispatch_job
 from projects.changes import MemberChange, open_system_change
 from projects.models import Invitation, ProjectMember
 from projects.permissions import Action
 from projects.services import set_member_role
-from projects.tasks import deliver_invitation
 
 INVITATION_LIFETIME = timedelta(days=7)
 MAX_PENDING_INVITATION_COUNT = 100
@@ -43,7 +44,7 @@ def invite_member(
         expires_at=timezone.now() + INVITATION_LIFETIME,
     )
     change.save(invitation)
-    transaction.on_commit(lambda: deliver_invitation.delay(invitation.id), robust=True)
+    transaction.on_commit(partial(dispatch_job, invitation))
     return invitation
 
 

@@ -6,6 +6,7 @@ from django.db import models
 from django.utils import timezone
 
 from accounts.models import User
+from jobs.models import Job
 
 RecordT = TypeVar("RecordT", bound="VersionedModel")
 
@@ -88,8 +89,10 @@ class MailState(models.TextChoices):
     FAILED = "failed"
 
 
-class Invitation(ProjectRecord):
+class Invitation(ProjectRecord, Job):
     """A pending invitation. Accepting, revoking or replacing it leaves a tombstone."""
+
+    task_name = "invitations.deliver"
 
     email = models.EmailField()
     role = models.CharField(max_length=10, choices=Role)

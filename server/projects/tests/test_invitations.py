@@ -1,13 +1,16 @@
 import re
-from unittest.mock import Mock
+from unittest.mock import Mock, patch
 
 import pytest
+from celery import Celery
 from django.utils import timezone
+from kombu.exceptions import OperationalError
 
 from accounts.models import User
 from accounts.tests.factories import PASSWORD
+from jobs.models import MAX_ATTEMPT_COUNT
 from projects.models import Invitation, Project, ProjectMember
-from projects.tasks import deliver_invitation
+from projects.tasks import deliver_invitation_task, schedule_invitations_task
 from sync.tests.requests import build_operation, pull_changes, push_operations
 
 EMAIL = "ana@example.com"
@@ -15,9 +18,9 @@ NEW_ACCOUNT = {"display_name": "Ana Ruiz", "password": PASSWORD}
 
 
 @pytest.fixture
-def invite(project, lead, monkeypatch, django_capture_on_commit_callbacks):
+def invite(project, lead, send_task, django_capture_on_commit_callbacks):
     """Push an invitation and run its task in this process."""
-    monkeypatch.setattr(deliver_invitation, "delay", lambda *args: deliver_invitation.apply(args))
+    send_task.side_effect = lambda name, args, **options: deliver_invitation_task(*args)
 
     def push_invitation(email=EMAIL, role="technician", user=lead):
         with django_capture_on_commit_callbacks(execute=True):
@@ -118,7 +121,18 @@ def test_project_name_stays_text_in_the_subject(invite, mailoutbox):
 
 def test_mail_failure_reaches_the_device(invite, lead, monkeypatch):
     monkeypatch.setattr("projects.tasks.send_mail", Mock(side_effect=ConnectionRefusedError))
+    invitation_id = invite()["id"]
 
-    invite()
+    for _ in range(MAX_ATTEMPT_COUNT):
+        deliver_invitation_task(invitation_id)
 
     assert pull_changes(lead)["rows"]["invitations"][0]["mailState"] == "failed"
+
+
+def test_invitation_is_mailed_when_the_broker_returns(invite, send_task, mailoutbox):
+    with patch.object(Celery, "send_task", side_effect=OperationalError):
+        invite()
+
+    schedule_invitations_task()
+
+    assert [message.to for message in mailoutbox] == [[EMAIL]]

@@ -13,6 +13,7 @@ import {
   parseFormattedInteger,
   parseInteger,
   parseText,
+  parseToleranceCell,
   quoteValue,
   unescapeFormula,
   unescapeNiagaraName,
@@ -99,6 +100,7 @@ export class RowReader {
     const lengths = MAX_POINT_LENGTHS;
     const name = this.getCell(cells, columns.pointName);
     const units = this.parseUnits(this.getCell(cells, columns.units));
+    const tolerance = this.readDecimal(cells, columns.tolerance, 'tolerance', lengths.tolerance);
     return {
       objectType,
       objectInstance: parseInteger(instance, 'objectInstance', MAX_INSTANCE),
@@ -119,7 +121,7 @@ export class RowReader {
       terminal: this.readText(cells, columns.terminal, 'terminal', lengths.terminal),
       signalType: this.readText(cells, columns.signalType, 'signalType', lengths.signalType),
       stateTexts: this.readStateTexts(cells),
-      tolerance: this.readDecimal(cells, columns.tolerance, 'tolerance', lengths.tolerance),
+      tolerance: tolerance && parseToleranceCell(tolerance, units),
       isProtected: parseBoolean(this.getCell(cells, columns.isProtected), 'isProtected'),
     };
   }

@@ -1,4 +1,6 @@
 /** Parsers for single cells. Each throws InvalidRowError with a message for the user. */
+import { parseNumber } from '@/shared/domain/numbers';
+
 import { type Column, COLUMNS } from './columns';
 
 export class InvalidRowError extends Error {}
@@ -58,6 +60,18 @@ export function normalizeDecimalComma(text: string): string {
   const isDecimal =
     /^[^,]*\d,\d[^,]*$/.test(text) && /^[±+\-<>≤≥~\s]*(0,\d|\d+,(?!\d{3}(?!\d))\d)/.test(text);
   return isDecimal ? text.replace(',', '.') : text;
+}
+
+/** Removes the point's own units, as in "±1 °F". contract/tolerances.json holds the valid forms. */
+export function parseToleranceCell(text: string, units: string): string {
+  const hasUnits = units !== '' && units !== '%' && text.endsWith(units);
+  const tolerance = hasUnits ? text.slice(0, -units.length).trim() : text;
+  if (parseNumber(/^±?\s*([\d.,]+)\s*%?$/.exec(tolerance)?.[1]) === null) {
+    throw new InvalidRowError(
+      `${COLUMNS.tolerance.label} ${quoteValue(text)} must be an amount in the point’s units, such as 0.5, or a share of the reading, such as 10%.`,
+    );
+  }
+  return tolerance;
 }
 
 export function parseBoolean(text: string, column: Column): boolean | undefined {

@@ -137,7 +137,7 @@ export function hasColumn(mapping: ColumnMapping, ...alternatives: Column[]): bo
   return alternatives.some(column => mapping[column] !== undefined);
 }
 
-export function isPointMapping(mapping: ColumnMapping): boolean {
+function isPointMapping(mapping: ColumnMapping): boolean {
   return hasColumn(mapping, 'pointName', 'objectType', 'objectInstance', 'objectId');
 }
 

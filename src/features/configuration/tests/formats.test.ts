@@ -1,6 +1,7 @@
 import { MAX_CONTROLLER_LENGTHS, MAX_POINT_LENGTHS } from '@/shared/domain/configurationLimits';
 
 import fieldLengths from '../../../../contract/configuration-field-lengths.json';
+import toleranceCases from '../../../../contract/tolerances.json';
 import { getHeaderSignature, listSampleValues } from '../domain/layout';
 import { classifyTables, parseConfiguration } from '../domain/parseConfiguration';
 import { readTables } from '../domain/readTables';
@@ -55,6 +56,21 @@ describe('Ringout CSV and JSON', () => {
     const { errors } = await parseLines(CSV_HEADER, line);
 
     expect(errors).toMatchObject([{ row: 2, message: expect.stringContaining(message) }]);
+  });
+
+  it.each(toleranceCases)('checks the tolerance "$text"', async ({ text, isValid }) => {
+    const { errors } = await parseLines(`${CSV_HEADER},Tolerance`, `1,AHU,SA-T,AI,1,"${text}"`);
+
+    expect(errors).toHaveLength(isValid ? 0 : 1);
+  });
+
+  it("reads a tolerance that ends in the point's units", async () => {
+    const { points } = await parseLines(
+      `${CSV_HEADER},Units,Tolerance`,
+      '1,AHU,SA-T,AI,1,°F,±1 °F',
+    );
+
+    expect(points).toMatchObject([{ fields: { tolerance: '±1' } }]);
   });
 
   it('accepts a point of a controller that is already in the project', async () => {

@@ -1,14 +1,14 @@
 import type { Page } from '@playwright/test';
 
-const MIN_TARGET_SIZE = 44;
+const LIMITS = { minTargetSize: 44, minContrast: 4.5 };
 
 /**
- * Lists the visible controls that have no accessible name or are smaller than MIN_TARGET_SIZE,
- * and the controls and texts that cross the window's sides. A control is measured by its own box:
- * the browser ignores hitSlop, and a device clips it to the parent.
+ * Lists the visible controls that are unnamed or too small, the texts of low contrast, and either
+ * kind where it crosses the window's sides. A control is measured by its own box: the browser
+ * ignores hitSlop, and a device clips it to the parent.
  */
 export function auditScreen(page: Page): Promise<string[]> {
-  return page.evaluate(minTargetSize => {
+  return page.evaluate(({ minTargetSize, minContrast }) => {
     const ROLES = ['button', 'checkbox', 'combobox', 'link', 'radio', 'switch', 'tab'];
     // react-native-web gives every enabled Pressable a tabindex of 0, also one without a role.
     const CONTROL_SELECTOR = [
@@ -38,19 +38,45 @@ export function auditScreen(page: Page): Promise<string[]> {
       );
     }
 
+    function calculateLuminance(color: string): number {
+      const [red, green, blue] = color.match(/[\d.]+/g).map(text => {
+        const channel = Number(text) / 255;
+        return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
+      });
+      return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+    }
+
+    function findBackgroundColor(element: HTMLElement): string {
+      const color = getComputedStyle(element).backgroundColor;
+      return color === 'rgba(0, 0, 0, 0)' && element.parentElement
+        ? findBackgroundColor(element.parentElement)
+        : color;
+    }
+
+    /** Returns null on a translucent background, whose color depends on what is under it. */
+    function calculateContrast(element: HTMLElement): number | null {
+      const colors = [getComputedStyle(element).color, findBackgroundColor(element)];
+      const luminances = colors.map(color => calculateLuminance(color) + 0.05);
+      return colors[1].startsWith('rgba')
+        ? null
+        : Math.max(...luminances) / Math.min(...luminances);
+    }
+
     function findFaults(element: HTMLElement): string[] {
-      const { left, right, width, height } = element.getBoundingClientRect();
+      const { left, top, right, width, height } = element.getBoundingClientRect();
       const isControl = element.matches(CONTROL_SELECTOR);
       const name = getName(element);
       const description = `${element.role ?? element.localName} ${JSON.stringify(name.slice(0, 40))}`;
       const faults = [];
       if (isControl && name === '') {
-        faults.push(
-          `at ${Math.round(left)}, ${Math.round(element.getBoundingClientRect().top)} has no name`,
-        );
+        faults.push(`at ${Math.round(left)}, ${Math.round(top)} has no name`);
       }
       if (isControl && Math.round(Math.min(width, height)) < minTargetSize) {
         faults.push(`is ${Math.round(width)} x ${Math.round(height)}`);
+      }
+      const contrast = element.dir === 'auto' ? calculateContrast(element) : null;
+      if (contrast !== null && contrast < minContrast) {
+        faults.push(`has a contrast of ${contrast.toFixed(2)}`);
       }
       if ((left < -1 || right > innerWidth + 1) && !isInHorizontalScroller(element)) {
         faults.push(`spans ${Math.round(left)} to ${Math.round(right)} of ${innerWidth}`);
@@ -61,5 +87,5 @@ export function auditScreen(page: Page): Promise<string[]> {
     // react-native-web renders a Text as an element with a dir attribute.
     const elements = document.querySelectorAll<HTMLElement>(`${CONTROL_SELECTOR}, [dir="auto"]`);
     return [...new Set([...elements].filter(isExposed).flatMap(findFaults))];
-  }, MIN_TARGET_SIZE);
+  }, LIMITS);
 }

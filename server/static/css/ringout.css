@@ -608,7 +608,7 @@ video {
   --card: 255 255 255;
   --foreground: 15 23 42;
   --muted: 241 245 249;
-  --muted-foreground: 91 107 130;
+  --muted-foreground: 86 101 123;
   --border: 226 232 240;
   --input: 133 147 168;
   --primary: 37 99 235;

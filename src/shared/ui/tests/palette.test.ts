@@ -2,7 +2,7 @@ import palette from '../theme/palette.json';
 
 const SURFACES_BY_TEXT_COLOR = {
   foreground: ['background', 'card', 'muted', 'accent'],
-  'muted-foreground': ['background', 'card', 'muted'],
+  'muted-foreground': ['background', 'card', 'muted', 'accent'],
   primary: ['background', 'card'],
   'accent-foreground': ['accent', 'card'],
   success: ['card', 'success-muted'],

@@ -1,6 +1,7 @@
 import {
   expect,
   getText,
+  openProject,
   pressButton,
   seedScenario,
   takeScreenshot,
@@ -11,9 +12,11 @@ import {
   buildFileWithDuplicate,
   chooseFiles,
   loadExample,
+  mergeFiles,
   startProjectImport,
   UNKNOWN_TABLE,
 } from './support/importing';
+import { openMenuRow } from './support/team';
 
 test('import', async ({ openDevice }) => {
   const page = await openDevice((await seedScenario('accounts')).lead);
@@ -34,6 +37,9 @@ test('import', async ({ openDevice }) => {
   await chooseFiles(page, UNKNOWN_TABLE);
   await expect(getText(page, 'Match the columns')).toBeVisible();
   await takeScreenshot(page, 'import-mapping');
+  await page.getByRole('combobox', { name: 'Regler' }).click();
+  await takeScreenshot(page, 'import-mapping-options');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Back');
 
   await chooseFiles(page, loadExample('vav-point-list.csv'));
@@ -45,4 +51,31 @@ test('import', async ({ openDevice }) => {
   await pressButton(page, 'Replace');
   await expect(getText(page, /^This removes/)).toBeVisible();
   await takeScreenshot(page, 'import-replace');
+});
+
+test('import: choosing controllers', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('empty')).lead);
+  await openProject(page);
+  await openMenuRow(page, 'Import and export');
+  await chooseFiles(page, loadExample('vav-point-list.csv'));
+  await expect(getText(page, 'Which controller is this list for?')).toBeVisible();
+  await takeScreenshot(page, 'import-targets-empty');
+  await pressButton(page, 'Add controller');
+  await pressButton(page, 'Add');
+  await takeScreenshot(page, 'import-new-controller');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Choose another file');
+
+  await mergeFiles(page, loadExample('controller-schedule.csv'));
+  await pressButton(page, 'Import more');
+  await chooseFiles(page, loadExample('vav-point-list.csv'));
+  await page.getByRole('combobox', { name: 'Floor' }).click();
+  await takeScreenshot(page, 'import-targets-filter');
+});
+
+test('import: export only for a manager', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('small')).manager);
+  await openProject(page);
+  await openMenuRow(page, 'Export');
+  await takeScreenshot(page, 'import-export-only');
 });

@@ -1,3 +1,4 @@
+import { createProject, signIn } from './support/accounts';
 import {
   dismissNotice,
   expect,
@@ -6,6 +7,7 @@ import {
   openProject,
   pressButton,
   seedScenario,
+  SERVER_URL,
   setOffline,
   takeScreenshot,
   test,
@@ -15,8 +17,28 @@ test('sign-in states', async ({ openDevice }) => {
   const page = await openDevice();
   await expect(getText(page, 'Welcome')).toBeVisible();
   await takeScreenshot(page, 'sign-in');
+  await page.route(`${SERVER_URL}/**`, route => route.abort());
+  await pressButton(page, 'Sign in');
+  await expect(getText(page, /^Can’t reach the server/)).toBeVisible();
+  await takeScreenshot(page, 'sign-in-error');
   await setOffline(page, true);
   await takeScreenshot(page, 'sign-in-offline');
+});
+
+test('expired session and first sync states', async ({ openDevice }) => {
+  const { technician } = await seedScenario('accounts');
+  const page = await openDevice({ ...technician, acceptedAt: 0 });
+  await expect(getText(page, 'Connect to sign in')).toBeVisible();
+  await takeScreenshot(page, 'sign-in-expired');
+
+  await page.route('**/api/sync*', route => route.abort());
+  await signIn(page, technician);
+  await expect(getText(page, 'Couldn’t get your projects')).toBeVisible();
+  await takeScreenshot(page, 'projects-error');
+  await page.unrouteAll();
+  await page.reload();
+  await expect(getText(page, 'Ask your lead to add you')).toBeVisible();
+  await takeScreenshot(page, 'projects-empty-technician');
 });
 
 test('empty account states', async ({ openDevice }) => {
@@ -29,9 +51,21 @@ test('empty account states', async ({ openDevice }) => {
   await getField(page, 'Project name').fill(
     'Saint Brigid’s Regional Medical Center, East Pavilion Phase 2',
   );
+  await pressButton(page, 'Close');
+  await takeScreenshot(page, 'new-project-discard');
+  await pressButton(page, 'Keep editing');
   await pressButton(page, 'Create project');
   await expect(getText(page, 'No controllers yet')).toBeVisible();
   await takeScreenshot(page, 'dashboard-empty');
+
+  await page.goto('/');
+  await createProject(page, 'Tower A');
+  await expect(getText(page, 'No controllers yet')).toBeVisible();
+  await page.goto('/');
+  await expect(getText(page, 'Tower A')).toBeVisible();
+  await takeScreenshot(page, 'projects-long-name');
+  await getField(page, 'Search projects').fill('airport');
+  await takeScreenshot(page, 'projects-no-match');
 });
 
 test('dashboard states', async ({ openDevice }) => {

@@ -27,7 +27,9 @@ test('sync queue states', async ({ openDevice }) => {
 
   await removeMember(projectId, technician);
   await setOffline(page, false);
-  await getText(page, 'You are not a member of this project.').first().scrollIntoViewIfNeeded();
+  await getText(page, /^A project you have left/)
+    .first()
+    .scrollIntoViewIfNeeded();
   await takeScreenshot(page, 'sync-failed');
   await page.getByRole('button', { name: 'Discard', exact: true }).first().click();
   await takeScreenshot(page, 'sync-discard');

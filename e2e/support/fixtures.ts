@@ -72,7 +72,7 @@ export function pressButton(page: Page, name: string | RegExp) {
 
 export async function chooseOption(page: Page, selectLabel: string, optionLabel: string) {
   await page.getByRole('combobox', { name: selectLabel, exact: true }).last().click();
-  const optionList = page.getByLabel(`${selectLabel} flatlist`, { exact: true });
+  const optionList = page.getByLabel(`${selectLabel} options`, { exact: true });
   await optionList.getByText(optionLabel, { exact: true }).click();
 }
 

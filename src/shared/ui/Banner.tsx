@@ -14,6 +14,7 @@ interface BannerProps {
   icon: LucideIcon;
   title?: string;
   message: string;
+  maxMessageLineCount?: number;
   /** Buttons. They move under the text where the banner is narrow. */
   children?: ReactNode;
   /** Makes the text a button. */
@@ -21,7 +22,16 @@ interface BannerProps {
   className?: string;
 }
 
-export function Banner({ tone, icon, title, message, children, onPress, className }: BannerProps) {
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  maxMessageLineCount,
+  children,
+  onPress,
+  className,
+}: BannerProps) {
   const TextArea = onPress ? Pressable : View;
   const { surfaceClass, textClass, color } = TONES[tone];
   return (
@@ -47,7 +57,9 @@ export function Banner({ tone, icon, title, message, children, onPress, classNam
           {title !== undefined && (
             <Text className={mergeClasses('font-semibold text-[15px]', textClass)}>{title}</Text>
           )}
-          <Text className={mergeClasses('text-sm', textClass)}>{message}</Text>
+          <Text numberOfLines={maxMessageLineCount} className={mergeClasses('text-sm', textClass)}>
+            {message}
+          </Text>
         </View>
       </TextArea>
       {children && (

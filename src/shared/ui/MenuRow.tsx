@@ -3,30 +3,43 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
+import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-export interface MenuRowProps {
+interface InfoRowProps {
   icon: LucideIcon;
   label: string;
   description?: string;
-  onPress: () => void;
 }
 
-export function MenuRow({ icon, label, description, onPress }: MenuRowProps) {
+/** A MenuRow that opens nothing. */
+export function InfoRow({ icon, label, description }: InfoRowProps) {
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      accessibilityHint={description}
-      onPress={() => onPress()}
-      className="min-h-14 flex-row items-center gap-3 py-1.5 active:opacity-70"
-    >
-      <View className="h-10 w-10 items-center justify-center rounded-xl bg-muted">
-        <Icon icon={icon} />
-      </View>
+    <View className="min-h-14 flex-row items-center gap-3 py-1.5">
+      <IconTile icon={icon} />
       <View className="flex-1">
         <Text variant="strong">{label}</Text>
         {description !== undefined && <Text variant="caption">{description}</Text>}
+      </View>
+    </View>
+  );
+}
+
+export interface MenuRowProps extends InfoRowProps {
+  onPress: () => void;
+}
+
+export function MenuRow({ onPress, ...props }: MenuRowProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={props.label}
+      accessibilityHint={props.description}
+      onPress={() => onPress()}
+      className="flex-row items-center gap-3 active:opacity-70"
+    >
+      <View className="flex-1">
+        <InfoRow {...props} />
       </View>
       <Icon icon={ChevronRight} color="muted-foreground" />
     </Pressable>

@@ -35,7 +35,7 @@ export function OptionMenu<Value>({
       <Dropdown
         ref={dropdown}
         accessibilityLabel={label}
-        flatListProps={{ accessibilityLabel: `${label} flatlist` }}
+        flatListProps={{ accessibilityLabel: `${label} options` }}
         // The library identifies items by a field, which cannot be null.
         data={options.map((option, index) => ({ ...option, key: String(index) }))}
         labelField="label"

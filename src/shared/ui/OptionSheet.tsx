@@ -45,7 +45,7 @@ export function OptionSheet<Value>({
       <View className={mergeClasses('shrink px-2 pb-4 pt-2', isSearchable && 'h-[480px]')}>
         <FlatList
           role="radiogroup"
-          aria-label={`${label} flatlist`}
+          aria-label={`${label} options`}
           data={options.filter(option => matchesSearch(searchText, option.label))}
           keyboardShouldPersistTaps="handled"
           initialNumToRender={MAX_UNSEARCHED_OPTION_COUNT}

@@ -50,7 +50,7 @@ export function Select<Value>({
   }
 
   return (
-    <View className={isFilter ? 'min-w-32 max-w-[220px] flex-1' : 'gap-1.5'}>
+    <View className={isFilter ? 'min-w-32 max-w-[220px] shrink grow' : 'gap-1.5'}>
       {!isFilter && <Text variant="label">{label}</Text>}
       <View>
         <Pressable
@@ -72,7 +72,7 @@ export function Select<Value>({
             numberOfLines={1}
             tone={selectedIndex < 0 ? 'muted' : undefined}
             className={mergeClasses(
-              'flex-1',
+              'shrink grow',
               isFilter && 'font-semibold text-[13px] leading-5',
               isHighlighted && 'text-accent-foreground',
             )}

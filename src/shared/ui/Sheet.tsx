@@ -66,7 +66,12 @@ export function Sheet({
         </Banner>
       ) : (
         footer && (
-          <View className={mergeClasses('flex-row gap-3 px-6', isHeaderFixed ? 'pb-6' : 'pb-3')}>
+          <View
+            className={mergeClasses(
+              'flex-row flex-wrap gap-3 px-6',
+              isHeaderFixed ? 'pb-6' : 'pb-3',
+            )}
+          >
             {footer}
           </View>
         )
@@ -103,11 +108,11 @@ export function ConfirmSheet({
       errorMessage={errorMessage}
       footer={
         <>
-          <Button label="Cancel" variant="secondary" className="flex-1" onPress={onClose} />
+          <Button label="Cancel" variant="secondary" className="grow" onPress={onClose} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
-            className="flex-1"
+            className="grow"
             isLoading={isPending}
             onPress={onConfirm}
           />

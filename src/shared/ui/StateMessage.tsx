@@ -6,11 +6,10 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from './Button';
 import { FormScrollView } from './FormScrollView';
-import { Icon } from './Icon';
-import { mergeClasses } from './mergeClasses';
+import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { useColors } from './theme/theme';
-import { TONES, type Tone } from './theme/tones';
+import type { Tone } from './theme/tones';
 
 interface StateMessageProps {
   icon: LucideIcon;
@@ -31,14 +30,7 @@ export function StateMessage({
 }: StateMessageProps) {
   return (
     <FormScrollView contentContainerClassName="grow items-center justify-center gap-4 p-6">
-      <View
-        className={mergeClasses(
-          'h-16 w-16 items-center justify-center rounded-2xl',
-          TONES[tone].surfaceClass,
-        )}
-      >
-        <Icon icon={icon} color={TONES[tone].color} size={28} />
-      </View>
+      <IconTile icon={icon} tone={tone} size="large" />
       <View className="max-w-sm gap-1">
         <Text variant="heading" className="text-center text-xl">
           {title}

@@ -1,3 +1,4 @@
+export { Avatar } from './Avatar';
 export { Badge, type BadgeProps } from './Badge';
 export { Banner, ErrorBanner } from './Banner';
 export { Button, IconButton } from './Button';
@@ -7,9 +8,10 @@ export { ChipGroup, type Option } from './ChipGroup';
 export { DateField } from './DateField';
 export { FormScrollView } from './FormScrollView';
 export { Icon } from './Icon';
+export { IconTile } from './IconTile';
 export { IP_ADDRESS_KEYBOARD, SIGNED_NUMBER_KEYBOARD } from './keyboardTypes';
 export { Logo } from './Logo';
-export { MenuRow, type MenuRowProps } from './MenuRow';
+export { InfoRow, MenuRow, type MenuRowProps } from './MenuRow';
 export { mergeClasses } from './mergeClasses';
 export { ModalFrame } from './ModalFrame';
 export { ProgressBar } from './ProgressBar';

@@ -30,14 +30,15 @@ export function SignInScreen() {
                 : 'Sign in once with a connection, then work offline for up to 14 days.'}
             </Text>
           </View>
-          {isOffline && (
+          {isOffline ? (
             <Banner
               tone="warning"
               icon={CloudOff}
               message="This device is offline. Join a network with internet access."
             />
+          ) : (
+            <ErrorBanner message={errorMessage} />
           )}
-          <ErrorBanner message={errorMessage} />
           <Button
             label="Sign in"
             icon={LogIn}

@@ -1,7 +1,16 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button, Card, mergeClasses, type Option, Select, Text, useIsWide } from '@/shared/ui';
+import {
+  Button,
+  Card,
+  FormScrollView,
+  mergeClasses,
+  type Option,
+  Select,
+  Text,
+  useIsWide,
+} from '@/shared/ui';
 
 import {
   assignColumn,
@@ -44,7 +53,7 @@ export function MappingStep({ layout, onSave }: MappingStepProps) {
   return (
     <>
       <Card className="flex-1 overflow-hidden p-0">
-        <ScrollView contentContainerClassName="p-5">
+        <FormScrollView contentContainerClassName="p-5">
           <Text variant="heading">Match the columns</Text>
           <Text variant="caption" className="pb-4">
             {`Say what each column of ${layout.table.name} holds. Ringout remembers this for the next file like it.`}
@@ -67,7 +76,7 @@ export function MappingStep({ layout, onSave }: MappingStepProps) {
               </View>
             ))}
           </View>
-        </ScrollView>
+        </FormScrollView>
       </Card>
       <StepFooter message={missingColumnsMessage ?? 'Ready to check the rows.'}>
         <Button

@@ -25,7 +25,7 @@ function createSchema(usedInstances: number[]) {
 }
 
 export function NewControllerSheet({ usedInstances, onAdd, onClose }: NewControllerSheetProps) {
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(createSchema(usedInstances)),
     defaultValues: { name: '', deviceInstance: '' },
   });
@@ -45,6 +45,10 @@ export function NewControllerSheet({ usedInstances, onAdd, onClose }: NewControl
         label="Controller name"
         autoFocus
         autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('deviceInstance')}
       />
       <FormTextField
         control={control}

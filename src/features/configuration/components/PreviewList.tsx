@@ -78,7 +78,7 @@ function CountTab({
       aria-selected={isSelected}
       onPress={onPress}
       className={mergeClasses(
-        'min-w-24 flex-1 rounded-xl border-2 px-2.5 py-1.5 active:opacity-70',
+        'min-w-24 grow rounded-xl border-2 px-2.5 py-1.5 active:opacity-70',
         surfaceClass,
         isSelected ? 'border-primary' : 'border-transparent',
       )}

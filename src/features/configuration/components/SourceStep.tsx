@@ -6,7 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import { ScrollView, View } from 'react-native';
 
 import { formatCount, formatNumber, joinDetails } from '@/shared/domain/text';
-import { Badge, Banner, Button, Card, Icon, MenuRow, Text, useIsWide } from '@/shared/ui';
+import { Badge, Banner, Button, Card, IconTile, MenuRow, Text, useIsWide } from '@/shared/ui';
 
 import { MAX_MEGABYTES, MAX_ROW_COUNT } from '../domain/limits';
 import type { ImportViewModel } from '../hooks/useImportScreen';
@@ -24,9 +24,7 @@ function FileCard({ onChoose, className }: { onChoose: () => void; className?: s
   return (
     <Card className={className}>
       <View className="grow items-center justify-center gap-4 py-3">
-        <View className="h-16 w-16 items-center justify-center rounded-2xl bg-accent">
-          <Icon icon={FileUp} color="accent-foreground" size={28} />
-        </View>
+        <IconTile icon={FileUp} tone="primary" size="large" />
         <View className="max-w-md gap-1">
           <Text variant="heading" className="text-center text-xl">
             Bring your files as they are
@@ -57,7 +55,11 @@ function FileCard({ onChoose, className }: { onChoose: () => void; className?: s
 export function SourceStep({ viewModel, controllerCount, reusableProjects }: SourceStepProps) {
   const hasTwoPanes = useIsWide('twoPanes') && viewModel.canImport;
   return (
-    <ScrollView contentContainerClassName={hasTwoPanes ? 'grow flex-row gap-4' : 'gap-3'}>
+    <ScrollView
+      contentContainerClassName={
+        hasTwoPanes ? 'grow flex-row gap-4' : 'w-full max-w-3xl gap-3 self-center'
+      }
+    >
       {viewModel.canImport ? (
         <FileCard className={hasTwoPanes ? 'flex-1' : undefined} onChoose={viewModel.chooseFiles} />
       ) : (

@@ -2,38 +2,15 @@ import Building from 'lucide-react-native/icons/building';
 import Cpu from 'lucide-react-native/icons/cpu';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
-import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { formatCount, joinDetails } from '@/shared/domain/text';
-import { Icon, MenuRow, SwitchRow, Text } from '@/shared/ui';
+import { InfoRow, MenuRow, SwitchRow, Text } from '@/shared/ui';
 
 import { FORMAT_LABELS } from '../domain/layout';
 import { describeCounts } from '../domain/previewRows';
 import type { ImportPreview } from '../hooks/useImportPreview';
 import type { ImportViewModel } from '../hooks/useImportScreen';
-
-function SourceRow({
-  icon,
-  name,
-  description,
-}: {
-  icon: LucideIcon;
-  name: string;
-  description: string;
-}) {
-  return (
-    <View className="min-h-14 flex-row items-center gap-3 py-1.5">
-      <View className="h-10 w-10 items-center justify-center rounded-xl bg-muted">
-        <Icon icon={icon} />
-      </View>
-      <View className="flex-1">
-        <Text variant="strong">{name}</Text>
-        <Text variant="caption">{description}</Text>
-      </View>
-    </View>
-  );
-}
 
 /** What is being imported, and the options that change the preview. */
 export function SourceSummary({
@@ -61,9 +38,9 @@ export function SourceSummary({
         </View>
       )}
       {selection?.reusedProject && (
-        <SourceRow
+        <InfoRow
           icon={Building}
-          name={selection.reusedProject.name}
+          label={selection.reusedProject.name}
           description={joinDetails(
             'Without results',
             !!preview?.templateCount && formatCount(preview.templateCount, 'new checklist'),
@@ -72,10 +49,10 @@ export function SourceSummary({
       )}
       {selection?.layouts.map((layout, index) =>
         layout.table.header ? (
-          <SourceRow
+          <InfoRow
             key={index}
             icon={FileSpreadsheet}
-            name={layout.table.name}
+            label={layout.table.name}
             description="JSON"
           />
         ) : (
@@ -89,10 +66,10 @@ export function SourceSummary({
         ),
       )}
       {selection?.companionTables.map((table, index) => (
-        <SourceRow
+        <InfoRow
           key={index}
           icon={FileSpreadsheet}
-          name={table.name}
+          label={table.name}
           description="EDE companion file"
         />
       ))}

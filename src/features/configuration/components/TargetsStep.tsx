@@ -7,29 +7,20 @@ import { View } from 'react-native';
 
 import type { Controller } from '@/shared/database/schema/controllers';
 import { formatCount, formatNumber, joinDetails } from '@/shared/domain/text';
-import {
-  Button,
-  Card,
-  Checkbox,
-  IconButton,
-  SearchField,
-  Select,
-  StateMessage,
-  Text,
-  useIsWide,
-} from '@/shared/ui';
+import { Button, Card, Checkbox, StateMessage, Text } from '@/shared/ui';
 
 import type { ImportViewModel } from '../hooks/useImportScreen';
-import { useTargetSelection } from '../hooks/useTargetSelection';
+import { type TargetSelection, useTargetSelection } from '../hooks/useTargetSelection';
 import { NewControllerSheet } from './NewControllerSheet';
 import { StepFooter } from './StepFooter';
+import { TargetToolbar } from './TargetToolbar';
 
 interface TargetsStepProps {
   viewModel: ImportViewModel;
   projectControllers: Controller[];
 }
 
-function TargetList({ targets }: { targets: ReturnType<typeof useTargetSelection> }) {
+function TargetList({ targets }: { targets: TargetSelection }) {
   const { matches, selectedInstances, setSelected } = targets;
   if (matches.length === 0) {
     return (
@@ -76,11 +67,9 @@ function TargetList({ targets }: { targets: ReturnType<typeof useTargetSelection
 }
 
 export function TargetsStep({ viewModel, projectControllers }: TargetsStepProps) {
-  const isWide = useIsWide();
   const targets = useTargetSelection(viewModel, projectControllers);
   const [isAdding, setIsAdding] = useState(false);
   const selectedCount = targets.selectedInstances.size;
-  const AddButton = isWide ? Button : IconButton;
 
   return (
     <>
@@ -96,36 +85,7 @@ export function TargetsStep({ viewModel, projectControllers }: TargetsStepProps)
       ) : (
         <>
           <Text variant="heading">Which controllers get this point list?</Text>
-          <View className={isWide ? 'flex-row gap-3' : 'gap-2'}>
-            <SearchField
-              label="Search controllers"
-              className={isWide ? 'flex-1' : undefined}
-              value={targets.searchText}
-              onChange={targets.setSearchText}
-            />
-            <View className={isWide ? 'flex-[2] flex-row justify-end gap-3' : 'flex-row gap-2'}>
-              <Select
-                variant="filter"
-                label="Floor"
-                options={targets.floorOptions}
-                value={targets.floor}
-                onChange={targets.setFloor}
-              />
-              <Select
-                variant="filter"
-                label="Equipment type"
-                options={targets.typeOptions}
-                value={targets.equipmentType}
-                onChange={targets.setEquipmentType}
-              />
-              <AddButton
-                label="Add controller"
-                icon={Plus}
-                variant="secondary"
-                onPress={() => setIsAdding(true)}
-              />
-            </View>
-          </View>
+          <TargetToolbar targets={targets} onAdd={() => setIsAdding(true)} />
           <Card className="flex-1 overflow-hidden p-0">
             <TargetList targets={targets} />
           </Card>

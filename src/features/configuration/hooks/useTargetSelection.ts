@@ -8,6 +8,8 @@ import { type ControllerFields, getDefaultControllerName } from '../domain/confi
 import { getControllerFields } from '../domain/exportConfiguration';
 import type { ImportViewModel } from './useImportScreen';
 
+export type TargetSelection = ReturnType<typeof useTargetSelection>;
+
 function buildOptions(allLabel: string, values: (string | undefined)[]): Option<string | null>[] {
   const distinctValues = [...new Set(values)].filter(value => value !== undefined);
   return [

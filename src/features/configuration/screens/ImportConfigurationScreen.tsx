@@ -99,7 +99,7 @@ export function ImportConfigurationScreen({
 
   return (
     <ProjectScreen
-      title="Import configuration"
+      title={viewModel.canImport ? 'Import configuration' : 'Export configuration'}
       subtitle={viewModel.project.name}
       onBack={navigation.goBack}
     >

@@ -38,11 +38,11 @@ export function ProjectCard({
 }) {
   const hasOpenItems = project.openPunchCount > 0;
   return (
-    <Pressable role="button" onPress={onPress} className="active:opacity-70">
-      <Card className="gap-4">
-        <View className="flex-row items-center gap-3">
+    <Pressable role="button" onPress={onPress} className="grow active:opacity-70">
+      <Card className="grow gap-4">
+        <View className="grow flex-row items-start gap-3">
           <View className="flex-1">
-            <Text variant="heading" numberOfLines={1}>
+            <Text variant="heading" numberOfLines={3}>
               {project.name}
             </Text>
             <View className="flex-row items-center gap-1.5">
@@ -52,7 +52,9 @@ export function ProjectCard({
               </Text>
             </View>
           </View>
-          <Icon icon={ChevronRight} color="muted-foreground" />
+          <View className="pt-1">
+            <Icon icon={ChevronRight} color="muted-foreground" />
+          </View>
         </View>
         <View className="flex-row gap-5">
           <ProgressFigure label="Installed" percent={project.installPercent} color="primary" />

@@ -1,3 +1,4 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, type ReactNode } from 'react';
 
@@ -42,7 +43,7 @@ export function ProjectProvider({
       <QueryBoundary query={query}>
         {() => (
           <StateMessage
-            icon={Lock}
+            icon={project ? CloudDownload : Lock}
             tone="neutral"
             title={
               project

@@ -3,48 +3,15 @@ import { useForm } from 'react-hook-form';
 
 import type { Project } from '@/shared/database/schema/projects';
 import type { Action } from '@/shared/react/useAction';
-import { Button, ConfirmSheet, FormTextField, Sheet } from '@/shared/ui';
+import { Button, ConfirmSheet, FormTextField, IP_ADDRESS_KEYBOARD, Sheet } from '@/shared/ui';
 
 import type { ProjectFields } from '../application/updateProject';
 import { networkFormSchema } from '../domain/networkForm';
-import { projectFormSchema } from '../domain/projectForm';
 
 interface SettingsSheetProps {
   project: Project;
   updateAction: Action<ProjectFields>;
   onClose: () => void;
-}
-
-export function ProjectDetailsSheet({ project, updateAction, onClose }: SettingsSheetProps) {
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(projectFormSchema),
-    defaultValues: { name: project.name, siteName: project.siteName },
-  });
-  return (
-    <Sheet
-      title="Project details"
-      isDirty={formState.isDirty}
-      errorMessage={updateAction.errorMessage}
-      onClose={onClose}
-      footer={
-        <Button
-          label="Save details"
-          className="flex-1"
-          isLoading={updateAction.isPending}
-          onPress={handleSubmit(updateAction.run)}
-        />
-      }
-    >
-      <FormTextField control={control} name="name" label="Project name" autoCapitalize="words" />
-      <FormTextField
-        control={control}
-        name="siteName"
-        label="Site"
-        hint="Optional"
-        autoCapitalize="words"
-      />
-    </Sheet>
-  );
 }
 
 export function ProjectNetworkSheet({ project, updateAction, onClose }: SettingsSheetProps) {
@@ -84,7 +51,7 @@ export function ProjectNetworkSheet({ project, updateAction, onClose }: Settings
         label="BBMD address"
         hint="Optional. Needed when the site Wi-Fi and the controllers are on different subnets."
         placeholder="10.0.4.2"
-        keyboardType="numbers-and-punctuation"
+        keyboardType={IP_ADDRESS_KEYBOARD}
         autoCapitalize="none"
         autoCorrect={false}
       />

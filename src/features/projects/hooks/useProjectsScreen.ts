@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useAccount } from '@/features/auth';
 import { useIsOffline, useLastSyncedAt, useSyncEngine } from '@/features/sync';
 import { ServerUnreachableError } from '@/shared/api/errors';
-import { useDatabaseQuery } from '@/shared/database/DatabaseContext';
+import { useDatabase, useDatabaseQuery } from '@/shared/database/DatabaseContext';
 import { controllers } from '@/shared/database/schema/controllers';
 import { points } from '@/shared/database/schema/points';
 import { projects } from '@/shared/database/schema/projects';
@@ -13,10 +13,15 @@ import { useOpenProject, useRootNavigation } from '@/shared/navigation/routes';
 import { useAction } from '@/shared/react/useAction';
 import { useObservableValue } from '@/shared/react/useObservableValue';
 
+import { createProject } from '../application/createProject';
+import type { ProjectFormValues } from '../domain/projectForm';
 import { listProjectSummaries } from '../infrastructure/projectRepository';
+
+type CreationPurpose = 'create' | 'import';
 
 export function useProjectsScreen() {
   const account = useAccount();
+  const database = useDatabase();
   const navigation = useRootNavigation();
   const openProject = useOpenProject();
   const syncEngine = useSyncEngine();
@@ -24,12 +29,27 @@ export function useProjectsScreen() {
   const isOffline = useIsOffline();
   const lastSyncedAt = useLastSyncedAt();
   const [searchText, setSearchText] = useState('');
-  const [creationPurpose, setCreationPurpose] = useState<'create' | 'import' | null>(null);
+  const [creationPurpose, setCreationPurpose] = useState<CreationPurpose | null>(null);
   const query = useDatabaseQuery({
     queryKey: ['projectSummaries'],
     tables: [projects, controllers, points, punchItems],
     read: listProjectSummaries,
   });
+  const createAction = useAction(
+    (values: ProjectFormValues) => createProject(database, account, values),
+    projectId => {
+      setCreationPurpose(null);
+      openProject(
+        projectId,
+        creationPurpose === 'import' ? { screen: 'ImportConfiguration' } : undefined,
+      );
+    },
+  );
+
+  function openForm(purpose: CreationPurpose): void {
+    createAction.reset();
+    setCreationPurpose(purpose);
+  }
 
   return {
     account,
@@ -43,16 +63,10 @@ export function useProjectsScreen() {
     searchText,
     setSearchText,
     isCreating: creationPurpose !== null,
-    startCreating: () => setCreationPurpose('create'),
-    startImporting: () => setCreationPurpose('import'),
+    createAction,
+    startCreating: () => openForm('create'),
+    startImporting: () => openForm('import'),
     cancelCreating: () => setCreationPurpose(null),
-    finishCreating(projectId: string): void {
-      setCreationPurpose(null);
-      openProject(
-        projectId,
-        creationPurpose === 'import' ? { screen: 'ImportConfiguration' } : undefined,
-      );
-    },
     openProject,
     openSettings: () => navigation.navigate('Settings'),
   };

@@ -7,12 +7,9 @@ import { ScrollView, View } from 'react-native';
 import type { ProjectScreenProps } from '@/shared/navigation/routes';
 import { Badge, Button, Card, IconButton, Panel, Text } from '@/shared/ui';
 
+import { ProjectFormSheet } from '../components/ProjectFormSheet';
 import { ProjectScreen } from '../components/ProjectScreen';
-import {
-  ProjectDetailsSheet,
-  ProjectNetworkSheet,
-  ProjectStatusSheet,
-} from '../components/ProjectSettingsSheets';
+import { ProjectNetworkSheet, ProjectStatusSheet } from '../components/ProjectSettingsSheets';
 import { useProjectSettingsScreen } from '../hooks/useProjectSettingsScreen';
 
 export function ProjectSettingsScreen({ navigation }: ProjectScreenProps<'ProjectSettings'>) {
@@ -70,7 +67,9 @@ export function ProjectSettingsScreen({ navigation }: ProjectScreenProps<'Projec
           )}
         </SettingsCard>
       </ScrollView>
-      {sheetType === 'details' && <ProjectDetailsSheet {...sheetProps} />}
+      {sheetType === 'details' && (
+        <ProjectFormSheet project={project} saveAction={updateAction} onClose={closeSheet} />
+      )}
       {sheetType === 'network' && <ProjectNetworkSheet {...sheetProps} />}
       {sheetType === 'status' && <ProjectStatusSheet {...sheetProps} />}
     </ProjectScreen>

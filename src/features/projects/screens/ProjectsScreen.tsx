@@ -21,8 +21,8 @@ import {
   useIsWide,
 } from '@/shared/ui';
 
-import { NewProjectSheet } from '../components/NewProjectSheet';
 import { ProjectCard } from '../components/ProjectCard';
+import { ProjectFormSheet } from '../components/ProjectFormSheet';
 import { useProjectsScreen } from '../hooks/useProjectsScreen';
 
 type ViewModel = ReturnType<typeof useProjectsScreen>;
@@ -79,7 +79,13 @@ function ProjectList({ viewModel }: { viewModel: ViewModel }) {
           tone="neutral"
           title="No matching projects"
           message="Try another project or site name."
-        />
+        >
+          <Button
+            label="Show all projects"
+            variant="secondary"
+            onPress={() => viewModel.setSearchText('')}
+          />
+        </StateMessage>
       ) : (
         <View className="-m-2 flex-1">
           <FlashList
@@ -88,7 +94,7 @@ function ProjectList({ viewModel }: { viewModel: ViewModel }) {
             keyExtractor={project => project.id}
             keyboardShouldPersistTaps="handled"
             renderItem={({ item }) => (
-              <View className="p-2">
+              <View className="grow p-2">
                 <ProjectCard project={item} onPress={() => viewModel.openProject(item.id)} />
               </View>
             )}
@@ -136,7 +142,7 @@ export function ProjectsScreen() {
         </QueryBoundary>
       </ScreenBody>
       {viewModel.isCreating && (
-        <NewProjectSheet onCreated={viewModel.finishCreating} onClose={viewModel.cancelCreating} />
+        <ProjectFormSheet saveAction={viewModel.createAction} onClose={viewModel.cancelCreating} />
       )}
     </Screen>
   );

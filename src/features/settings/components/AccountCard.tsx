@@ -6,7 +6,7 @@ import { useAccount, useSessionManager } from '@/features/auth';
 import { useIsOffline, useUnsentCounts } from '@/features/sync';
 import { formatCount } from '@/shared/domain/text';
 import { useAction } from '@/shared/react/useAction';
-import { Button, Card, ConfirmSheet, ErrorBanner, Text } from '@/shared/ui';
+import { Avatar, Button, Card, ConfirmSheet, ErrorBanner, Text } from '@/shared/ui';
 
 export function AccountCard() {
   const { displayName, email } = useAccount();
@@ -19,9 +19,12 @@ export function AccountCard() {
 
   return (
     <Card className="gap-4">
-      <View>
-        <Text variant="heading">{displayName}</Text>
-        <Text variant="caption">{email}</Text>
+      <View className="flex-row items-center gap-3">
+        <Avatar name={displayName} />
+        <View className="flex-1">
+          <Text variant="heading">{displayName}</Text>
+          <Text variant="caption">{email}</Text>
+        </View>
       </View>
       <ErrorBanner message={signOut.errorMessage} />
       <Button

@@ -6,7 +6,7 @@ import { formatByteCount } from '@/shared/domain/text';
 import { useServices } from '@/shared/platform/Services';
 import { Card, Panel, Text } from '@/shared/ui';
 
-import { getDatabaseByteCount } from '../infrastructure/storageRepository';
+import { getDatabaseByteCount } from '../infrastructure/settingsRepository';
 
 const REFRESH_INTERVAL_MS = 5000;
 
@@ -25,7 +25,7 @@ export function StorageCard() {
       <Text variant="heading">Storage used</Text>
       <View className="flex-row gap-3">
         {['Records', 'Photos and PDFs'].map((label, index) => (
-          <Panel key={label} className="flex-1 gap-1">
+          <Panel key={label} className="flex-1 justify-between gap-1">
             <Text variant="overline">{label}</Text>
             <Text className="font-bold text-xl">
               {data ? formatByteCount(data[index] ?? 0) : '—'}

@@ -3,8 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useIsOffline, useLastSyncedAt, useSyncEngine, useUnsentCounts } from '@/features/sync';
-import { formatDateTime } from '@/shared/domain/dates';
+import { useIsOffline, useSyncEngine } from '@/features/sync';
 import { formatCount, formatNumber } from '@/shared/domain/text';
 import { useAction } from '@/shared/react/useAction';
 import { useObservableValue } from '@/shared/react/useObservableValue';
@@ -12,6 +11,7 @@ import { Banner, Button, Card, ConfirmSheet, ErrorBanner, Text } from '@/shared/
 
 import { useSyncQueue, type QueueItem } from '../hooks/useSyncQueue';
 import { QueueRow } from './QueueRow';
+import { SyncSummary } from './SyncSummary';
 
 const PAGE_ROW_COUNT = 8;
 
@@ -27,8 +27,6 @@ export function SyncCard() {
   const syncEngine = useSyncEngine();
   const syncErrorMessage = useObservableValue(syncEngine.errorMessage);
   const isOffline = useIsOffline();
-  const lastSyncedAt = useLastSyncedAt();
-  const counts = useUnsentCounts();
   const manualSync = useAction(() => syncEngine.syncNow());
   const { failedItems, pendingItems, countDependents, retry, discard } = useSyncQueue();
   const [discardedId, setDiscardedId] = useState<string | null>(null);
@@ -38,13 +36,8 @@ export function SyncCard() {
 
   return (
     <Card className="gap-3">
-      <View className="flex-row flex-wrap items-center gap-3">
-        <View className="grow">
-          <Text variant="heading">Sync</Text>
-          <Text variant="caption">
-            {lastSyncedAt ? `Last synced ${formatDateTime(lastSyncedAt)}` : 'Not synced yet'}
-          </Text>
-        </View>
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="heading">Sync</Text>
         <Button
           label="Sync now"
           icon={RefreshCw}
@@ -52,6 +45,7 @@ export function SyncCard() {
           onPress={manualSync.run}
         />
       </View>
+      <SyncSummary />
       {isOffline && (
         <Banner
           tone="warning"
@@ -59,10 +53,7 @@ export function SyncCard() {
           message="Offline. Your work is saved on this device and is sent when you reconnect."
         />
       )}
-      <ErrorBanner message={retry.errorMessage ?? syncErrorMessage} />
-      {counts && counts.pendingCount + counts.failedCount === 0 && (
-        <Text tone="muted">Everything on this device has been sent.</Text>
-      )}
+      <ErrorBanner message={retry.errorMessage ?? manualSync.errorMessage ?? syncErrorMessage} />
       {failedItems.length > 1 && (
         <Button
           label={`Retry all ${formatNumber(failedItems.length)}`}
@@ -79,7 +70,10 @@ export function SyncCard() {
                   <Button
                     label="Discard"
                     variant="destructiveOutline"
-                    onPress={() => setDiscardedId(item.id)}
+                    onPress={() => {
+                      discard.reset();
+                      setDiscardedId(item.id);
+                    }}
                   />
                   <Button label="Retry" variant="secondary" onPress={() => retry.run([item.id])} />
                 </>

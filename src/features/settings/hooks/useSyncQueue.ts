@@ -13,7 +13,7 @@ import { projects } from '@/shared/database/schema/projects';
 import { syncOperations } from '@/shared/database/schema/sync';
 import { useAction } from '@/shared/react/useAction';
 
-import { getProjectNames } from '../infrastructure/storageRepository';
+import { getProjectNames } from '../infrastructure/settingsRepository';
 
 export interface QueueItem extends QueueEntry {
   /** Null if the project has left the device. */

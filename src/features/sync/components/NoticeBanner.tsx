@@ -42,6 +42,7 @@ export function NoticeBanner() {
       icon={Bell}
       title={notice.title}
       message={markRead.errorMessage ?? notice.body + remainingText}
+      maxMessageLineCount={link ? 3 : undefined}
       onPress={isWide ? undefined : openNotice}
     >
       {isWide && openNotice && <Button label="Open" variant="secondary" onPress={openNotice} />}

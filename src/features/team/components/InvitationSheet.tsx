@@ -4,6 +4,7 @@ import { Button, Sheet, Text } from '@/shared/ui';
 
 import type { InvitationValues } from '../domain/invitationForm';
 import { getInvitationStatus, type InvitationStatus } from '../domain/invitationStatus';
+import { ROLE_LABELS } from '../domain/roles';
 
 const STATUS_MESSAGES: Record<InvitationStatus, string> = {
   waitingForSync: 'The email goes out once this device has synced.',
@@ -29,8 +30,8 @@ export function InvitationSheet({
   const status = getInvitationStatus(invitation, new Date());
   return (
     <Sheet
-      title={invitation.email}
-      subtitle={`Invited as a ${invitation.role}`}
+      title={`Invited as a ${ROLE_LABELS[invitation.role].toLowerCase()}`}
+      subtitle={invitation.email}
       onClose={onClose}
       errorMessage={inviteAction.errorMessage ?? revokeAction.errorMessage}
       footer={

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import type { ProjectMember, Role } from '@/shared/database/schema/projects';
 import type { Action } from '@/shared/react/useAction';
-import { Banner, Button, Sheet } from '@/shared/ui';
+import { Banner, Button, ConfirmSheet, Sheet } from '@/shared/ui';
 
 import { RoleField } from './RoleField';
 
@@ -17,7 +17,6 @@ interface MemberSheetProps {
   onClose: () => void;
 }
 
-/** Its steps share one Sheet, because iOS cannot present a modal while another is closing. */
 export function MemberSheet({
   member,
   isCurrentUser,
@@ -44,33 +43,16 @@ export function MemberSheet({
   }
   if (isRemoving) {
     return (
-      <Sheet
-        {...sheetProps}
+      <ConfirmSheet
+        title={`Remove ${member.displayName}?`}
+        message="They lose access to this project, and work they haven’t synced yet can’t be sent. Their name stays on what they recorded."
+        confirmLabel="Remove from team"
+        isDestructive
+        isPending={removeAction.isPending}
         errorMessage={removeAction.errorMessage}
-        footer={
-          <>
-            <Button
-              label="Keep"
-              variant="secondary"
-              className="flex-1"
-              onPress={() => setIsRemoving(false)}
-            />
-            <Button
-              label="Remove from team"
-              variant="destructive"
-              className="grow"
-              isLoading={removeAction.isPending}
-              onPress={() => removeAction.run(member)}
-            />
-          </>
-        }
-      >
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          message="They lose access to this project, and work they haven’t synced yet can’t be sent. Their name stays on what they recorded."
-        />
-      </Sheet>
+        onConfirm={() => removeAction.run(member)}
+        onClose={() => setIsRemoving(false)}
+      />
     );
   }
   return (

@@ -18,6 +18,7 @@ export function RoleField({ value, onChange }: { value: Role; onChange: (role: R
             key={role}
             role="radio"
             aria-label={ROLE_LABELS[role]}
+            accessibilityHint={ROLE_DESCRIPTIONS[role]}
             aria-checked={isSelected}
             onPress={() => onChange(role)}
             className={mergeClasses(

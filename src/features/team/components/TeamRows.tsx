@@ -9,7 +9,7 @@ import { Pressable, View } from 'react-native';
 
 import type { Invitation } from '@/shared/database/schema/invitations';
 import type { ProjectMember } from '@/shared/database/schema/projects';
-import { Badge, Icon, Text, type BadgeProps } from '@/shared/ui';
+import { Avatar, Badge, Card, Icon, Text, useIsWide, type BadgeProps } from '@/shared/ui';
 
 import { getInvitationStatus, type InvitationStatus } from '../domain/invitationStatus';
 import { ROLE_LABELS } from '../domain/roles';
@@ -32,38 +32,34 @@ interface TeamRowProps {
 }
 
 function TeamRow({ title, subtitle, avatar, badge, onPress }: TeamRowProps) {
-  return (
-    <Pressable
-      role={onPress && 'button'}
-      disabled={!onPress}
-      onPress={onPress}
-      className="mb-2 flex-row items-center gap-3 rounded-2xl border border-border bg-card px-4 py-3 active:opacity-70"
-    >
-      <View aria-hidden className="h-11 w-11 items-center justify-center rounded-full bg-accent">
-        {avatar}
+  const isWide = useIsWide();
+  const card = (
+    <Card className="mb-2 flex-row items-center gap-3 px-4 py-3">
+      {avatar}
+      {/* On a phone the badge sits under the name, which keeps the full width. */}
+      <View
+        className={isWide ? 'flex-1 flex-row items-center gap-3' : 'flex-1 items-start gap-1.5'}
+      >
+        <View className={isWide ? 'flex-1' : 'self-stretch'}>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </View>
+        <Badge {...badge} />
       </View>
-      <View className="flex-1">
-        <Text variant="strong" numberOfLines={1}>
-          {title}
-        </Text>
-        <Text variant="caption" numberOfLines={1}>
-          {subtitle}
-        </Text>
-      </View>
-      <Badge {...badge} />
       {onPress && <Icon icon={ChevronRight} color="muted-foreground" />}
-    </Pressable>
+    </Card>
   );
-}
-
-function getInitials(name: string): string {
-  return name
-    .trim()
-    .split(/\s+/)
-    .slice(0, 2)
-    .map(([letter]) => letter)
-    .join('')
-    .toUpperCase();
+  return onPress ? (
+    <Pressable role="button" onPress={onPress} className="active:opacity-70">
+      {card}
+    </Pressable>
+  ) : (
+    card
+  );
 }
 
 export function MemberRow({
@@ -79,11 +75,7 @@ export function MemberRow({
     <TeamRow
       title={isCurrentUser ? `${member.displayName} (you)` : member.displayName}
       subtitle={member.email}
-      avatar={
-        <Text maxFontSizeMultiplier={1} className="font-bold text-sm text-accent-foreground">
-          {getInitials(member.displayName)}
-        </Text>
-      }
+      avatar={<Avatar name={member.displayName} />}
       badge={{
         label: ROLE_LABELS[member.role],
         tone: member.role === 'technician' ? 'neutral' : 'primary',
@@ -104,7 +96,7 @@ export function InvitationRow({
     <TeamRow
       title={invitation.email}
       subtitle={ROLE_LABELS[invitation.role]}
-      avatar={<Icon icon={Mail} color="accent-foreground" />}
+      avatar={<Avatar name={invitation.email} icon={Mail} />}
       badge={INVITATION_BADGES[getInvitationStatus(invitation, new Date())]}
       onPress={onPress}
     />

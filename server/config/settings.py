@@ -123,6 +123,7 @@ CELERY_BEAT_SCHEDULE = {
     # expires: runs that were sent while no worker was free are dropped instead of accumulating.
     "schedule-reports": {"task": "reports.schedule", "schedule": 5, "options": {"expires": 30}},
     "schedule-indexing": {"task": "documents.schedule", "schedule": 15, "options": {"expires": 30}},
+    "schedule-invitations": {"task": "invitations.schedule", "schedule": 15, "options": {"expires": 30}},
 }
 
 # Files and mail

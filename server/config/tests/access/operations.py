@@ -36,11 +36,13 @@ def list_operation_cases(ids):
     return [OperationCase(*row) for row in rows]
 
 
-def list_replace_cases(controller_id, point_id):
-    """The deletes of an import's Replace, which only a project without checkout accepts."""
+def list_deletion_cases(controller_id, point_id):
+    """The deletes of Replace and of single records, which only a point without checkout allows."""
     return [
         OperationCase("controllers.delete", FIELD_ROLES, {"ids": [controller_id]}),
         OperationCase("points.delete", FIELD_ROLES, {"ids": [point_id]}),
+        OperationCase("controllers.deleteUnused", LEAD, {}, controller_id),
+        OperationCase("points.deleteUnused", LEAD, {}, point_id),
     ]
 
 

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from checkout.tests.factories import PointFactory
-from config.tests.access.operations import list_operation_cases, list_replace_cases
+from config.tests.access.operations import list_deletion_cases, list_operation_cases
 from config.tests.access.records import MEMBERS, get_project_version, roll_back_changes
 from projects.tests.factories import create_test_project
 from sync.cursor import INITIAL_EPOCH, encode_cursor
@@ -86,7 +86,7 @@ def list_mixed_operations(ids, other_ids):
 
 
 def test_every_kind_is_listed(ids):
-    cases = list_operation_cases(ids) + list_replace_cases(ids.controller, ids.point)
+    cases = list_operation_cases(ids) + list_deletion_cases(ids.controller, ids.point)
 
     assert {CREATE_PROJECT_KIND, *(case.kind for case in cases)} == set(get_payload_serializers())
 
@@ -95,16 +95,16 @@ def test_each_operation_is_applied_only_for_its_actors(actors, ids):
     assert list_mismatches(actors, list_operation_cases(ids), ids.project) == []
 
 
-def test_replace_is_applied_only_for_its_actors(actors, project):
+def test_deletion_is_applied_only_for_its_actors(actors, project):
     point = PointFactory(project=project)
-    cases = list_replace_cases(str(point.controller_id), str(point.id))
+    cases = list_deletion_cases(str(point.controller_id), str(point.id))
 
     assert list_mismatches(actors, cases, project.id) == []
 
 
-def test_replace_ignores_the_ids_of_another_project(project, lead):
+def test_deletion_ignores_the_ids_of_another_project(project, lead):
     point = PointFactory(project=create_test_project(lead))
-    cases = list_replace_cases(str(point.controller_id), str(point.id))
+    cases = list_deletion_cases(str(point.controller_id), str(point.id))
 
     push_operations(lead, *(case.build_operation(project.id) for case in cases))
 

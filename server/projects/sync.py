@@ -3,6 +3,7 @@ from ipaddress import IPv4Address
 from django.db.models import F
 from rest_framework import serializers
 
+from checkout.tolerances import is_valid_tolerance
 from common.serializers import CamelCaseSerializer, EmptyPayloadSerializer
 from projects.changes import MemberChange
 from projects.invitations import invite_member, revoke_invitation
@@ -66,9 +67,12 @@ def validate_bbmd_address(value: str) -> None:
         raise serializers.ValidationError("Enter an IPv4 address with an optional port, like 10.0.4.2:47808.")
 
 
-def validate_tolerance_count(value: dict[str, str]) -> None:
+def validate_tolerances(value: dict[str, str]) -> None:
     if len(value) > MAX_TOLERANCE_COUNT:
         raise serializers.ValidationError(f"A project can have up to {MAX_TOLERANCE_COUNT} tolerances.")
+    for units, text in value.items():
+        if not is_valid_tolerance(text):
+            raise serializers.ValidationError(f"The tolerance for {units} must be like 0.5 or 10%.")
 
 
 class UpdateProjectSerializer(CamelCaseSerializer):
@@ -80,7 +84,7 @@ class UpdateProjectSerializer(CamelCaseSerializer):
         max_length=64, allow_null=True, required=False, validators=[validate_bbmd_address]
     )
     tolerances = serializers.DictField(
-        child=serializers.CharField(max_length=100), required=False, validators=[validate_tolerance_count]
+        child=serializers.CharField(max_length=100), required=False, validators=[validate_tolerances]
     )
 
 

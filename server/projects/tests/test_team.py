@@ -37,7 +37,13 @@ def test_older_edit_loses_to_a_newer_one(project, lead):
 
 @pytest.mark.parametrize(
     "payload",
-    [{"name": " "}, {"bacnetPort": 0}, {"bbmdAddress": "10.0.4"}, {"bbmdAddress": "10.0.4.2:70000"}],
+    [
+        {"name": " "},
+        {"bacnetPort": 0},
+        {"bbmdAddress": "10.0.4"},
+        {"bbmdAddress": "10.0.4.2:70000"},
+        {"tolerances": {"°F": "tight"}},
+    ],
 )
 def test_invalid_setting_is_rejected(project, lead, payload):
     assert update_project(lead, project, payload)["outcome"] == "rejected"

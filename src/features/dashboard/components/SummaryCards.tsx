@@ -39,7 +39,7 @@ function ProgressCard({
     <Card
       role="group"
       aria-label={label}
-      className={mergeClasses('flex-1 items-center', isWide ? 'flex-row gap-5' : 'gap-3 px-2 py-4')}
+      className={mergeClasses('flex-1 items-center', isWide ? 'flex-row gap-5' : 'gap-3 px-3 py-4')}
     >
       <ProgressRing
         percent={calculatePercent(completedCount, totalCount)}

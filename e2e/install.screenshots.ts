@@ -17,6 +17,7 @@ import {
   takeScreenshot,
   test,
 } from './support/fixtures';
+import { addPhoto } from './support/photos';
 
 test('install checkout as a technician', async ({ openDevice }) => {
   const page = await openDevice((await seedScenario('many-installs')).technician);
@@ -53,6 +54,19 @@ test('install checkout as a technician', async ({ openDevice }) => {
   await pressButton(page, 'Submit');
   await getText(page, /^Answer 2 required items/).waitFor();
   await takeScreenshot(page, 'guide-review');
+});
+
+test('the end of a guided installation', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('installs')).technician);
+  await openProject(page);
+  await pressButton(page, 'Continue installation');
+  await addPhoto(page);
+  await getText(page, 'Answered').waitFor();
+  await takeScreenshot(page, 'guide-photo');
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Submit');
+  await getText(page, 'VAV-1-1 submitted').waitFor();
+  await takeScreenshot(page, 'guide-submitted');
 });
 
 test('install checkout as a lead', async ({ openDevice }) => {

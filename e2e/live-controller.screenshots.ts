@@ -30,6 +30,12 @@ test('Live controller: values and commands', async ({ openDevice }) => {
   await openLiveController(page);
   await expect(getPointRow(page, 'SA-SP')).toContainText('Not on this controller');
   await takeScreenshot(page, 'live-controller');
+  const devicesChip = page.getByRole('radio', { name: /^Devices/ });
+  if (await devicesChip.isVisible()) {
+    await devicesChip.click();
+    await takeScreenshot(page, 'live-devices');
+    await page.getByRole('radio', { name: 'Points', exact: true }).click();
+  }
 
   await page.getByRole('textbox', { name: 'Search points' }).fill('valve');
   await pressButton(page, 'Protect HW-V');

@@ -160,7 +160,7 @@ test('each link failure is named, and a typed address recovers', async ({ openDe
   await setWifi(page, true);
   await expect(getText(page, 'Allow local network access')).toBeVisible();
 
-  await pressButton(page, 'Open Settings');
+  await pressButton(page, 'Open settings');
   await pressButton(page, 'Try again');
   await expect(getText(page, 'No devices found')).toBeVisible({ timeout: 10_000 });
 

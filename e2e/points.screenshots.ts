@@ -10,7 +10,13 @@ import {
   takeScreenshot,
   test,
 } from './support/fixtures';
-import { openPointCheckout, READING_LABEL, recordVerdict, selectPoint } from './support/points';
+import {
+  openPointCheckout,
+  READING_LABEL,
+  recordVerdict,
+  selectPoint,
+  showPointList,
+} from './support/points';
 
 test('point checkout states', async ({ openDevice }) => {
   const page = await openDevice((await seedScenario('demo')).lead);
@@ -36,7 +42,13 @@ test('point checkout states', async ({ openDevice }) => {
   await takeScreenshot(page, 'point-checkout');
   await recordVerdict(page, 'Pass');
 
-  await selectPoint(page, 'MA-T');
+  await showPointList(page);
+  await takeScreenshot(page, 'point-list');
+  await pressButton(page, 'Select');
+  await pressButton(page, 'All unchecked');
+  await takeScreenshot(page, 'point-list-select');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, /^MA-T, /);
   await expect(getText(page, /^Fault/)).toBeVisible();
   await takeScreenshot(page, 'point-faulted');
   await pressButton(page, 'Pass');

@@ -30,11 +30,15 @@ export async function recordVerdict(page: Page, verdict: 'Pass' | 'Fail') {
 
 export const READING_LABEL = 'What does your instrument read?';
 
-/** Chooses a point from the list, which narrow windows show on request. */
-export async function selectPoint(page: Page, pointName: string) {
+/** Narrow windows show the list on request. */
+export async function showPointList(page: Page) {
   const listButton = page.getByRole('button', { name: 'All points', exact: true });
   if (await listButton.isVisible()) {
     await listButton.click();
   }
+}
+
+export async function selectPoint(page: Page, pointName: string) {
+  await showPointList(page);
   await pressButton(page, new RegExp(`^${pointName}, `));
 }

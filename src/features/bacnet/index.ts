@@ -4,6 +4,7 @@ export { describeBacnetError } from './application/describeBacnetError';
 export { BacnetProvider } from './components/BacnetProvider';
 export { CommandSheet } from './components/CommandSheet';
 export { ConfirmCommandSheet } from './components/ConfirmCommandSheet';
+export { ControllerNotFound } from './components/ControllerNotFound';
 export { describeReadError } from './components/describeReadError';
 export { HeldCommandBanner } from './components/HeldCommandBanner';
 export { HeldCommandsCard } from './components/HeldCommandsCard';

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { Badge, type BadgeProps } from '@/shared/ui';
+import { Badge, useIsWide, type BadgeProps } from '@/shared/ui';
 
 import type { LinkStatus } from '../hooks/useControllerLink';
 
@@ -17,6 +17,7 @@ const BADGES: Record<LinkStatus, BadgeProps> = {
   notFound: NOT_CONNECTED,
   failed: NOT_CONNECTED,
 };
+const SHORT_LINKED: BadgeProps = { ...BADGES.linked, label: 'Live' };
 const NOT_ANSWERING: BadgeProps = { label: 'Not answering', tone: 'warning', icon: WifiOff };
 
 /** `isSilent` marks a linked controller that has stopped answering. */
@@ -27,7 +28,9 @@ export function LinkBadge({
   status: LinkStatus;
   isSilent?: boolean;
 }) {
-  return (
-    <Badge size="large" {...(status === 'linked' && isSilent ? NOT_ANSWERING : BADGES[status])} />
-  );
+  const linkedBadge = useIsWide() ? BADGES.linked : SHORT_LINKED;
+  if (status !== 'linked') {
+    return <Badge size="large" {...BADGES[status]} />;
+  }
+  return <Badge size="large" {...(isSilent ? NOT_ANSWERING : linkedBadge)} />;
 }

@@ -49,7 +49,7 @@ export function LinkStateMessage({
         <StateMessage
           icon={WifiOff}
           title="Join the site network"
-          message="Connect this device to the Wi-Fi that the controllers are on. It doesn’t need internet, and the search starts as soon as you join."
+          message="Connect this device to the Wi-Fi that the controllers are on. It doesn’t need internet. Already joined? Turn off mobile data."
         />
       );
     case 'denied':
@@ -61,7 +61,7 @@ export function LinkStateMessage({
           message={`Ringout needs it to talk to controllers. ${ACCESS_STEPS}`}
         >
           <Button label="Try again" variant="secondary" onPress={link.retry} />
-          <Button label="Open Settings" onPress={() => udp.openSettings()} />
+          <Button label="Open settings" onPress={() => udp.openSettings()} />
         </StateMessage>
       );
     case 'failed':

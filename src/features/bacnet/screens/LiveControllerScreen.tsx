@@ -1,5 +1,4 @@
 import ScanSearch from 'lucide-react-native/icons/scan-search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -15,11 +14,11 @@ import {
   ErrorBanner,
   IconButton,
   QueryBoundary,
-  StateMessage,
   useIsWide,
 } from '@/shared/ui';
 
 import { AddressSheet } from '../components/AddressSheet';
+import { ControllerNotFound } from '../components/ControllerNotFound';
 import { DeviceList } from '../components/DeviceList';
 import { HeldCommandBanner } from '../components/HeldCommandBanner';
 import { LinkBadge } from '../components/LinkBadge';
@@ -45,15 +44,7 @@ export function LiveControllerScreen({ route, navigation }: ProjectScreenProps<'
   }
   return (
     <ProjectScreen title="Live controller" onBack={navigation.goBack}>
-      <QueryBoundary query={query}>
-        {() => (
-          <StateMessage
-            icon={SearchX}
-            title="Controller not found"
-            message="It has been removed from the project. Go back and choose another."
-          />
-        )}
-      </QueryBoundary>
+      <QueryBoundary query={query}>{() => <ControllerNotFound />}</QueryBoundary>
     </ProjectScreen>
   );
 }

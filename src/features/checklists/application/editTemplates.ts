@@ -181,26 +181,15 @@ export function deleteItem(database: Database, item: ChecklistItemTemplate): Pro
 }
 
 function pickItemFields(item: ChecklistItemTemplate): ItemFields {
-  const {
-    label,
-    type,
-    unit,
-    isRequired,
-    instructions,
-    minValue,
-    maxValue,
-    documentId,
-    documentPage,
-  } = item;
   return {
-    label,
-    type,
-    unit,
-    isRequired,
-    instructions,
-    minValue,
-    maxValue,
-    documentId,
-    documentPage,
+    label: item.label,
+    type: item.type,
+    unit: item.unit,
+    isRequired: item.isRequired,
+    instructions: item.instructions,
+    minValue: item.minValue,
+    maxValue: item.maxValue,
+    documentId: item.documentId,
+    documentPage: item.documentPage,
   };
 }

@@ -126,7 +126,7 @@ export function PreviousStepButton({ guide }: { guide: GuidedInstall }) {
 
 function CheckButtons({ guide, entry }: GuidedStepProps) {
   const isWide = useIsWide();
-  const answer = (hasProblem: boolean) =>
+  const saveAnswer = (hasProblem: boolean) =>
     guide.answerCheck.run({ itemId: entry.item.id, hasProblem });
   return (
     <>
@@ -137,21 +137,21 @@ function CheckButtons({ guide, entry }: GuidedStepProps) {
           variant="destructiveOutline"
           size="large"
           className="flex-auto px-1"
-          onPress={() => answer(true)}
+          onPress={() => saveAnswer(true)}
         />
       )}
       <Button
         label={isFailing(entry) ? 'Fixed' : 'Done'}
-        icon={Check}
+        icon={isWide ? Check : undefined}
         variant="success"
         size="large"
         className="flex-auto px-1"
-        onPress={() => answer(false)}
+        onPress={() => saveAnswer(false)}
       />
       {isFailing(entry) ? (
         <Button
           label="Next"
-          icon={ArrowRight}
+          icon={isWide ? ArrowRight : undefined}
           size="large"
           className="flex-auto px-1"
           onPress={guide.goNext}

@@ -83,7 +83,9 @@ export function TemplateEditor({ template, isEditable, onDeleted }: TemplateEdit
     <Card className="flex-1 overflow-hidden p-0">
       <View className="flex-row items-center gap-2 border-b border-border py-3 pl-5 pr-3">
         <View className="flex-1">
-          <Text variant="heading">{template.name}</Text>
+          <Text variant="heading" numberOfLines={3}>
+            {template.name}
+          </Text>
           <Text variant="caption">{describeTemplate(template)}</Text>
         </View>
         {isEditable && (
@@ -164,7 +166,7 @@ export function TemplateEditor({ template, isEditable, onDeleted }: TemplateEdit
       )}
       {sheet?.type === 'deleteTemplate' && template.controllerCount > 0 && (
         <Sheet
-          title={`${template.name} can’t be deleted`}
+          title={`Can’t delete ${template.name}`}
           onClose={closeSheet}
           footer={
             <Button label="Keep it" variant="secondary" className="flex-1" onPress={closeSheet} />

@@ -4,6 +4,7 @@ import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
+import { ControllerNotFound } from '@/features/bacnet';
 import { ProjectScreen } from '@/features/projects';
 import { joinDetails } from '@/shared/domain/text';
 import { useProjectNavigation, type ProjectScreenProps } from '@/shared/navigation/routes';
@@ -20,17 +21,21 @@ import type { ControllerChecklist } from '../infrastructure/checklistRepository'
 export function GuidedInstallScreen({ route, navigation }: ProjectScreenProps<'GuidedInstall'>) {
   const query = useControllerChecklist(route.params.controllerId);
   const controller = query.data?.controller;
+  const isWide = useIsWide();
   return (
     <ProjectScreen
-      title={joinDetails(controller?.name, 'Installation')}
+      title={joinDetails(controller?.name, (isWide || !controller) && 'Installation')}
       subtitle={
         controller && joinDetails(`Device ${controller.deviceInstance}`, controller.location)
       }
       onBack={navigation.goBack}
     >
       <QueryBoundary query={query}>
-        {checklist =>
-          checklist?.entries.some(entry => !entry.item.isRetired) ? (
+        {checklist => {
+          if (!checklist) {
+            return <ControllerNotFound />;
+          }
+          return checklist.entries.some(entry => !entry.item.isRetired) ? (
             <Guide key={checklist.controller.id} checklist={checklist} />
           ) : (
             <StateMessage
@@ -40,8 +45,8 @@ export function GuidedInstallScreen({ route, navigation }: ProjectScreenProps<'G
             >
               <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
             </StateMessage>
-          )
-        }
+          );
+        }}
       </QueryBoundary>
     </ProjectScreen>
   );

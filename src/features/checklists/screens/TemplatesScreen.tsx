@@ -35,11 +35,7 @@ export function TemplatesScreen({ route, navigation }: ProjectScreenProps<'Check
   return (
     <ProjectScreen
       title="Checklist templates"
-      subtitle={
-        isEditable
-          ? 'Edits don’t change submitted or approved checklists'
-          : `${project.name} · Read-only`
-      }
+      subtitle={isEditable ? 'Submitted checklists don’t change' : `${project.name} · Read-only`}
       onBack={navigation.goBack}
       actions={
         isEditable &&

@@ -1,7 +1,7 @@
-import Cpu from 'lucide-react-native/icons/cpu';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
+import { ControllerNotFound } from '@/features/bacnet';
 import {
   ChecklistRow,
   isChecklistLocked,
@@ -12,16 +12,7 @@ import {
 import { ControllerPunchItems } from '@/features/punch';
 import type { InstallStatus } from '@/shared/database/schema/controllers';
 import { useProjectNavigation } from '@/shared/navigation/routes';
-import {
-  Badge,
-  Button,
-  Card,
-  ErrorBanner,
-  FormScrollView,
-  QueryBoundary,
-  StateMessage,
-  Text,
-} from '@/shared/ui';
+import { Badge, Button, Card, ErrorBanner, FormScrollView, QueryBoundary, Text } from '@/shared/ui';
 
 import { useControllerDetail, type ControllerDetailModel } from '../hooks/useControllerDetail';
 import { HistoryCard, NotesCard } from './ControllerRecordCards';
@@ -52,12 +43,7 @@ export function ControllerDetail({ controllerId, isPane = false }: ControllerDet
           checklist ? (
             <LoadedDetail key={controllerId} checklist={checklist} isPane={isPane} />
           ) : (
-            <StateMessage
-              icon={Cpu}
-              tone="neutral"
-              title="Controller not found"
-              message="It was removed from the project, or hasn’t synced to this device yet."
-            />
+            <ControllerNotFound />
           )
         }
       </QueryBoundary>

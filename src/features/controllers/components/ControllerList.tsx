@@ -59,7 +59,7 @@ export function ControllerList({ model }: { model: ControllersModel }) {
         )}
       />
       {isSelecting && (
-        <View className="flex-row gap-2 border-t border-border p-3">
+        <View className="flex-row flex-wrap gap-2 border-t border-border p-3">
           <Button
             label="Set template"
             icon={ClipboardList}

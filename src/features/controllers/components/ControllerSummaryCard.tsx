@@ -5,12 +5,13 @@ import { CheckoutProgress, useControllerPoints } from '@/features/points';
 import { useMembers } from '@/features/projects';
 import { formatDate } from '@/shared/domain/calendarDates';
 import { joinDetails } from '@/shared/domain/text';
-import { Card, Panel, Text, useIsWide } from '@/shared/ui';
+import { Card, mergeClasses, Panel, Text, useIsWide } from '@/shared/ui';
 
 import type { ControllerDetailModel } from '../hooks/useControllerDetail';
 import { ControllerActions } from './ControllerActions';
 
 const PROGRESS_PANEL_CLASS = 'min-w-56 flex-1 border border-border bg-background py-3';
+const MAX_NARROW_FACT_LENGTH = 28;
 
 function Fact({
   label,
@@ -22,8 +23,12 @@ function Fact({
   isCode?: boolean;
 }) {
   const isMissing = value === null || value === '';
+  const isLong = String(value).length > MAX_NARROW_FACT_LENGTH;
+  const [narrowClass, doubleClass] = useIsWide()
+    ? ['w-1/4 min-w-[140px]', 'w-1/2']
+    : ['w-1/2', 'w-full'];
   return (
-    <View className={useIsWide() ? 'w-1/4 min-w-[140px] pr-3' : 'w-1/2 pr-2'}>
+    <View className={mergeClasses('pr-2', isLong ? doubleClass : narrowClass)}>
       <Text variant="overline">{label}</Text>
       <Text
         selectable

@@ -49,7 +49,7 @@ function DeleteSheet({
 
   return (
     <Sheet
-      title={isBlocked ? `${name} can’t be deleted` : `Delete ${name}?`}
+      title={isBlocked ? `Can’t delete ${name}` : `Delete ${name}?`}
       errorMessage={deletion.errorMessage}
       onClose={onClose}
       footer={

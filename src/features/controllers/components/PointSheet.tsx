@@ -85,16 +85,15 @@ export function PointSheet({ controller, point, onClose }: PointSheetProps) {
         </>
       }
     >
-      <View className="flex-row gap-3">
-        <FormTextField
-          {...fieldProps}
-          name="name"
-          label="Name"
-          autoCapitalize="characters"
-          autoFocus={point === null}
-        />
-        <FormTextField {...fieldProps} name="description" label="Description" />
-      </View>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoFocus={point === null}
+      />
+      <FormTextField control={control} name="description" label="Description" />
       <View className="flex-row gap-3">
         <View className="flex-1">
           <Select

@@ -28,11 +28,7 @@ export function ScanLabelScreen({ navigation }: ProjectScreenProps<'ScanLabel'>)
   const { unresolvedCode, matches } = model;
   const resolveEnteredCode = () => model.resolveCode(model.enteredCode);
   return (
-    <ProjectScreen
-      title="Scan label"
-      subtitle="Opens the controller that it names"
-      onBack={navigation.goBack}
-    >
+    <ProjectScreen title="Scan label" subtitle="QR code or barcode" onBack={navigation.goBack}>
       <Card className="flex-1 overflow-hidden p-0">
         <Viewfinder model={model} />
       </Card>

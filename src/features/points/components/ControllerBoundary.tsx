@@ -1,9 +1,9 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
+import { ControllerNotFound } from '@/features/bacnet';
 import { ProjectScreen } from '@/features/projects';
 import { useProjectNavigation } from '@/shared/navigation/routes';
-import { QueryBoundary, StateMessage } from '@/shared/ui';
+import { QueryBoundary } from '@/shared/ui';
 
 import { useControllerPoints } from '../hooks/useControllerPoints';
 import type { ControllerPoints } from '../infrastructure/pointRepository';
@@ -24,16 +24,7 @@ export function ControllerBoundary({ controllerId, title, children }: Controller
   }
   return (
     <ProjectScreen title={title} onBack={navigation.goBack}>
-      <QueryBoundary query={query}>
-        {() => (
-          <StateMessage
-            icon={SearchX}
-            tone="neutral"
-            title="This controller is no longer in the project"
-            message="Go back to choose another."
-          />
-        )}
-      </QueryBoundary>
+      <QueryBoundary query={query}>{() => <ControllerNotFound />}</QueryBoundary>
     </ProjectScreen>
   );
 }

@@ -9,6 +9,7 @@ const NA_REASONS = ['Not installed', 'Deleted from the contract', 'By others', '
 
 interface ExplanationSheetProps {
   title: string;
+  subtitle?: string;
   label: string;
   submitLabel: string;
   /** Shown if the text is empty. Without it, the text is optional. */
@@ -24,6 +25,7 @@ interface ExplanationSheetProps {
 /** Asks for one short text: a note or a reason. */
 export function ExplanationSheet({
   title,
+  subtitle,
   label,
   submitLabel,
   requiredMessage,
@@ -54,6 +56,7 @@ export function ExplanationSheet({
   return (
     <Sheet
       title={title}
+      subtitle={subtitle}
       isDirty={text !== initialText && !suggestions?.includes(text)}
       errorMessage={action?.errorMessage}
       onClose={onClose}
@@ -95,7 +98,8 @@ export function NaReasonSheet({
 }: { subject: string } & Pick<ExplanationSheetProps, 'action' | 'onSubmit' | 'onClose'>) {
   return (
     <ExplanationSheet
-      title={`Set ${subject} to N/A`}
+      title="Set to N/A"
+      subtitle={subject}
       label="Reason"
       submitLabel="Save as N/A"
       requiredMessage="N/A needs a reason."

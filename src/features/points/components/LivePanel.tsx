@@ -8,13 +8,18 @@ import {
   formatReadingAge,
   formatValue,
   ReadingFlags,
+  type ControllerLink,
   type LinkStatus,
 } from '@/features/bacnet';
 import { OBJECT_TYPES } from '@/shared/domain/objectTypes';
+import { joinDetails } from '@/shared/domain/text';
+import { useServices } from '@/shared/platform/Services';
 import { Button, Card, Icon, Panel, Text, useColors, useIsWide } from '@/shared/ui';
 
 import type { PointCheckout } from '../hooks/usePointCheckoutScreen';
 import type { PointEvidence } from '../hooks/usePointEvidence';
+
+const VALUE_CLASS = 'font-bold text-5xl leading-[60px]';
 
 const LINK_MESSAGES: Record<LinkStatus, string> = {
   linked: 'Reading…',
@@ -52,43 +57,61 @@ function Trend({ values }: { values: number[] }) {
   );
 }
 
+function LinkNotice({ link }: { link: ControllerLink }) {
+  const { udp } = useServices();
+  return (
+    <View className="flex-row flex-wrap items-center gap-3 pt-1">
+      <Text tone="muted" className="min-w-40 flex-1 text-[15px]">
+        {LINK_MESSAGES[link.status]}
+      </Text>
+      {link.status === 'denied' && (
+        <Button label="Open settings" variant="secondary" onPress={() => udp.openSettings()} />
+      )}
+      {['notFound', 'failed', 'clash', 'denied'].includes(link.status) && (
+        <Button label="Search again" variant="secondary" onPress={link.retry} />
+      )}
+    </View>
+  );
+}
+
+function ReadError({ error }: { error: string }) {
+  const { explanation, errorClass } = describeReadError(error);
+  return (
+    <View className="flex-row items-center gap-4">
+      <Text tone="muted" className={VALUE_CLASS}>
+        —
+      </Text>
+      <View className="flex-1">
+        <Text variant="strong" tone="destructive">
+          {explanation}
+        </Text>
+        <Text variant="caption">{errorClass}</Text>
+      </View>
+    </View>
+  );
+}
+
 function LiveValue({
   checkout: { point, link },
   evidence: { reading, now, trend, assessment },
 }: LivePanelProps) {
   const isAnalog = OBJECT_TYPES[point.objectType].valueKind === 'analog';
   const isStale = reading?.value != null && assessment.liveValue === null;
-  const readError = reading?.error ? describeReadError(reading.error) : null;
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <Text variant="overline">Live from controller</Text>
         {reading && (
-          <Text
-            className="text-xs"
-            tone={isStale ? 'warning' : 'muted'}
-          >{`${isStale ? 'Stale · ' : ''}${formatReadingAge(reading, now)}`}</Text>
+          <Text className="text-xs" tone={isStale ? 'warning' : 'muted'}>
+            {joinDetails(isStale && 'Stale', formatReadingAge(reading, now))}
+          </Text>
         )}
       </View>
-      {reading?.value == null ? (
-        <View className="flex-row flex-wrap items-center gap-3 pt-1">
-          <Text tone="muted" className="min-w-40 flex-1 text-[15px]">
-            {readError
-              ? `— ${readError.explanation} (${readError.errorClass})`
-              : LINK_MESSAGES[link.status]}
-          </Text>
-          {['notFound', 'failed', 'clash', 'denied'].includes(link.status) && (
-            <Button label="Search again" variant="secondary" onPress={link.retry} />
-          )}
-        </View>
-      ) : (
+      {!reading && <LinkNotice link={link} />}
+      {reading?.error != null && <ReadError error={reading.error} />}
+      {reading?.value != null && (
         <>
-          <Text
-            aria-label="Live value"
-            numberOfLines={1}
-            tone={isStale ? 'muted' : undefined}
-            className="font-bold text-5xl leading-[60px]"
-          >
+          <Text numberOfLines={1} tone={isStale ? 'muted' : undefined} className={VALUE_CLASS}>
             {formatValue(reading.value, { ...point, units: null })}
             {isAnalog && point.units !== null && (
               <Text tone="muted" className="font-bold text-xl">{` ${point.units}`}</Text>

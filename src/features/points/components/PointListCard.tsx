@@ -127,9 +127,10 @@ export function PointListCard({ checkout, className, onChosen }: PointListCardPr
         />
       )}
       {selectedIds && (
-        <View className="flex-row gap-2 p-2">
+        <View className="flex-row flex-wrap gap-2 p-2">
           <Button
             label="All unchecked"
+            className="grow"
             variant="secondary"
             onPress={() =>
               setSelectedIds(
@@ -139,7 +140,7 @@ export function PointListCard({ checkout, className, onChosen }: PointListCardPr
           />
           <Button
             label={`Set ${selectedPoints.length} N/A`}
-            className="flex-1"
+            className="grow"
             isDisabled={selectedPoints.length === 0}
             onPress={() => setIsAskingReason(true)}
           />

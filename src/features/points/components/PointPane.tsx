@@ -24,6 +24,8 @@ import { ObservationField } from './ObservationField';
 import { StrokeStepList } from './StrokeStepList';
 import { VerdictBar } from './VerdictBar';
 
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 /** The live tool that suits the point, if the link and the user's role allow one. */
 function LiveToolButton({
   checkout: { point, link, commands, send, canRecord },
@@ -87,6 +89,7 @@ export function PointPane({ checkout }: { checkout: PointCheckout }) {
   const isWide = useIsWide();
   const Frame = isWide ? Card : View;
   const HistoryButton = isWide || !canRecord ? Button : IconButton;
+  const title = point.description ?? point.name;
   const wiringText = joinDetails(point.terminal && `Terminal ${point.terminal}`, point.signalType);
 
   return (
@@ -100,8 +103,12 @@ export function PointPane({ checkout }: { checkout: PointCheckout }) {
             {isWide && (
               <Text variant="overline">{`Point ${points.indexOf(point) + 1} of ${points.length} · ${OBJECT_TYPES[point.objectType].label}`}</Text>
             )}
-            <Text variant="title" numberOfLines={3} className={isWide ? 'text-3xl' : ''}>
-              {point.description ?? point.name}
+            <Text
+              variant="title"
+              numberOfLines={3}
+              className={isWide && title.length <= MAX_LARGE_TITLE_LENGTH ? 'text-3xl' : ''}
+            >
+              {title}
             </Text>
             <Text variant="caption">
               <Text variant="mono" tone="muted">

@@ -46,7 +46,11 @@ export const PointRow = memo(function PointRow({
       )}
       <View className="flex-1">
         <View className="flex-row items-baseline gap-1.5">
-          <Text numberOfLines={1} className="shrink font-semibold text-[15px]">
+          <Text
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            className="shrink font-semibold text-[15px]"
+          >
             {point.name}
           </Text>
           <Text variant="mono" className={`text-xs ${detailClass}`}>

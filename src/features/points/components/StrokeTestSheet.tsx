@@ -2,7 +2,6 @@ import { useMachine } from '@xstate/react';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { View } from 'react-native';
 
 import {
   ConfirmCommandSheet,
@@ -11,6 +10,7 @@ import {
   type Reading,
 } from '@/features/bacnet';
 import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
+import { joinDetails } from '@/shared/domain/text';
 import { Button, Panel, Sheet, Text } from '@/shared/ui';
 
 import { formatLiveValue } from '../domain/assessment';
@@ -95,8 +95,11 @@ function RunningTest({
   } as const;
   return (
     <Sheet
-      title={`Stroke test on ${point.name}`}
-      subtitle={position ? `Step ${steps.length + 1} of ${positions.length}` : 'Optional last step'}
+      title="Stroke test"
+      subtitle={joinDetails(
+        point.name,
+        position ? `Step ${steps.length + 1} of ${positions.length}` : 'Optional last step',
+      )}
       errorMessage={errorMessage}
       onClose={finish}
       footer={
@@ -141,11 +144,7 @@ function RunningTest({
           </Text>
         </Panel>
       )}
-      {steps.length > 0 && (
-        <View>
-          <StrokeStepList steps={steps} />
-        </View>
-      )}
+      {steps.length > 0 && <StrokeStepList steps={steps} />}
     </Sheet>
   );
 }

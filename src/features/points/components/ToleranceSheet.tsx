@@ -65,7 +65,7 @@ export function ToleranceSheet({ point, onClose }: { point: Point; onClose: () =
           label={`Every ${units} point in the project`}
           hint={
             defaultTolerance
-              ? `Leave empty for ${formatTolerance(defaultTolerance, units)}.`
+              ? `Leave empty to use ${formatTolerance(defaultTolerance, units)} as the default.`
               : undefined
           }
           keyboardType="numbers-and-punctuation"

@@ -38,7 +38,7 @@ function Audit({ controller, onBack }: { controller: Controller; onBack: () => v
   return (
     <ProjectScreen
       title={`${controller.name} · Audit`}
-      subtitle="Read-only. Nothing is written to a controller."
+      subtitle="Only reads from controllers"
       onBack={onBack}
     >
       <ErrorBanner message={audit.errorMessage ?? raising.errorMessage ?? adding.errorMessage} />

@@ -15,6 +15,7 @@ export { listRemainingInstalls } from './domain/workOrder';
 export { useControllerChecklist, useInstallReviews, useTemplates } from './hooks/queries';
 export { useAutosavedText } from './hooks/useAutosavedText';
 export { useChecklistEditor } from './hooks/useChecklistEditor';
+export { usePaneLayout } from './hooks/usePaneLayout';
 export {
   CHECKLIST_TABLES,
   findControllerChecklist,

@@ -95,7 +95,7 @@ function DeviceListRow({
       <Icon icon={Cpu} color={isSelected ? 'accent-foreground' : 'muted-foreground'} />
       <View className="flex-1">
         <View className="flex-row items-center justify-between gap-2">
-          <Text variant="strong" numberOfLines={2} className="shrink">
+          <Text variant="strong" numberOfLines={2} className="min-w-0 shrink">
             {name}
           </Text>
           {devices.length > 1 ? (

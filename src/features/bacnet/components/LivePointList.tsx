@@ -141,6 +141,7 @@ function EmptyPointList({ model }: { model: LiveControllerModel }) {
     return (
       <StateMessage
         icon={SearchX}
+        tone="neutral"
         title="No matching points"
         message="Search by name, description or object, such as AI:1."
       >

@@ -79,7 +79,7 @@ export function LivePointRow({
       <View className="min-h-12 flex-row items-center gap-3">
         <View className="flex-1">
           <View className="flex-row flex-wrap items-baseline gap-x-2">
-            <Text variant="strong" numberOfLines={2} className="shrink">
+            <Text variant="strong" className="max-w-full shrink">
               {row.name}
             </Text>
             <Text variant="mono" tone="muted" className="text-xs">

@@ -1,7 +1,8 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, Panel, Sheet, Text } from '@/shared/ui';
+import { Banner, Button, Panel, Sheet, Text } from '@/shared/ui';
 
 import { formatAddress } from '../domain/addresses';
 import { type ActiveCommand, getCommandKey } from '../domain/commands';
@@ -55,7 +56,9 @@ function UnreleasedCommand({ command }: { command: ActiveCommand }) {
       </View>
       <Text>{describeReleaseProblem(command)}</Text>
       {approval && <Text variant="strong">{describeHeldValue(command, approval.heldValue)}</Text>}
-      {isConfirmingDismissal && <Text tone="destructive">{STOP_TRACKING_WARNING}</Text>}
+      {isConfirmingDismissal && (
+        <Banner tone="destructive" icon={TriangleAlert} message={STOP_TRACKING_WARNING} />
+      )}
       <View className="flex-row gap-3">
         {isConfirmingDismissal ? (
           <>

@@ -12,7 +12,7 @@ import { EntryStatusIcon } from './EntryStatus';
 import { PreviousStepButton } from './GuidedStep';
 
 // Keeps a few earlier steps visible above the current one.
-const CURRENT_STEP_MARGIN = 240;
+const CURRENT_STEP_MARGIN = 160;
 
 interface StepRowProps {
   ref?: Ref<View>;
@@ -62,8 +62,8 @@ function StepRow({
   );
 }
 
-/** The pane beside the current step on a tablet. */
-export function GuidedStepList({ guide }: { guide: GuidedInstall }) {
+/** The pane beside or above the current step on a tablet. */
+export function GuidedStepList({ guide, className }: { guide: GuidedInstall; className: string }) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const currentRowRef = useRef<View>(null);
@@ -76,7 +76,7 @@ export function GuidedStepList({ guide }: { guide: GuidedInstall }) {
   }, [guide.stepIndex]);
 
   return (
-    <Card className="w-[380px] overflow-hidden p-0">
+    <Card className={mergeClasses('overflow-hidden p-0', className)}>
       <View className="px-5 pb-2 pt-4">
         <ChecklistProgress summary={guide.summary} labelLength="short" />
       </View>

@@ -16,6 +16,7 @@ import { GuidedReview, GuidedStepList } from '../components/GuidedStepList';
 import { ReturnedBanner } from '../components/ReturnedBanner';
 import { useControllerChecklist } from '../hooks/queries';
 import { useGuidedInstall } from '../hooks/useGuidedInstall';
+import { usePaneLayout } from '../hooks/usePaneLayout';
 import type { ControllerChecklist } from '../infrastructure/checklistRepository';
 
 export function GuidedInstallScreen({ route, navigation }: ProjectScreenProps<'GuidedInstall'>) {
@@ -56,7 +57,7 @@ function Guide({ checklist }: { checklist: ControllerChecklist }) {
   const { controller } = checklist;
   const guide = useGuidedInstall(checklist);
   const navigation = useProjectNavigation();
-  const hasTwoPanes = useIsWide('twoPanes');
+  const layout = usePaneLayout();
   const { nextController } = guide;
 
   if (guide.isSubmitted) {
@@ -104,9 +105,11 @@ function Guide({ checklist }: { checklist: ControllerChecklist }) {
   return (
     <>
       <ReturnedBanner controller={controller} />
-      {!hasTwoPanes && <ChecklistProgress summary={guide.summary} labelLength="none" />}
-      <View className="flex-1 flex-row gap-4">
-        {hasTwoPanes && <GuidedStepList guide={guide} />}
+      {layout === 'single' && <ChecklistProgress summary={guide.summary} labelLength="none" />}
+      <View className={layout === 'stacked' ? 'flex-1 gap-4' : 'flex-1 flex-row gap-4'}>
+        {layout !== 'single' && (
+          <GuidedStepList guide={guide} className={layout === 'stacked' ? 'h-2/5' : 'w-[380px]'} />
+        )}
         <Card className="flex-1 overflow-hidden p-0">
           {guide.entry ? (
             <GuidedStep key={guide.entry.item.id} guide={guide} entry={guide.entry} />

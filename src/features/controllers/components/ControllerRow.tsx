@@ -44,7 +44,7 @@ export function ControllerRow({
       {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
-          <Text variant="strong" numberOfLines={3} className="flex-1">
+          <Text variant="strong" numberOfLines={3} className="min-w-0 flex-1">
             {controller.name}
             {'  '}
             <Text variant="mono" className={mergeClasses('text-[13px]', detailClass)}>

@@ -94,9 +94,7 @@ function PointRow({ point, onPress }: { point: Point; onPress?: () => void }) {
         {formatObjectIdentifier(point)}
       </Text>
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
-          {point.name}
-        </Text>
+        <Text variant="strong">{point.name}</Text>
         {caption !== '' && (
           <Text variant="caption" numberOfLines={2}>
             {caption}

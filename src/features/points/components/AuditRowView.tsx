@@ -60,7 +60,7 @@ export function AuditRowView({
   const isUnread = 'errorMessage' in result;
   return (
     <View className="min-h-16 flex-row flex-wrap items-center gap-3 border-t border-border py-2">
-      <View className="min-w-40 flex-1">
+      <View className="min-w-28 flex-1">
         <Text variant="heading">{result.controller.name}</Text>
         <Text variant="caption">
           {isUnread

@@ -82,9 +82,7 @@ function ReadError({ error }: { error: string }) {
         —
       </Text>
       <View className="flex-1">
-        <Text variant="strong" tone="destructive">
-          {explanation}
-        </Text>
+        <Text variant="strong">{explanation}</Text>
         <Text variant="caption">{errorClass}</Text>
       </View>
     </View>

@@ -24,7 +24,7 @@ export function VerdictBar({
       {lastCheck && !isKeyboardOpen && (
         <View role="status" className="flex-row items-center gap-2">
           <CheckStatusIcon status={lastCheck.checkStatus} />
-          <Text variant="caption" numberOfLines={2} className="flex-1">
+          <Text variant="caption" numberOfLines={2} className="min-w-0 flex-1">
             {lastCheckText}
           </Text>
           <Button label="Undo" icon={Undo2} variant="plain" onPress={undo.run} />

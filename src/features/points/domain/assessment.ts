@@ -1,5 +1,5 @@
 /** Judges the evidence for a point. The app suggests; the technician decides. */
-import { formatValue, isReadingStale, type Reading } from '@/features/bacnet';
+import { formatValue, isDeviceSilent, isReadingStale, type Reading } from '@/features/bacnet';
 import type { Point, StrokeStep } from '@/shared/database/schema/points';
 import { parseNumber } from '@/shared/domain/numbers';
 import { OBJECT_TYPES } from '@/shared/domain/objectTypes';
@@ -76,6 +76,10 @@ function findConcern({ reading, steps }: Evidence, comparison: Comparison | null
   }
   if (reading?.flags?.isOutOfService) {
     return 'This point is out of service, so its value does not come from the field.';
+  }
+  // Without any answer, the point is checked by hand, as it is without a link.
+  if (reading?.error && !isDeviceSilent([reading])) {
+    return 'The controller gives no value for this point.';
   }
   if (steps?.some(step => !step.isConfirmed)) {
     return 'Not every step of the stroke test was confirmed.';

@@ -23,12 +23,14 @@ function Audit({ controller, onBack }: { controller: Controller; onBack: () => v
       <Button
         label="Audit this controller"
         variant={totalCount > 0 ? 'secondary' : 'primary'}
+        className="px-3"
         onPress={() => audit.run(null)}
       />
       {floor !== null && (
         <Button
           label={`Audit floor ${floor}`}
           variant="secondary"
+          className="px-3"
           onPress={() => audit.run(floor)}
         />
       )}

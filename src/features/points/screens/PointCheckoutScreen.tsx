@@ -3,9 +3,10 @@ import ListX from 'lucide-react-native/icons/list-x';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useCallback, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { HeldCommandBanner } from '@/features/bacnet';
+import { usePaneLayout } from '@/features/checklists';
 import { ProjectScreen, useProject } from '@/features/projects';
 import type { Point } from '@/shared/database/schema/points';
 import { joinDetails } from '@/shared/domain/text';
@@ -23,22 +24,18 @@ import { findNextPoint } from '../domain/pointFilter';
 import { usePointCheckoutScreen } from '../hooks/usePointCheckoutScreen';
 import type { ControllerPoints } from '../infrastructure/pointRepository';
 
-// A portrait tablet of this height has room for the list above the point.
-const MIN_STACKED_HEIGHT = 1100;
-
 function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Point }) {
   const navigation = useProjectNavigation();
   const checkout = usePointCheckoutScreen(data, firstPoint);
   const { controller, points, point, commands } = checkout;
   const isWide = useIsWide();
-  const hasTwoPanes = useIsWide('twoPanes');
-  const { height } = useWindowDimensions();
-  const isStacked = isWide && !hasTwoPanes && height >= MIN_STACKED_HEIGHT;
-  const isListPinned = hasTwoPanes || isStacked;
+  const layout = usePaneLayout();
+  const hasTwoPanes = layout === 'sideBySide';
+  const isStacked = layout === 'stacked';
+  const isListPinned = layout !== 'single';
   const AuditButton = hasTwoPanes ? Button : IconButton;
   const [isListOpen, setIsListOpen] = useState(false);
   const isListOnly = isListOpen && !isListPinned;
-  const stackedHeightClass = checkout.isKeyboardOpen ? 'h-1/4' : 'h-2/5';
   const closeList = useCallback(() => setIsListOpen(false), []);
   useHardwareBack(isListOnly, closeList);
 
@@ -79,7 +76,7 @@ function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Po
         {(isListPinned || isListOpen) && (
           <PointListCard
             checkout={checkout}
-            className={hasTwoPanes ? 'w-1/3' : isStacked ? stackedHeightClass : 'flex-1'}
+            className={hasTwoPanes ? 'w-1/3' : isStacked ? 'h-2/5' : 'flex-1'}
             onChosen={closeList}
           />
         )}

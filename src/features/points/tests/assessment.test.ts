@@ -11,6 +11,7 @@ function assess({
   observedText = '55',
   ageMs = 0,
   flags = null,
+  error = null,
   steps = null,
 } = {}) {
   const point = {
@@ -20,7 +21,7 @@ function assess({
     tolerance: null,
     stateTexts: ['Off', 'On'],
   };
-  const reading = { value, flags, error: null, readAt: NOW - ageMs };
+  const reading = { value, flags, error, readAt: NOW - ageMs };
   return assessEvidence({
     point,
     reading,
@@ -85,9 +86,14 @@ it.each([
   [{ observedText: '50' }, 'Out of tolerance'],
   [{ flags: { isFaulted: true } }, 'fault'],
   [{ flags: { isOutOfService: true } }, 'out of service'],
+  [{ value: null, error: 'Object: unknown object' }, 'gives no value'],
   [{ steps: [{ label: '50 %', isConfirmed: false }] }, 'stroke test'],
 ])('raises a concern for %j', (evidence, expected) => {
   expect(assess(evidence).concern).toContain(expected);
+});
+
+it('raises no concern if the controller does not answer', () => {
+  expect(assess({ value: null, error: 'Communication: timeout' }).concern).toBeNull();
 });
 
 it('raises no concern within tolerance', () => {

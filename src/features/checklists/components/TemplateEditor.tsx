@@ -19,8 +19,8 @@ import {
   Card,
   ConfirmSheet,
   ErrorBanner,
-  Icon,
   IconButton,
+  IconTile,
   Sheet,
   StateMessage,
   Text,
@@ -199,9 +199,7 @@ function ItemRow({ item, onPress }: { item: TemplateItem; onPress?: () => void }
       onPress={onPress}
       className="min-h-16 flex-1 flex-row items-center gap-3 py-2 pr-4 active:opacity-70"
     >
-      <View className="h-10 w-10 items-center justify-center rounded-xl bg-muted">
-        <Icon icon={TYPE_ICONS[item.type]} />
-      </View>
+      <IconTile icon={TYPE_ICONS[item.type]} />
       <View className="flex-1">
         <Text className="font-medium">{item.label}</Text>
         <Text variant="caption" numberOfLines={1}>

@@ -10,7 +10,7 @@ import { PhotoStrip } from '@/features/photos';
 import { useMembers } from '@/features/projects';
 import { useDatabase } from '@/shared/database/DatabaseContext';
 import { formatDateTime } from '@/shared/domain/dates';
-import { Card, Icon, mergeClasses, Text, TextField, TONES, type Tone } from '@/shared/ui';
+import { Card, IconTile, Text, TextField, type Tone } from '@/shared/ui';
 
 import { updateControllers } from '../application/editControllers';
 import type { ControllerDetailModel } from '../hooks/useControllerDetail';
@@ -74,14 +74,7 @@ export function HistoryCard({ controllerId }: { controllerId: string }) {
         const { label, icon, tone } = HISTORY_STYLES[review.action];
         return (
           <View key={review.id} className="flex-row gap-3">
-            <View
-              className={mergeClasses(
-                'h-10 w-10 items-center justify-center rounded-full',
-                TONES[tone].surfaceClass,
-              )}
-            >
-              <Icon icon={icon} color={TONES[tone].color} size={18} />
-            </View>
+            <IconTile icon={icon} tone={tone} />
             <View className="flex-1">
               <Text className="font-medium">{`${label} by ${getMemberName(review.authorId)}`}</Text>
               <Text variant="caption">{formatDateTime(review.createdAt)}</Text>

@@ -7,7 +7,7 @@ from checkout.models import Controller, InstallReview, Point
 from checkout.sync.configuration import ControllerConfigurationSerializer, PointConfigurationSerializer
 from checkout.tests.factories import ControllerFactory, PointFactory
 from common.tests.contract import load_contract_cases
-from photos.models import Photo
+from photos.tests.factories import PhotoFactory
 from projects.tests.factories import create_test_project
 from punch.tests.factories import PunchItemFactory
 from sync.tests.requests import build_operation, build_verdict, push_operations
@@ -177,13 +177,7 @@ def test_delete_refuses_controller_whose_point_has_punch_item(project, point, le
 
 
 def test_delete_refuses_controller_with_photo(project, point, lead):
-    Photo.objects.create(
-        project=project,
-        owner_type="controller",
-        owner_id=point.controller_id,
-        taken_by=lead,
-        taken_at=project.created_at,
-    )
+    PhotoFactory(project=project, owner_type="controller", owner_id=point.controller_id, taken_by=lead)
 
     [result] = push_operations(lead, build_delete("controllers", point.controller))
 

@@ -4,7 +4,7 @@ from checkout.models import Controller, InstallReview, Point
 from checkout.tests.checklist_factories import ChecklistItemFactory, ChecklistTemplateFactory, build_answer
 from checkout.tests.factories import PointFactory
 from commands.tests.factories import CommandRecordFactory
-from photos.models import Photo
+from photos.tests.factories import PhotoFactory
 from projects.tests.factories import create_test_project
 from punch.tests.factories import PunchItemFactory
 from sync.tests.requests import build_operation, build_verdict, push_operations
@@ -96,13 +96,7 @@ def test_review_keeps_controller(project, point, lead):
 
 
 def test_photo_keeps_controller(project, point, lead):
-    Photo.objects.create(
-        project=project,
-        owner_type="controller",
-        owner_id=point.controller_id,
-        taken_by=lead,
-        taken_at=project.created_at,
-    )
+    PhotoFactory(project=project, owner_type="controller", owner_id=point.controller_id, taken_by=lead)
 
     assert "it has photos" in push_delete(lead, project, point.controller)["error"]
 

@@ -23,14 +23,13 @@ export function ControllerActions({ model }: { model: ControllerDetailModel }) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const params = { controllerId: controller.id };
 
-  const assignAction = {
-    label: 'Assign',
-    description: 'Technician and due date',
-    icon: UserRoundPen,
-    onPress: () => openSheet('assign'),
-  };
   const menuActions = [
-    assignAction,
+    {
+      label: 'Assign',
+      description: 'Technician and due date',
+      icon: UserRoundPen,
+      onPress: () => openSheet('assign'),
+    },
     {
       label: 'Edit details',
       description: 'Name, address and location',
@@ -71,9 +70,11 @@ export function ControllerActions({ model }: { model: ControllerDetailModel }) {
       icon: MessageSquareText,
       onPress: () => navigation.navigate('Assistant', params),
     },
-    can('editConfiguration')
-      ? { label: 'Manage', icon: Settings2, onPress: () => setIsMenuOpen(true) }
-      : can('assignWork') && assignAction,
+    can('editConfiguration') && {
+      label: 'Manage',
+      icon: Settings2,
+      onPress: () => setIsMenuOpen(true),
+    },
   ].filter(button => button !== false);
 
   return (

@@ -9,7 +9,7 @@ import type { Controller } from '@/shared/database/schema/controllers';
 import type { ObjectType, Point } from '@/shared/database/schema/points';
 import { OBJECT_TYPES } from '@/shared/domain/objectTypes';
 import { useAction } from '@/shared/react/useAction';
-import { Button, Checkbox, FormTextField, Select, Sheet } from '@/shared/ui';
+import { Button, Checkbox, FormTextField, Select, Sheet, useIsWide } from '@/shared/ui';
 
 import { savePoint } from '../application/savePoint';
 import {
@@ -45,6 +45,8 @@ export function PointSheet({ controller, point, onClose }: PointSheetProps) {
   const [objectType, isProtected] = watch(['objectType', 'isProtected']);
   const { valueKind } = OBJECT_TYPES[objectType];
   const fieldProps = { control, className: 'flex-1', autoCorrect: false };
+  const isWide = useIsWide();
+  const longFieldProps = { ...fieldProps, className: isWide ? 'flex-1' : undefined };
   const [isDeleting, setIsDeleting] = useState(false);
 
   function changeObjectType(nextType: ObjectType): void {
@@ -85,15 +87,16 @@ export function PointSheet({ controller, point, onClose }: PointSheetProps) {
         </>
       }
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoFocus={point === null}
-      />
-      <FormTextField control={control} name="description" label="Description" />
+      <View className={isWide ? 'flex-row gap-3' : 'gap-4'}>
+        <FormTextField
+          {...longFieldProps}
+          name="name"
+          label="Name"
+          autoCapitalize="characters"
+          autoFocus={point === null}
+        />
+        <FormTextField {...longFieldProps} name="description" label="Description" />
+      </View>
       <View className="flex-row gap-3">
         <View className="flex-1">
           <Select

@@ -35,6 +35,10 @@ test('photos: strip, viewer, markup and uploads', async ({ openDevice }) => {
   await refuseUploads(page, 'This photo is larger than 15 MB.');
   await submitPunchItem(page);
   await expect(getSyncBadge(page)).toHaveText('Sync error');
+  await pressButton(page, /^Wire on UI3/);
+  await pressButton(page, 'Photo 1, upload failed');
+  await takeScreenshot(page, 'photos-viewer-failed');
+  await pressButton(page, 'Close photo');
   await getSyncBadge(page).click();
   await takeScreenshot(page, 'photos-uploads');
 });

@@ -9,6 +9,7 @@ import { useApi } from '@/shared/api/ApiContext';
 import { useDatabaseQuery } from '@/shared/database/DatabaseContext';
 import { assistantMessages, type AssistantMessage } from '@/shared/database/schema/assistant';
 import { useAction } from '@/shared/react/useAction';
+import { useAnnouncement } from '@/shared/ui';
 
 import { askQuestion } from '../application/askQuestion';
 import { listMessages } from '../infrastructure/conversationRepository';
@@ -54,6 +55,9 @@ export function useAssistantScreen(initialControllerId: string | null): Assistan
       throw error;
     }
   });
+
+  const hasNewAnswer = lastSent.question !== '' && messageCount > lastSent.messageCount;
+  useAnnouncement(hasNewAnswer ? messagesQuery.data?.at(-1)?.text : null);
 
   return {
     messagesQuery,

@@ -6,6 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Pressable, View } from 'react-native';
 
+import { joinDetails } from '@/shared/domain/text';
 import { Badge, IconButton, mergeClasses, Text, type BadgeProps } from '@/shared/ui';
 
 import {
@@ -53,6 +54,10 @@ export function DocumentRow({
         <Pressable
           role="button"
           aria-label={`Open ${document.title}`}
+          accessibilityHint={joinDetails(
+            describeDocument(document),
+            INDEX_BADGES[document.indexState].label,
+          )}
           onPress={onOpen}
           className="flex-1 gap-2 p-4 pr-2 active:opacity-70"
         >

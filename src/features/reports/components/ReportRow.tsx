@@ -33,6 +33,7 @@ export function ReportRow({ entry, isBusy, onOpen, onShare, onRetry }: ReportRow
       <Pressable
         role="button"
         aria-label={`View ${name}`}
+        accessibilityHint={joinDetails(describeOrigin(entry), badge?.label, entry.failureReason)}
         disabled={entry.state !== 'ready'}
         onPress={() => onOpen(entry)}
         className="min-h-[72px] flex-1 flex-row items-center gap-3 py-3 active:opacity-70"

@@ -4,7 +4,7 @@
   {% if points %}
     <div class="overflow-x-auto">
       <table class="data-table">
-        <thead><tr><th scope="col">Point</th><th scope="col">Verdict</th><th scope="col" class="max-sm:hidden">Expected</th><th scope="col" class="max-sm:hidden">Observed</th><th scope="col" class="max-sm:hidden">Live</th><th scope="col" class="max-md:hidden">Checked</th></tr></thead>
+        <thead><tr><th scope="col">Point</th><th scope="col">Verdict</th><th scope="col" class="max-sm:hidden">Expected</th><th scope="col" class="max-sm:hidden">Observed</th><th scope="col" class="max-md:hidden">Checked</th></tr></thead>
         <tbody>
           {% for point in points %}
             <tr>
@@ -15,8 +15,10 @@
               </th>
               <td>{% badge point.check_status %}{% if point.na_reason %}<p class="mt-1 text-xs text-muted-foreground">{{ point.na_reason }}</p>{% endif %}</td>
               <td class="font-mono max-sm:hidden">{{ point.expected_value|default:"—" }}</td>
-              <td class="font-mono max-sm:hidden">{{ point.observed_value|default:"—" }}</td>
-              <td class="font-mono max-sm:hidden">{{ point.live_value|default:"—" }}</td>
+              <td class="max-sm:hidden">
+                <span class="font-mono">{{ point.observed_value|default:"—" }}</span>
+                {% if point.live_value %}<p class="text-xs text-muted-foreground">Live {{ point.live_value }}</p>{% endif %}
+              </td>
               <td class="max-md:hidden">
                 {% if point.check_status != "unchecked" and point.checked_at %}{{ point.checked_by.display_name }}<p class="text-xs text-muted-foreground">{{ point.checked_at|relative_time }}</p>{% else %}—{% endif %}
               </td>

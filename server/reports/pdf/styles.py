@@ -7,7 +7,7 @@ from reportlab.pdfbase.ttfonts import TTFont
 
 # The app's light palette.
 FOREGROUND_COLOR = HexColor("#0F172A")
-MUTED_FOREGROUND_COLOR = HexColor("#5B6B82")
+MUTED_FOREGROUND_COLOR = HexColor("#56657B")
 MUTED_COLOR = HexColor("#F1F5F9")
 BORDER_COLOR = HexColor("#E2E8F0")
 PRIMARY_COLOR = HexColor("#2563EB")

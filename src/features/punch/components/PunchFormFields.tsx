@@ -23,8 +23,8 @@ interface FieldGroupProps {
 function FieldPair({ children: [firstField, secondField] }: { children: [ReactNode, ReactNode] }) {
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-      <View className="min-w-36 flex-1">{firstField}</View>
-      <View className="min-w-36 flex-1">{secondField}</View>
+      <View className="min-w-36 max-w-full grow">{firstField}</View>
+      <View className="min-w-36 max-w-full grow">{secondField}</View>
     </View>
   );
 }

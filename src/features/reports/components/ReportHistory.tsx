@@ -50,14 +50,13 @@ export function ReportHistory({ history, onCreate }: ReportHistoryProps) {
           ) : (
             <>
               {isWide && <Text variant="heading">History</Text>}
-              <View className="flex-row gap-2">
-                <View className="flex-[1.4]">
-                  <SearchField
-                    label="Search reports"
-                    value={history.searchText}
-                    onChange={history.setSearchText}
-                  />
-                </View>
+              <View className="flex-row flex-wrap gap-2">
+                <SearchField
+                  label="Search reports"
+                  value={history.searchText}
+                  onChange={history.setSearchText}
+                  className="grow-[3] basis-40"
+                />
                 <Select
                   variant="filter"
                   label="Kind"

@@ -6,7 +6,15 @@ import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { formatCount, joinDetails } from '@/shared/domain/text';
-import { Badge, type BadgeProps, Icon, IconButton, Text, useColors, useIsWide } from '@/shared/ui';
+import {
+  Badge,
+  type BadgeProps,
+  IconButton,
+  IconTile,
+  Text,
+  useColors,
+  useIsWide,
+} from '@/shared/ui';
 
 import { describeOrigin, type HistoryEntry } from '../domain/reportHistory';
 import { REPORT_TITLES } from '../domain/reportKinds';
@@ -38,9 +46,7 @@ export function ReportRow({ entry, isBusy, onOpen, onShare, onRetry }: ReportRow
         onPress={() => onOpen(entry)}
         className="min-h-[72px] flex-1 flex-row items-center gap-3 py-3 active:opacity-70"
       >
-        <View className="h-11 w-11 items-center justify-center rounded-xl bg-muted">
-          <Icon icon={REPORT_KIND_APPEARANCE[entry.kind].icon} />
-        </View>
+        <IconTile icon={REPORT_KIND_APPEARANCE[entry.kind].icon} />
         <View className="flex-1 items-start gap-0.5">
           <Text variant="strong" numberOfLines={2}>
             {REPORT_TITLES[entry.kind]}

@@ -78,6 +78,7 @@ test('punch item with long names', async ({ openDevice }) => {
   await takeScreenshot(page, 'punch-item-long');
   await pressButton(page, 'Start work');
   await pressButton(page, 'Resolve');
+  await expect(getText(page, 'Waiting for a lead or manager to close it.')).toBeVisible();
   await getField(page, 'Add a comment').scrollIntoViewIfNeeded();
   await takeScreenshot(page, 'punch-resolved-long');
   await pressButton(page, 'Edit item');

@@ -47,6 +47,7 @@ export function PunchStatusActions({ model, point }: PunchStatusActionsProps) {
               {...STATUS_BUTTONS[status]}
               icon={STATUS_STYLES[status].icon}
               className="flex-1"
+              isDisabled={changeStatus.isPending}
               onPress={() => changeStatus.run(status)}
             />
           ))}

@@ -13,7 +13,7 @@ from django.core.exceptions import ValidationError
 from django.db.models import QuerySet
 
 from checkout.models import ChecklistResponse, Controller, InstallReview, Point, PointCheck
-from checkout.tolerances import is_valid_tolerance
+from checkout.tolerances import omit_invalid_tolerance
 from photos.models import Photo
 from projects.changes import MemberChange, set_newer_fields
 from projects.permissions import Action
@@ -52,7 +52,7 @@ def import_points(change: MemberChange, *, rows: Sequence[Mapping[str, Any]], ch
         controller_ids
     ):
         raise ValidationError("A controller of these points is no longer in the project.")
-    valid_rows = [_omit_invalid_tolerance(row) for row in rows]
+    valid_rows = [omit_invalid_tolerance(row) for row in rows]
     change.save_many(_merge_rows(change, Point, rows=valid_rows, changed_at=changed_at))
 
 
@@ -72,13 +72,6 @@ def delete_points(change: MemberChange, *, point_ids: Sequence[UUID]) -> None:
     change.require(Action.IMPORT_CONFIGURATION)
     _require_no_checkout(change)
     _delete_points(change, Point.objects.filter(project=change.project, id__in=point_ids))
-
-
-def _omit_invalid_tolerance(row: Mapping[str, Any]) -> Mapping[str, Any]:
-    """Version 0.1.0 queues such rows, and a rejection would also lose the operation's other rows."""
-    if row.get("tolerance") and not is_valid_tolerance(row["tolerance"]):
-        return {name: value for name, value in row.items() if name != "tolerance"}
-    return row
 
 
 def _delete_points(change: MemberChange, points: QuerySet[Point]) -> None:

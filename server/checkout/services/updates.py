@@ -8,7 +8,7 @@ from uuid import UUID
 from django.core.exceptions import ValidationError
 
 from checkout.models import ChecklistTemplate, Controller, Point
-from checkout.tolerances import is_valid_tolerance
+from checkout.tolerances import omit_invalid_tolerance
 from projects.changes import MemberChange, set_newer_fields
 from projects.models import ProjectMember
 from projects.permissions import Action
@@ -43,13 +43,11 @@ def update_point(
     change: MemberChange, *, point_id: UUID, fields: Mapping[str, Any], changed_at: datetime
 ) -> None:
     change.require(Action.EDIT_CONFIGURATION)
-    tolerance = fields.get("tolerance")
-    if tolerance and not is_valid_tolerance(tolerance):
-        raise ValidationError(
-            f"“{tolerance}” is not a tolerance. Enter an amount such as 0.5, or a share such as 10%."
-        )
+    valid_fields = omit_invalid_tolerance(fields)
+    if fields and not valid_fields:
+        raise ValidationError("Enter the tolerance as an amount such as 0.5, or a share such as 10%.")
     point = change.get_record(Point, point_id)
-    set_newer_fields(point, fields, changed_at=changed_at)
+    set_newer_fields(point, valid_fields, changed_at=changed_at)
     same_object_points = Point.objects.filter(
         controller=point.controller_id, object_type=point.object_type, object_instance=point.object_instance
     )

@@ -85,6 +85,16 @@ def test_point_accepts_only_valid_tolerance(project, lead, case):
     assert result["outcome"] == ("applied" if case["isValid"] else "rejected")
 
 
+def test_point_edit_omits_invalid_tolerance_and_applies_other_fields(project, lead):
+    point = PointFactory(project=project, tolerance="1")
+    payload = {"name": "Renamed", "tolerance": "1 °F"}
+
+    push_operations(lead, build_operation("points.update", project.id, payload, record_id=point.id))
+
+    point.refresh_from_db()
+    assert (point.name, point.tolerance) == ("Renamed", "1")
+
+
 def test_point_object_stays_unique(project, controller, lead):
     PointFactory(project=project, controller=controller, name="ZN-T", object_instance=1)
     point = PointFactory(project=project, controller=controller, object_instance=2)

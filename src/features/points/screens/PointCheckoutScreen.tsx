@@ -37,6 +37,10 @@ function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Po
   const [isListOpen, setIsListOpen] = useState(false);
   const isListOnly = isListOpen && !isListPinned;
   const closeList = useCallback(() => setIsListOpen(false), []);
+  // The keyboard scrolls the point's title out of view.
+  const narrowSubtitle = checkout.isKeyboardOpen
+    ? point.name
+    : `Point ${points.indexOf(point) + 1} of ${points.length}`;
   useHardwareBack(isListOnly, closeList);
 
   return (
@@ -45,7 +49,7 @@ function Checkout({ data, firstPoint }: { data: ControllerPoints; firstPoint: Po
       subtitle={
         isWide
           ? joinDetails(`Device ${controller.deviceInstance}`, controller.location)
-          : `Point ${points.indexOf(point) + 1} of ${points.length}`
+          : narrowSubtitle
       }
       onBack={isListOnly ? closeList : navigation.goBack}
       status={<CheckoutLinkBadge checkout={checkout} />}

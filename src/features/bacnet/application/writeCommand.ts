@@ -106,7 +106,7 @@ export async function writeCommand(
   const readBack = await client.readCommandState(target.device, target);
   const heldValue = getHeldValue(slot, readBack) ?? NaN;
   // A gateway can acknowledge a write before it applies it.
-  const isUnapplied = slot.priority !== null && Number.isNaN(heldValue);
+  const isUnapplied = Number.isNaN(heldValue);
   await store.setCommand(key, {
     ...pending,
     status: 'held',

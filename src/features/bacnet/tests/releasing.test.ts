@@ -107,6 +107,19 @@ describe('release', () => {
     expect(valve.getSlot(8)).toBeNull();
   });
 
+  it('restores a value that is not commandable and is applied after the release started', async () => {
+    const { app, fakeDevice } = createCommandSite();
+    const setpoint = fakeDevice.getObject('AV:1');
+    jest.spyOn(setpoint, 'adjustWrittenValue').mockReturnValueOnce(70);
+    await app.command(SETPOINT, 60);
+    setTimeout(() => (setpoint.value = 60), 1000);
+
+    void app.manager.releaseAll();
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(setpoint.presentValue).toBe(70);
+  });
+
   it('clears the slot of a point whose present value is unreadable', async () => {
     const { app, fakeDevice, valve } = await createHeldSite();
     fakeDevice.getReadError = ({ property }) =>

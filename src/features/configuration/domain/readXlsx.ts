@@ -7,7 +7,13 @@ import { UserFacingError } from '@/shared/domain/UserFacingError';
 import { requireByteCountWithinLimit, requireRowCountWithinLimit } from './limits';
 import { ignoreProgress, type ReportProgress, scaleProgress } from './progress';
 import type { SourceFile, Table } from './table';
-import { createSharedStringsHandler, createWorksheetHandler, getLocalName } from './xlsxHandlers';
+import {
+  createSharedStringsHandler,
+  createStylesHandler,
+  createWorksheetHandler,
+  getLocalName,
+  type WorkbookLookups,
+} from './xlsxHandlers';
 
 const WORKBOOK_PATH = 'xl/workbook.xml';
 const RELATIONSHIPS_PATH = 'xl/_rels/workbook.xml.rels';
@@ -98,11 +104,14 @@ async function readWorksheets(
     const target = relationship?.Target ?? '';
     return target.startsWith('/') ? target.slice(1) : `xl/${target}`;
   };
+  const findPart = (type: string) =>
+    archive.get(getPath(relationships.find(({ Type }) => Type?.endsWith(`/${type}`))));
 
-  const sharedStrings: string[] = [];
+  const lookups: WorkbookLookups = { sharedStrings: [], isPercentByStyle: [] };
+  await parseXml(findPart('styles'), createStylesHandler(lookups.isPercentByStyle));
   await parseXml(
-    archive.get(getPath(relationships.find(({ Type }) => Type?.endsWith('/sharedStrings')))),
-    createSharedStringsHandler(sharedStrings),
+    findPart('sharedStrings'),
+    createSharedStringsHandler(lookups.sharedStrings),
     scaleProgress(reportProgress, 1, 3),
   );
 
@@ -116,7 +125,7 @@ async function readWorksheets(
     const rows: string[][] = [];
     await parseXml(
       archive.get(getPath(relationships.find(({ Id }) => Id === relationshipId))),
-      createWorksheetHandler(rows, sharedStrings),
+      createWorksheetHandler(rows, lookups),
       scaleProgress(scaleProgress(reportProgress, 2, 3), index, sheets.length),
     );
     rowCount += rows.length;

@@ -1,4 +1,4 @@
-/** Streaming handlers for the two SpreadsheetML parts that hold cell values (ECMA-376, 18.3 and 18.4). */
+/** Streaming handlers for the SpreadsheetML parts that determine cell values (ECMA-376, 18.3, 18.4 and 18.8). */
 import type { Handler } from 'htmlparser2';
 
 import { requireRowCountWithinLimit } from './limits';
@@ -6,6 +6,13 @@ import { removeInvalidCharacters } from './table';
 
 /** Cells further right are skipped, so that a few distant cells cannot exhaust memory. */
 const MAX_COLUMN_COUNT = 256;
+const BUILT_IN_PERCENT_FORMAT_IDS = ['9', '10'];
+
+/** What the cells of a workbook refer to by index. */
+export interface WorkbookLookups {
+  sharedStrings: string[];
+  isPercentByStyle: boolean[];
+}
 
 export function getLocalName(tagName: string): string {
   return tagName.slice(tagName.indexOf(':') + 1);
@@ -15,9 +22,27 @@ export function createSharedStringsHandler(sharedStrings: string[]): Partial<Han
   return createTextHandler('si', text => sharedStrings.push(text));
 }
 
+/** Appends one flag to `isPercentByStyle` for each cell style. */
+export function createStylesHandler(isPercentByStyle: boolean[]): Partial<Handler> {
+  const percentFormatIds = new Set(BUILT_IN_PERCENT_FORMAT_IDS);
+  let isInCellStyles = false;
+  return {
+    onopentag(tagName, { numFmtId = '', formatCode = '' }) {
+      const name = getLocalName(tagName);
+      isInCellStyles ||= name === 'cellXfs';
+      // A quoted or escaped sign is literal text, and does not scale the number.
+      if (name === 'numFmt' && formatCode.replace(/"[^"]*"|[\\_*]./g, '').includes('%')) {
+        percentFormatIds.add(numFmtId);
+      } else if (name === 'xf' && isInCellStyles) {
+        isPercentByStyle.push(percentFormatIds.has(numFmtId));
+      }
+    },
+  };
+}
+
 export function createWorksheetHandler(
   rows: string[][],
-  sharedStrings: string[],
+  { sharedStrings, isPercentByStyle }: WorkbookLookups,
 ): Partial<Handler> {
   let rowNumber = 0;
   let columnIndex = -1;
@@ -47,6 +72,9 @@ export function createWorksheetHandler(
     } else if (name === 'c') {
       columnIndex = attributes.r ? parseColumnIndex(attributes.r) : columnIndex + 1;
       cellType = attributes.t ?? 'n';
+      if (cellType === 'n' && isPercentByStyle[Number(attributes.s ?? 0)]) {
+        cellType = 'percent';
+      }
     }
   });
 }
@@ -103,9 +131,16 @@ function formatCell(text: string, cellType: string, sharedStrings: string[]): st
     case 'b':
       return text === '1' ? 'TRUE' : 'FALSE';
     case 'n':
-      // Excel stores 17 digits and shows 15: 72.099999999999994 is 72.1.
-      return String(Number(Number(text).toPrecision(15)));
+      return formatStoredNumber(Number(text));
+    case 'percent':
+      // A spreadsheet stores a typed "10%" as 0.1.
+      return `${formatStoredNumber(Number(text) * 100)}%`;
     default:
       return text;
   }
+}
+
+/** Excel stores 17 digits and shows 15: 72.099999999999994 is 72.1. */
+function formatStoredNumber(value: number): string {
+  return String(Number(value.toPrecision(15)));
 }

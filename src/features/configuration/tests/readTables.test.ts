@@ -83,12 +83,32 @@ describe('XLSX', () => {
       {
         A: '<row r="2"><c r="A2" t="s"><v>0</v></c><c r="C2"><f>1+1</f><v>72.099999999999994</v></c></row><row r="1048576"><c r="A1048576" s="1"/></row>',
       },
-      '<si><r><t>Café </t></r><r><t>&amp; bar</t></r><rPh><t>x</t></rPh></si>',
+      {
+        sharedStringsXml: '<si><r><t>Café </t></r><r><t>&amp; bar</t></r><rPh><t>x</t></rPh></si>',
+      },
     );
 
     expect(await readTables([workbook])).toMatchObject([
       { rows: [[], ['Café & bar', '', '72.1']] },
     ]);
+  });
+
+  it.each([
+    { format: 'General', formatId: 0, expected: '0.07' },
+    { format: 'the built-in percentage', formatId: 9, expected: '7%' },
+    { format: 'a custom percentage', formatId: 164, expected: '7%' },
+    { format: 'a literal percent sign', formatId: 165, expected: '0.07' },
+  ])('reads 0.07 with $format as $expected', async ({ formatId, expected }) => {
+    const stylesXml = `
+      <numFmts><numFmt numFmtId="164" formatCode="0.0%"/><numFmt numFmtId="165" formatCode="0.00&quot;%&quot;"/></numFmts>
+      <cellStyleXfs><xf numFmtId="0"/><xf numFmtId="9"/></cellStyleXfs>
+      <cellXfs><xf numFmtId="0"/><xf numFmtId="${formatId}"/></cellXfs>`;
+
+    const tables = await readTables([
+      buildWorkbook({ A: '<row><c s="1"><v>0.07</v></c></row>' }, { stylesXml }),
+    ]);
+
+    expect(tables).toMatchObject([{ rows: [[expected]] }]);
   });
 
   it('joins a points sheet to a later schedule sheet', async () => {

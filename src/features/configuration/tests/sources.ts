@@ -47,12 +47,16 @@ export function buildSheetXml(rows: string[][]): string {
 }
 
 /** `sheets` maps each sheet name to the content of its sheetData element. */
-export function buildWorkbook(sheets: Record<string, string>, sharedStringsXml = ''): SourceFile {
+export function buildWorkbook(
+  sheets: Record<string, string>,
+  { sharedStringsXml = '', stylesXml = '' } = {},
+): SourceFile {
   const names = Object.keys(sheets);
   const parts = {
     'xl/workbook.xml': `<workbook><sheets>${names.map(name => `<sheet name="${name}" r:id="${name}"/>`).join('')}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${names.map(name => `<Relationship Id="${name}" Target="worksheets/${name}.xml"/>`).join('')}<Relationship Id="strings" Type="x/sharedStrings" Target="/xl/sharedStrings.xml"/></Relationships>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${names.map(name => `<Relationship Id="${name}" Target="worksheets/${name}.xml"/>`).join('')}<Relationship Id="strings" Type="x/sharedStrings" Target="/xl/sharedStrings.xml"/><Relationship Id="styles" Type="x/styles" Target="styles.xml"/></Relationships>`,
     'xl/sharedStrings.xml': `<sst>${sharedStringsXml}</sst>`,
+    'xl/styles.xml': `<styleSheet>${stylesXml}</styleSheet>`,
     ...Object.fromEntries(
       names.map(name => [
         `xl/worksheets/${name}.xml`,

@@ -65,6 +65,19 @@ test('the latest answer stays in view when the keyboard shortens the screen', as
   await expect(lastCitation).toBeInViewport();
 });
 
+test('full screen continues at the page that the pane shows', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('documents')).technician);
+  await openIndexedDocuments(page);
+  await pressButton(page, `Open ${MANUAL_TITLE}`);
+  await pressButton(page, 'Next page');
+  await expect(getText(page, 'Page 2 of 5')).toBeVisible();
+
+  await pressButton(page, 'Open full screen');
+
+  await expect(page.getByRole('button', { name: 'Open full screen' })).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Page 2 of 5' })).toBeVisible();
+});
+
 test('a question that fails to send stays in the input', async ({ openDevice }) => {
   const page = await openDevice((await seedScenario('empty')).technician);
   await openProject(page);

@@ -17,18 +17,24 @@ interface PdfViewerProps {
   /** A URI from FileStore.getUri. */
   uri: string;
   initialPage?: number;
+  onPageChange?: (page: number) => void;
 }
 
 /** Shows a PDF with its page controls, and fills its parent. */
-export function PdfViewer({ uri, initialPage = 1 }: PdfViewerProps) {
+export function PdfViewer({ uri, initialPage = 1, onPageChange }: PdfViewerProps) {
   return (
     <View className="flex-1 overflow-hidden rounded-2xl border border-border bg-card">
-      <PdfContent key={`${uri}#${initialPage}`} uri={uri} initialPage={initialPage} />
+      <PdfContent
+        key={`${uri}#${initialPage}`}
+        uri={uri}
+        initialPage={initialPage}
+        onPageChange={onPageChange}
+      />
     </View>
   );
 }
 
-function PdfContent({ uri, initialPage }: Required<PdfViewerProps>) {
+function PdfContent({ uri, initialPage, onPageChange }: PdfViewerProps & { initialPage: number }) {
   const { PdfView } = useServices();
   const view = useRef<PdfViewHandle>(null);
   const [page, setPage] = useState(initialPage);
@@ -66,7 +72,10 @@ function PdfContent({ uri, initialPage }: Required<PdfViewerProps>) {
           initialPage={initialPage}
           password={password}
           onLoad={setPageCount}
-          onPageChange={setPage}
+          onPageChange={shownPage => {
+            setPage(shownPage);
+            onPageChange?.(shownPage);
+          }}
           onFailure={setFailure}
         />
         {pageCount === null && (

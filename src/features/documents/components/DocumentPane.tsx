@@ -1,5 +1,6 @@
 import Maximize from 'lucide-react-native/icons/maximize';
 import X from 'lucide-react-native/icons/x';
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { useProjectNavigation } from '@/shared/navigation/routes';
@@ -9,7 +10,7 @@ import type { DocumentLocation } from '../domain/documents';
 import { useDocument } from '../hooks/useDocuments';
 import { DocumentViewer } from './DocumentViewer';
 
-/** A document beside a list or a conversation. */
+/** A document beside a list or a conversation. Give it a new key for each `location`. */
 export function DocumentPane({
   location,
   onClose,
@@ -18,6 +19,7 @@ export function DocumentPane({
   onClose: () => void;
 }) {
   const navigation = useProjectNavigation();
+  const shownPage = useRef(location.page);
   return (
     <View className="flex-1 gap-3">
       <View className="flex-row items-center gap-2">
@@ -27,11 +29,13 @@ export function DocumentPane({
         <IconButton
           label="Open full screen"
           icon={Maximize}
-          onPress={() => navigation.navigate('DocumentViewer', location)}
+          onPress={() =>
+            navigation.navigate('DocumentViewer', { ...location, page: shownPage.current })
+          }
         />
         <IconButton label="Close document" icon={X} onPress={onClose} />
       </View>
-      <DocumentViewer {...location} />
+      <DocumentViewer {...location} onPageChange={page => (shownPage.current = page)} />
     </View>
   );
 }

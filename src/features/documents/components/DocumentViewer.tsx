@@ -18,8 +18,12 @@ import { useDocumentFile } from '../hooks/useDocumentFile';
 import { useDocument } from '../hooks/useDocuments';
 import { TransferProgress } from './TransferProgress';
 
+interface DocumentViewerProps extends DocumentLocation {
+  onPageChange?: (page: number) => void;
+}
+
 /** Shows a document at a page, or why it cannot be shown. It fills its parent. */
-export function DocumentViewer({ documentId, page }: DocumentLocation) {
+export function DocumentViewer({ documentId, page, onPageChange }: DocumentViewerProps) {
   const { can } = useProject();
   return (
     <QueryBoundary query={useDocument(documentId)}>
@@ -48,16 +52,27 @@ export function DocumentViewer({ documentId, page }: DocumentLocation) {
             </ViewerFrame>
           );
         }
-        return <FileViewer key={document.id} document={document} page={page} />;
+        return (
+          <FileViewer
+            key={document.id}
+            document={document}
+            page={page}
+            onPageChange={onPageChange}
+          />
+        );
       }}
     </QueryBoundary>
   );
 }
 
-function FileViewer({ document, page }: { document: DocumentWithCopy; page: number }) {
+interface FileViewerProps extends Omit<DocumentViewerProps, 'documentId'> {
+  document: DocumentWithCopy;
+}
+
+function FileViewer({ document, page, onPageChange }: FileViewerProps) {
   const file = useDocumentFile(document);
   if (file.state === 'ready') {
-    return <PdfViewer uri={file.uri} initialPage={page} />;
+    return <PdfViewer uri={file.uri} initialPage={page} onPageChange={onPageChange} />;
   }
   return (
     <ViewerFrame>

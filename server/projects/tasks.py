@@ -9,6 +9,7 @@ from django.core.mail import send_mail
 from django.db.models import QuerySet
 from django.template.loader import render_to_string
 from django.urls import reverse
+from django.utils import timezone
 
 from jobs.claims import claim_job
 from jobs.dispatch import dispatch_due_jobs
@@ -24,7 +25,7 @@ def deliver_invitation_task(invitation_id: str) -> None:
     with claim_job(_list_queued_invitations(), UUID(invitation_id)) as invitation:
         if invitation is None:
             return
-        if invitation.has_exceeded_attempts:
+        if invitation.has_exceeded_attempts or invitation.expires_at <= timezone.now():
             _save_mail_state(invitation, MailState.FAILED)
             return
         try:

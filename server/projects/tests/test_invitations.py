@@ -129,6 +129,16 @@ def test_mail_failure_reaches_the_device(invite, lead, monkeypatch):
     assert pull_changes(lead)["rows"]["invitations"][0]["mailState"] == "failed"
 
 
+def test_invitation_that_expired_in_the_queue_is_not_mailed(invite, mailoutbox):
+    with patch.object(Celery, "send_task", side_effect=OperationalError):
+        invite()
+    Invitation.objects.update(expires_at=timezone.now())
+
+    schedule_invitations_task()
+
+    assert (mailoutbox, Invitation.objects.get().mail_state) == ([], "failed")
+
+
 def test_invitation_is_mailed_when_the_broker_returns(invite, send_task, mailoutbox):
     with patch.object(Celery, "send_task", side_effect=OperationalError):
         invite()

@@ -1,6 +1,9 @@
+from datetime import datetime
+
 from accounts.tests.factories import create_api_client
 from checkout.tests.factories import ControllerFactory
 from projects.changes import open_system_change
+from projects.models import Project
 from projects.tests.factories import remove_user
 from sync.tests.requests import pull_changes
 
@@ -28,6 +31,12 @@ def test_pull_returns_only_rows_after_the_cursor(project, lead):
     ControllerFactory(project=project, name="New")
 
     assert [row["name"] for row in pull_changes(lead, cursor)["rows"]["controllers"]] == ["New"]
+
+
+def test_time_is_pulled_as_iso_text_in_utc(project, lead):
+    Project.objects.update(created_at=datetime.fromisoformat("2027-01-02T15:04:05.006+02:00"))
+
+    assert pull_changes(lead)["rows"]["projects"][0]["createdAt"] == "2027-01-02T13:04:05.006000Z"
 
 
 def test_pages_together_hold_every_row_once(project, lead, monkeypatch):

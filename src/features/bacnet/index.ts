@@ -32,5 +32,5 @@ export {
 export { useDeviceObjects } from './hooks/useDeviceObjects';
 export { useLiveReadings } from './hooks/useLiveReadings';
 export { useNow } from './hooks/useNow';
-export { type PointCommands, usePointCommands } from './hooks/usePointCommands';
+export { usePointCommands } from './hooks/usePointCommands';
 export { listHeldCommands } from './infrastructure/commandRepository';

@@ -4,4 +4,3 @@ export { PhotoUploader } from './application/PhotoUploader';
 export { PhotoStrip } from './components/PhotoStrip';
 export { PhotoUploadsCard } from './components/PhotoUploadsCard';
 export { getMarkPolyline, getStrokeWidth } from './domain/marks';
-export type { PhotoOwner } from './domain/photos';

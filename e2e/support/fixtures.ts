@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { seedScenario as seedOnServer } from '../../dev/testing/seedScenario';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/shared/ui/ignoreDoubleTap';
 import { applyFontScale } from './fontScale';
 import { auditScreen } from './screenAudit';
 
@@ -66,8 +67,13 @@ export function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
+let lastPressTime = 0;
+
+/** Paces its presses as a person does, because the app ignores the second tap of a double tap. */
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.waitForTimeout(Math.max(0, lastPressTime + DOUBLE_TAP_INTERVAL_MS - Date.now()));
+  await page.getByRole('button', { name, exact: true }).click();
+  lastPressTime = Date.now();
 }
 
 export async function chooseOption(page: Page, selectLabel: string, optionLabel: string) {

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import { Icon } from './Icon';
+import { ignoreDoubleTap } from './ignoreDoubleTap';
 import { mergeClasses } from './mergeClasses';
 import { Text } from './Text';
 import { useColors, type ColorName } from './theme/theme';
@@ -51,7 +52,7 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={ignoreDoubleTap(onPress)}
       className={mergeClasses(
         'flex-row items-center justify-center gap-2 rounded-xl border px-4 py-2 active:opacity-70',
         size === 'large' ? 'min-h-[60px]' : 'min-h-12',
@@ -78,7 +79,7 @@ export function Button({
   );
 }
 
-/** A 48 dp square button. Screen readers read its label. */
+/** A 48 dp square button. Screen readers read its label. It takes quick taps, as for paging. */
 export function IconButton({
   label,
   onPress,

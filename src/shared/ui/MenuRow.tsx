@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { ignoreDoubleTap } from './ignoreDoubleTap';
 import { Text } from './Text';
 
 interface InfoRowProps {
@@ -35,7 +36,7 @@ export function MenuRow({ onPress, ...props }: MenuRowProps) {
       role="button"
       aria-label={props.label}
       accessibilityHint={props.description}
-      onPress={() => onPress()}
+      onPress={ignoreDoubleTap(onPress)}
       className="flex-row items-center gap-3 active:opacity-70"
     >
       <View className="flex-1">

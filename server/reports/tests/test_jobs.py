@@ -10,6 +10,7 @@ from jobs.claims import claim_job
 from jobs.dispatch import MAX_DISPATCHES_PER_RUN, REDISPATCH_INTERVAL
 from jobs.models import MAX_ATTEMPT_COUNT
 from jobs.tests.connections import run_on_another_connection
+from projects.tests.factories import create_test_project
 from reports import generation
 from reports.content.points import build_point_sections
 from reports.dispatch import dispatch_queued_reports
@@ -30,6 +31,15 @@ def test_backlog_is_dispatched_in_batches(project, send_task):
     dispatch_queued_reports()
 
     assert send_task.call_count == MAX_DISPATCHES_PER_RUN
+
+
+def test_backlog_does_not_delay_another_project(project, lead, send_task):
+    ReportFactory.create_batch(MAX_DISPATCHES_PER_RUN, project=project)
+    other_report = ReportFactory(project=create_test_project(lead))
+
+    dispatch_queued_reports()
+
+    assert send_task.call_args_list[1].kwargs["args"] == [str(other_report.id)]
 
 
 def test_report_of_a_killed_worker_is_dispatched_again(project, send_task):

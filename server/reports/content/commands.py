@@ -6,8 +6,8 @@ from reports.pdf.document import Cell, Column, Row, Section, Table
 from reports.selectors import get_report_scope
 
 COMMAND_COLUMNS = [
-    Column("Object", 54),
-    Column("Point", 172),
+    Column("Object", 64),
+    Column("Point", 162),
     Column("Controller", 130),
     Column("Value", 100),
     Column("Priority", 50),

@@ -14,8 +14,8 @@ from reports.pdf.document import Cell, Column, Facts, Row, Section, Table
 from reports.selectors import get_report_scope
 
 POINT_COLUMNS = [
-    Column("Object", 54),
-    Column("Point", 140),
+    Column("Object", 64),
+    Column("Point", 130),
     Column("Status", 56),
     Column("Expected", 56),
     Column("Observed", 56),

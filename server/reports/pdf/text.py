@@ -2,7 +2,7 @@ import re
 import unicodedata
 from functools import lru_cache
 
-from reportlab.pdfbase.pdfmetrics import stringWidth
+from reportlab.pdfbase.pdfmetrics import getFont, stringWidth
 
 from reports.pdf.styles import TextStyle
 
@@ -35,10 +35,16 @@ def _wrap_text(text: str, font_name: str, font_size: float, width: float) -> tup
     lines: list[str] = []
     # NFC: ReportLab does not position combining accents.
     for raw_paragraph in unicodedata.normalize("NFC", text).splitlines():
-        paragraph = CONTROL_CHARACTERS.sub(" ", raw_paragraph)
+        paragraph = _replace_missing_glyphs(CONTROL_CHARACTERS.sub(" ", raw_paragraph), font_name)
         fits_one_line = measure_text(paragraph, style) <= width
         lines += [paragraph] if fits_one_line else _wrap_paragraph(paragraph, style, width)
     return tuple(lines)
+
+
+def _replace_missing_glyphs(text: str, font_name: str) -> str:
+    """ReportLab would print nothing for a character that the font lacks."""
+    glyph_ids = getFont(font_name).face.charToGlyph
+    return "".join(character if ord(character) in glyph_ids else "?" for character in text)
 
 
 def _wrap_paragraph(paragraph: str, style: TextStyle, width: float) -> list[str]:

@@ -156,6 +156,18 @@ def test_punch_report_embeds_photos(project, lead):
     assert count_images(generate_pdf(project, lead, "punch")) == 1
 
 
+def test_longest_object_identifier_fits_one_line(project, lead):
+    PointFactory(project=project, object_type="MSV", object_instance=4194302)
+
+    assert "MSV:4194302" in generate_text(project, lead)
+
+
+def test_character_without_a_glyph_prints_as_a_question_mark(project, lead):
+    PointFactory(project=project, name="Fan 風機")
+
+    assert "Fan ??" in generate_text(project, lead)
+
+
 @pytest.mark.parametrize("name", ["CO₂ ΔP 21 °C Łódź é", "<b>A&amp;B</b> <img src=x>", "(a\\b) Tj ET"])
 def test_point_name_prints_as_typed(project, lead, name):
     PointFactory(project=project, name=name)

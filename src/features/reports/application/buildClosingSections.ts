@@ -22,8 +22,8 @@ const PUNCH_COLUMNS = createColumns({
   Raised: 94,
 });
 const COMMAND_COLUMNS = createColumns({
-  Object: 54,
-  Point: 172,
+  Object: 64,
+  Point: 162,
   Controller: 130,
   Value: 100,
   Priority: 50,

@@ -12,8 +12,8 @@ import { formatPunchReference } from './buildClosingSections';
 type CheckedPoint = Snapshot['points'][number];
 
 const POINT_COLUMNS = createColumns({
-  Object: 54,
-  Point: 140,
+  Object: 64,
+  Point: 130,
   Status: 56,
   Expected: 56,
   Observed: 56,

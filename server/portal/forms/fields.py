@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import date
 from typing import Any
 
@@ -5,7 +6,7 @@ from django import forms
 from django.core.validators import MaxValueValidator, MinValueValidator
 
 from portal.selectors.team import list_members
-from projects.models import Project
+from projects.models import Project, Role
 
 # The choice for a column that is empty. The empty string means "any" in a filter and "keep" in an edit.
 NONE_CHOICE = "none"
@@ -33,8 +34,9 @@ class CommentField(forms.CharField):
         return super().to_python(value and value.replace("\r\n", "\n"))
 
 
-def list_member_choices(project: Project) -> Choices:
-    return [(str(member.user_id), member.user.display_name) for member in list_members(project=project)]
+def list_member_choices(project: Project, *, roles: Sequence[Role] = tuple(Role)) -> Choices:
+    members = list_members(project=project)
+    return [(str(member.user_id), member.user.display_name) for member in members if member.role in roles]
 
 
 def set_choices(form: forms.BaseForm, field_name: str, choices: Choices) -> None:

@@ -8,7 +8,7 @@ from django.http import QueryDict
 
 from checkout.models import Controller, InstallAction
 from portal.forms.fields import NONE_CHOICE, CommentField, DatePickerField, list_member_choices, set_choices
-from projects.models import Project
+from projects.models import Project, Role
 from punch.models import MAX_COMMENT_LENGTH, PunchItem, PunchStatus
 
 
@@ -59,7 +59,8 @@ class BulkAssignmentForm(forms.Form):
             required=False,
             error_messages={"invalid_choice": "A selected controller is no longer in the project."},
         )
-        choices = [("", "Keep assignee"), (NONE_CHOICE, "Nobody"), *list_member_choices(project)]
+        installers = list_member_choices(project, roles=[Role.TECHNICIAN, Role.LEAD])
+        choices = [("", "Keep assignee"), (NONE_CHOICE, "Nobody"), *installers]
         set_choices(self, "assignee", choices)
 
     def clean(self) -> None:

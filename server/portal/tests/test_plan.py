@@ -44,6 +44,12 @@ def test_only_the_chosen_field_changes(controller, manager, fields, is_assigned,
     assert (controller.assignee is not None, controller.due_date) == (is_assigned, expected_due_date)
 
 
+def test_manager_cannot_be_assigned_a_controller(controller, manager):
+    assign_selected(manager, controller, assignee=manager.id)
+
+    assert not Controller.objects.filter(assignee=manager).exists()
+
+
 def test_floor_is_assigned_across_pages(project, manager, technician):
     ControllerFactory.create_batch(26, project=project, floor="L2")
     ControllerFactory(project=project, floor="L3")

@@ -114,7 +114,7 @@ function ResumePanel({ work: { type, controller, position } }: { work: Resumable
       <Text variant="heading" numberOfLines={1}>
         {controller.name}
       </Text>
-      <Text numberOfLines={1} className="text-sm text-accent-foreground">
+      <Text numberOfLines={2} className="text-sm text-accent-foreground">
         {joinDetails(position, controller.location)}
       </Text>
       <Button

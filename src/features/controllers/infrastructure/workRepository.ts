@@ -20,7 +20,7 @@ import { formatCount, sortNaturally } from '@/shared/domain/text';
 export interface ResumableWork {
   type: 'install' | 'points';
   controller: Controller;
-  /** "Step 3 of 12" or "19 points left". */
+  /** "Step 3 of 12", "19 points left" or "Returned: Photo is blurred". */
   position: string;
   lastActiveAt: string;
 }
@@ -111,10 +111,13 @@ async function findResumableInstall(
   const entries = listActiveEntries(checklist.entries);
   const itemId = findResumeItemId(entries);
   const stepNumber = entries.findIndex(entry => entry.item.id === itemId) + 1;
+  const step = itemId === null ? 'Ready to submit' : `Step ${stepNumber} of ${entries.length}`;
+  const { controller } = checklist;
+  const review = (await getLatestReviews(reader, [controller])).get(controller.id);
   return {
     type: 'install',
-    controller: checklist.controller,
-    position: itemId === null ? 'Ready to submit' : `Step ${stepNumber} of ${entries.length}`,
+    controller,
+    position: controller.isReturned && review ? `Returned: ${review.comment}` : step,
     lastActiveAt: latestAnswer.answeredAt,
   };
 }

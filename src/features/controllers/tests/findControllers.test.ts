@@ -1,7 +1,7 @@
 import type { Controller } from '@/shared/database/schema/controllers';
 
 import { openTestDatabase } from '../../../../dev/testing/database';
-import { createController, PROJECT_ID, USER_ID } from '../../../../dev/testing/records';
+import { createController, insertRow, PROJECT_ID, USER_ID } from '../../../../dev/testing/records';
 import { findControllersByCode } from '../domain/controllerCode';
 import { filterControllers, NO_FILTERS, type ControllerFilters } from '../domain/controllerFilters';
 import { describeDueDate } from '../domain/dueDates';
@@ -69,6 +69,34 @@ it('lists remaining work as returned, in progress, then by due date', async () =
     'Due',
     'No date',
   ]);
+});
+
+it('shows the reviewer’s comment when the install to resume was returned', async () => {
+  const { database, controllers } = await createControllers({
+    installStatus: 'in_progress',
+    isReturned: true,
+    statusOperationId: 'review-1',
+  });
+  const parentIds = { projectId: PROJECT_ID, controllerId: controllers[0].id };
+  await insertRow(database, 'checklistResponses', {
+    ...parentIds,
+    id: 'response-1',
+    itemTemplateId: 'item-1',
+    answeredById: USER_ID,
+    answeredAt: '2027-01-01T00:00:00Z',
+  });
+  await insertRow(database, 'installReviews', {
+    ...parentIds,
+    id: 'review-1',
+    action: 'reject',
+    comment: 'Photo is blurred',
+    authorId: USER_ID,
+    createdAt: '2027-01-02T00:00:00Z',
+  });
+
+  const { resumableWork } = await getUserWork(database.reader, PROJECT_ID, USER_ID);
+
+  expect(resumableWork.position).toBe('Returned: Photo is blurred');
 });
 
 it.each([

@@ -11,7 +11,6 @@ const PIXEL_RATIO = 2;
 
 async function openPdf(uri: string, password: string | undefined): Promise<PdfJs.PDFDocumentProxy> {
   const pdfJs = await loadPdfJs();
-  pdfJs.GlobalWorkerOptions.workerSrc = '/pdfjs/legacy/build/pdf.worker.mjs';
   return pdfJs.getDocument({
     url: uri,
     password,

@@ -66,6 +66,8 @@ class Passage(models.Model):
     # Outermost first.
     headings = ArrayField(models.TextField())
     lines = ArrayField(models.TextField())
+    # For each line, the index of the line that labels its cells. Empty if version 0.1.0 indexed the document.
+    header_indexes = ArrayField(models.PositiveSmallIntegerField(null=True), db_default=[])
     # The terms of `extract_index_terms`, which PostgreSQL stores without parsing them again.
     search_vector = SearchVectorField()
 
@@ -74,6 +76,9 @@ class Passage(models.Model):
 
     def __str__(self) -> str:
         return f"Passage on page {self.page_number} of document {self.document_id}"
+
+    def get_header_index(self, line_index: int) -> int | None:
+        return self.header_indexes[line_index] if self.header_indexes else None
 
 
 class DocumentTerm(models.Model):

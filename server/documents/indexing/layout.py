@@ -20,6 +20,8 @@ _LIST_ITEM_PATTERN = re.compile(rf"([{BULLET}*−–-]|\(?\d{{1,2}}[.)]|\(?[a-z]
 @dataclass(frozen=True)
 class Row:
     cells: list[str]
+    # The left and right edge of each cell's text.
+    cell_extents: list[tuple[float, float]]
     line_height: float
     is_bold: bool
     top: float
@@ -110,6 +112,7 @@ def _build_row(cells: list[list[TextBox]]) -> Row:
     boxes = [box for cell in cells for box in cell]
     return Row(
         cells=[" ".join(box.text for box in cell) for cell in cells],
+        cell_extents=[(min(box.left for box in cell), max(box.right for box in cell)) for cell in cells],
         line_height=min(box.line_height for box in boxes),
         is_bold=all(box.is_bold for box in boxes),
         top=min(box.top for box in boxes),

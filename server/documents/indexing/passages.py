@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from textwrap import TextWrapper
 
 from documents.indexing.layout import CELL_SEPARATOR, Row
+from documents.indexing.table_headers import match_table_headers
 
 MAX_PASSAGE_LENGTH = 1400
 # Any one line fits in a quotation.
@@ -33,6 +34,14 @@ class PassageText:
     page_number: int
     headings: list[str]
     lines: list[str]
+    header_indexes: list[int | None]
+
+
+@dataclass(frozen=True)
+class _Line:
+    text: str
+    # The text of the header that labels this table row's cells.
+    header: str | None = None
 
 
 @dataclass(frozen=True)
@@ -48,12 +57,13 @@ def build_passages(pages: list[list[Row]]) -> Iterator[PassageText]:
     for page_number, rows in enumerate(pages, start=1):
         if _is_contents_page(rows):
             continue
-        lines: list[str] = []
+        lines: list[_Line] = []
         has_new_heading = False
-        for row in _remove_page_number(rows):
+        body_rows = _remove_page_number(rows)
+        for row, header in zip(body_rows, match_table_headers(body_rows), strict=True):
             heading = _parse_heading(row, body_height=body_height)
             if heading is None:
-                lines += [part for line in _split_row(row) for part in _LINE_WRAPPER.wrap(line)]
+                lines += _build_lines(row, header=header)
                 continue
             # A heading without a section below it may be a bold statement, so it stays searchable.
             if lines or (has_new_heading and headings[-1].rank <= heading.rank):
@@ -80,7 +90,7 @@ def get_cover_lines(first_page: list[Row]) -> list[str]:
 
 
 def find_table_header(lines: list[str], row_index: int) -> str | None:
-    """Return the header of the table that holds lines[row_index], if it is a row of a table with one."""
+    """Return the first row of the table that holds lines[row_index], if its text resembles a header."""
     if CELL_SEPARATOR not in lines[row_index]:
         return None
     header_index = row_index
@@ -127,6 +137,14 @@ def _parse_heading(row: Row, *, body_height: float) -> _Heading | None:
     return _Heading(text=text, rank=(round(row.line_height), -depth))
 
 
+def _build_lines(row: Row, *, header: Row | None) -> list[_Line]:
+    texts = [part for line in _split_row(row) for part in _LINE_WRAPPER.wrap(line)]
+    # A row that was split or rewritten no longer has the header's columns.
+    if header and texts == [row.text]:
+        return [_Line(row.text, header=header.text)]
+    return [_Line(text) for text in texts]
+
+
 def _split_row(row: Row) -> list[str]:
     if _DOT_LEADER_PATTERN.search(row.text):
         # A contents entry ends in a page number; a specification line ends in a value.
@@ -135,16 +153,27 @@ def _split_row(row: Row) -> list[str]:
     return [row.text] if len(row.cells) > 1 else _SENTENCE_BOUNDARY_PATTERN.split(row.text)
 
 
-def _split_section(page_number: int, headings: list[_Heading], lines: list[str]) -> Iterator[PassageText]:
+def _split_section(page_number: int, headings: list[_Heading], lines: list[_Line]) -> Iterator[PassageText]:
     """Each passage after the first repeats the table's header, or else the previous line."""
     heading_texts = [heading.text for heading in headings[-MAX_HEADING_DEPTH:]]
     if not lines:
-        yield PassageText(page_number, heading_texts[:-1], heading_texts[-1:])
+        yield _build_passage(page_number, heading_texts[:-1], [_Line(text) for text in heading_texts[-1:]])
         return
-    passage_lines: list[str] = []
+    texts = [line.text for line in lines]
+    passage_lines: list[_Line] = []
     for index, line in enumerate(lines):
-        if len(passage_lines) > 1 and sum(map(len, passage_lines)) + len(line) > MAX_PASSAGE_LENGTH:
-            yield PassageText(page_number, heading_texts, passage_lines)
-            passage_lines = [find_table_header(lines, index) or lines[index - 1]]
+        passage_length = sum(len(passage_line.text) for passage_line in passage_lines)
+        if len(passage_lines) > 1 and passage_length + len(line.text) > MAX_PASSAGE_LENGTH:
+            yield _build_passage(page_number, heading_texts, passage_lines)
+            passage_lines = [_Line(line.header or find_table_header(texts, index) or texts[index - 1])]
         passage_lines.append(line)
-    yield PassageText(page_number, heading_texts, passage_lines)
+    yield _build_passage(page_number, heading_texts, passage_lines)
+
+
+def _build_passage(page_number: int, headings: list[str], lines: list[_Line]) -> PassageText:
+    latest_indexes: dict[str, int] = {}
+    header_indexes = []
+    for index, line in enumerate(lines):
+        header_indexes.append(latest_indexes.get(line.header) if line.header else None)
+        latest_indexes[line.text] = index
+    return PassageText(page_number, headings, [line.text for line in lines], header_indexes)

@@ -3,9 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/shared/ui';
 
 import { parseQuotation, type QuotationLine } from '../domain/quotation';
-
-/** A row with more cells than this would squeeze its columns, so it is shown as running text. */
-const MAX_COLUMN_COUNT = 4;
+import { QuotedRow } from './QuotedRow';
 
 export function Quotation({ text }: { text: string }) {
   return (
@@ -28,19 +26,5 @@ function QuotedLine({ line }: { line: QuotationLine }) {
   if (line.type === 'text') {
     return <Text selectable>{line.text}</Text>;
   }
-  return (
-    <View className="flex-row gap-3 rounded-lg bg-muted px-3 py-2">
-      {(line.cells.length > MAX_COLUMN_COUNT ? [line.cells.join('  ·  ')] : line.cells).map(
-        (cell, index) => (
-          <Text
-            key={index}
-            selectable
-            className={index === 0 ? 'flex-[2] font-medium text-[15px]' : 'flex-[3] text-[15px]'}
-          >
-            {cell}
-          </Text>
-        ),
-      )}
-    </View>
-  );
+  return <QuotedRow cells={line.cells} />;
 }

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { parseNumber } from '@/shared/domain/numbers';
 import { ChipGroup, SIGNED_NUMBER_KEYBOARD, Text, TextField } from '@/shared/ui';
 
-import { getValueError } from '../domain/commands';
+import { parseCommandInput } from '../domain/commandInput';
 import type { CommandablePoint } from '../domain/liveRows';
 import { listStates } from '../domain/readings';
 import type { PointCommands } from '../hooks/usePointCommands';
@@ -25,8 +24,7 @@ interface CommandSheetProps {
 export function CommandSheet({ commands, point, onClose }: CommandSheetProps) {
   const [text, setText] = useState('');
   const states = listStates(point).map(({ value, label }) => ({ value: String(value), label }));
-  const value = parseNumber(text) ?? NaN;
-  const valueError = getValueError(value, point);
+  const { value, valueError } = parseCommandInput(text, point);
   // The confirmation names the number exactly as it will be written, never rounded.
   const valueText =
     states.find(state => state.value === text)?.label ?? `${value} ${point.units ?? ''}`.trim();

@@ -28,7 +28,7 @@ export function normalizeUnits(units: string): string {
 }
 
 /** Reads "1", "±0,5" or "10%". On a point measured in percent, "3%" means 3 percentage points. */
-export function parseTolerance(text: string, units: string | null): Tolerance | null {
+function parseTolerance(text: string, units: string | null): Tolerance | null {
   const [, numberText, percentSign] = /^\s*±?\s*([\d.,]+)\s*(%?)\s*$/.exec(text) ?? [];
   const amount = parseNumber(numberText);
   return amount === null

@@ -82,3 +82,10 @@ test('dashboard states', async ({ openDevice }) => {
   await pressButton(page, 'Settings');
   await takeScreenshot(page, 'settings');
 });
+
+test('dashboard of a small project', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('long-names')).lead);
+  await openProject(page);
+  await page.getByText(/^\d+ Submitted$/).scrollIntoViewIfNeeded();
+  await takeScreenshot(page, 'dashboard-small');
+});

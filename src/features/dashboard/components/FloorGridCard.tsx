@@ -22,7 +22,7 @@ import {
   type BadgeProps,
 } from '@/shared/ui';
 
-import { buildFloorRows, getColumnCount } from '../domain/floorGrid';
+import { layOutFloorGrid } from '../domain/floorGrid';
 
 export type GridMode = 'install' | 'points';
 
@@ -61,7 +61,6 @@ const MODE_OPTIONS = [
 ] as const;
 
 const FLOOR_LABEL_WIDTH = 36;
-const MIN_CELL_WIDTH = 48;
 const ROW_HEIGHT = 58;
 const MAX_VISIBLE_ROW_COUNT = 7.5;
 
@@ -69,10 +68,11 @@ interface CellProps {
   controller: ControllerProgress;
   mode: GridMode;
   width: number;
+  hasName: boolean;
   onOpen: (controllerId: string, mode: GridMode) => void;
 }
 
-const Cell = memo(function Cell({ controller, mode, width, onOpen }: CellProps) {
+const Cell = memo(function Cell({ controller, mode, width, hasName, onOpen }: CellProps) {
   const { label, tone = 'neutral', icon } = MODES[mode].getBadge(controller);
   return (
     <Pressable
@@ -84,11 +84,21 @@ const Cell = memo(function Cell({ controller, mode, width, onOpen }: CellProps) 
     >
       <View
         className={mergeClasses(
-          'flex-1 items-center justify-center rounded-lg',
+          'flex-1 flex-row items-center gap-2 rounded-lg',
+          hasName ? 'px-3' : 'justify-center',
           TONES[tone].surfaceClass,
         )}
       >
         {icon && <Icon icon={icon} color={TONES[tone].color} size={16} />}
+        {hasName && (
+          <Text
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+            className="min-w-0 flex-1 font-semibold text-sm"
+          >
+            {controller.name}
+          </Text>
+        )}
       </View>
     </Pressable>
   );
@@ -103,10 +113,10 @@ interface FloorGridCardProps extends Pick<CellProps, 'onOpen'> {
 export function FloorGridCard({ controllers, isFilling, onOpen }: FloorGridCardProps) {
   const [mode, setMode] = useState<GridMode>('install');
   const [gridWidth, setGridWidth] = useState(0);
-  const cellAreaWidth = gridWidth - FLOOR_LABEL_WIDTH;
-  const maxColumnCount = Math.max(1, Math.floor(cellAreaWidth / MIN_CELL_WIDTH));
-  const columnCount = getColumnCount(controllers, maxColumnCount);
-  const rows = useMemo(() => buildFloorRows(controllers, columnCount), [controllers, columnCount]);
+  const { rows, cellWidth, hasNames } = useMemo(
+    () => layOutFloorGrid(controllers, gridWidth - FLOOR_LABEL_WIDTH),
+    [controllers, gridWidth],
+  );
   const { legend, getBadge } = MODES[mode];
 
   return (
@@ -148,7 +158,8 @@ export function FloorGridCard({ controllers, isFilling, onOpen }: FloorGridCardP
                       key={index}
                       controller={controller}
                       mode={mode}
-                      width={cellAreaWidth / columnCount}
+                      width={cellWidth}
+                      hasName={hasNames}
                       onOpen={onOpen}
                     />
                   ))}

@@ -8,6 +8,32 @@ export interface GridRow<Item> {
   items: Item[];
 }
 
+export interface FloorGrid<Item> {
+  rows: GridRow<Item>[];
+  cellWidth: number;
+  /** True if the cells are wide enough to show names. */
+  hasNames: boolean;
+}
+
+const MIN_CELL_WIDTH = 48;
+const MIN_NAMED_CELL_WIDTH = 120;
+const MAX_NAMED_ROW_COUNT = 6;
+
+/** Uses cells with names if they need few rows, or no more than small cells would. */
+export function layOutFloorGrid<Item extends { floor: string | null }>(
+  items: Item[],
+  width: number,
+): FloorGrid<Item> {
+  function layOutCells(minCellWidth: number) {
+    const columnCount = getColumnCount(items, Math.max(1, Math.floor(width / minCellWidth)));
+    return { rows: buildFloorRows(items, columnCount), cellWidth: width / columnCount };
+  }
+  const compactGrid = layOutCells(MIN_CELL_WIDTH);
+  const namedGrid = layOutCells(MIN_NAMED_CELL_WIDTH);
+  const hasNames = namedGrid.rows.length <= Math.max(MAX_NAMED_ROW_COUNT, compactGrid.rows.length);
+  return { ...(hasNames ? namedGrid : compactGrid), hasNames };
+}
+
 /** The columns that split the largest floor into even rows, so that no row holds a short remainder. */
 export function getColumnCount(items: { floor: string | null }[], maxColumnCount: number): number {
   const floorSizes = [...groupBy(items, item => item.floor).values()].map(group => group.length);

@@ -1,4 +1,4 @@
-import { buildFloorRows, getColumnCount } from '../domain/floorGrid';
+import { buildFloorRows, getColumnCount, layOutFloorGrid } from '../domain/floorGrid';
 
 function listFloorLabels(floors, columnCount) {
   return buildFloorRows(
@@ -14,6 +14,21 @@ it('puts the top floor first and controllers without a floor last', () => {
 it('labels only the first row of a floor that wraps', () => {
   expect(listFloorLabels(['L1', 'L1', 'L1'], 2)).toEqual(['L1', null]);
 });
+
+it.each([
+  { floorCount: 1, floorSize: 20, expected: true },
+  { floorCount: 30, floorSize: 2, expected: true },
+  { floorCount: 6, floorSize: 14, expected: false },
+])(
+  'has names = $expected for $floorCount floors of $floorSize controllers',
+  ({ floorCount, floorSize, expected }) => {
+    const items = Array.from({ length: floorCount * floorSize }, (_, index) => ({
+      floor: `L${index % floorCount}`,
+    }));
+
+    expect(layOutFloorGrid(items, 672).hasNames).toBe(expected);
+  },
+);
 
 it.each([
   { floorSize: 14, maxColumnCount: 12, expected: 7 },

@@ -48,7 +48,7 @@ test('sync conflict notice', async ({ openDevice }) => {
   await setOffline(leadPage, false);
   await waitUntilSynced(leadPage);
   await setOffline(page, false);
-  await expect(getText(page, 'Dana Whitfield recorded Fail first')).toBeVisible();
+  await expect(getText(page, 'Dana Whitfield recorded Fail')).toBeVisible();
   await waitUntilSynced(page);
   await takeScreenshot(page, 'sync-conflict');
 });

@@ -73,7 +73,7 @@ test('sync: a conflict leaves a notice that survives a restart', async ({ openDe
   await waitUntilSynced(page);
   await page.reload();
 
-  await expect(getText(page, 'Dana Whitfield recorded Fail first')).toBeVisible();
+  await expect(getText(page, 'Dana Whitfield recorded Fail')).toBeVisible();
   await pressButton(page, 'Open');
   await expect(page.getByRole('heading', { name: 'Outside air temp' })).toBeVisible();
 });

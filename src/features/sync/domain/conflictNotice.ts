@@ -25,7 +25,7 @@ export function describeConflict({ summary, serverStatus, changedByName }: Confl
 } {
   const statusLabel = STATUS_LABELS[serverStatus] ?? 'another status';
   return {
-    title: `${changedByName ?? 'Someone else'} recorded ${statusLabel} first`,
-    body: `Your change, “${summary}”, did not replace it.`,
+    title: `${changedByName ?? 'Someone else'} recorded ${statusLabel}`,
+    body: `That synced first, so your change, “${summary}”, did not replace it.`,
   };
 }

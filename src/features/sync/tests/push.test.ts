@@ -155,7 +155,7 @@ it('stores a notice that names who recorded what in a conflict', async () => {
   await syncConflict({ serverStatus: 'fail', changedById: 'other' });
 
   expect(await listUnreadNotices(device.database.reader)).toMatchObject([
-    { title: 'Dana recorded Fail first' },
+    { title: 'Dana recorded Fail' },
   ]);
 });
 

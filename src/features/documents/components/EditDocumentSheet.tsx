@@ -88,7 +88,7 @@ export function EditDocumentSheet({
         label="Title"
         hint="Include the maker and model, so that the assistant knows which product it covers."
       />
-      {document.indexFailure === 'interrupted' && (
+      {(document.indexState === 'indexed' || document.indexFailure === 'interrupted') && (
         <Button
           label="Index again"
           icon={RotateCw}

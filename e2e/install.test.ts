@@ -189,6 +189,16 @@ test('a lead is told beforehand that a controller with answers cannot be deleted
   await expect(page.getByRole('button', { name: 'Yes, delete it' })).toBeHidden();
 });
 
+test('search narrows the points that a lead edits', async ({ openDevice }) => {
+  const page = await openDevice((await seedScenario('installs')).lead);
+  await openControllers(page);
+  await chooseManageAction(page, 'Edit points');
+
+  await getField(page, 'Search points').fill('water valve');
+
+  await expect(page.getByRole('button', { name: /^Edit / })).toHaveText([/CHW-V/, /HW-V/]);
+});
+
 test('a lead deletes a point', async ({ openDevice }) => {
   const page = await openDevice((await seedScenario('installs')).lead);
   await openControllers(page);

@@ -238,3 +238,40 @@ test('point-evidence: a controller that stops answering is not shown as live', a
 
   await expect(getText(page, 'Not answering')).toBeVisible({ timeout: 40_000 });
 });
+
+test('point-evidence: search narrows the point list', async ({ openDevice }) => {
+  const page = await openCheckout(openDevice);
+
+  await getField(page, 'Search points').fill('water valve');
+
+  await expect(page.getByRole('button', { name: /, Unchecked$/ })).toHaveText([/CHW-V/, /HW-V/]);
+});
+
+test('point-evidence: a search with no match offers all points', async ({ openDevice }) => {
+  const page = await openCheckout(openDevice);
+  await getField(page, 'Search points').fill('boiler');
+  await expect(getText(page, 'No matching points')).toBeVisible();
+
+  await pressButton(page, 'Show all points');
+
+  await expect(page.getByRole('button', { name: /^OA-T, / })).toBeVisible();
+});
+
+test('point-evidence: a verdict moves to the next search match', async ({ openDevice }) => {
+  const page = await openCheckout(openDevice);
+  await getField(page, 'Search points').fill('AI:4');
+
+  await recordVerdict(page, 'Pass');
+
+  await expect(page.getByRole('heading').last()).toHaveText('Supply air temp');
+});
+
+test('point-evidence: a verdict on the last match clears the search', async ({ openDevice }) => {
+  const page = await openCheckout(openDevice);
+  await getField(page, 'Search points').fill('outside air temp');
+
+  await recordVerdict(page, 'Pass');
+
+  await expect(getField(page, 'Search points')).toHaveValue('');
+  await expect(page.getByRole('heading').last()).toHaveText('Mixed air temp');
+});

@@ -44,6 +44,9 @@ test('point checkout states', async ({ openDevice }) => {
 
   await showPointList(page);
   await takeScreenshot(page, 'point-list');
+  await getField(page, 'Search points').fill('chiller');
+  await takeScreenshot(page, 'point-list-no-match');
+  await pressButton(page, 'Show all points');
   await pressButton(page, 'Select');
   await pressButton(page, 'All unchecked');
   await takeScreenshot(page, 'point-list-select');

@@ -9,6 +9,7 @@ export { describeReadError } from './components/describeReadError';
 export { HeldCommandBanner } from './components/HeldCommandBanner';
 export { HeldCommandsCard } from './components/HeldCommandsCard';
 export { LinkBadge } from './components/LinkBadge';
+export { NoMatchingPoints } from './components/NoMatchingPoints';
 export { LinkStateMessage } from './components/LinkStateMessage';
 export { ReadingFlags } from './components/ReadingFlags';
 export type { CommandSlot } from './domain/commands';

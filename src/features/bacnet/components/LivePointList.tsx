@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ListX from 'lucide-react-native/icons/list-x';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -23,6 +22,7 @@ import type { LiveControllerModel } from '../hooks/useLiveControllerScreen';
 import { useNow } from '../hooks/useNow';
 import { CommandSheet } from './CommandSheet';
 import { COLUMN_CLASSES, LivePointRow } from './LivePointRow';
+import { NoMatchingPoints } from './NoMatchingPoints';
 
 /** A narrower list, as beside the device list on a small tablet, stacks each row instead. */
 const MIN_TABLE_WIDTH = 640;
@@ -138,20 +138,7 @@ export function LivePointList({ model }: { model: LiveControllerModel }) {
 
 function EmptyPointList({ model }: { model: LiveControllerModel }) {
   if (model.allRows.length > 0) {
-    return (
-      <StateMessage
-        icon={SearchX}
-        tone="neutral"
-        title="No matching points"
-        message="Search by name, description or object, such as AI:1."
-      >
-        <Button
-          label="Show all points"
-          variant="secondary"
-          onPress={() => model.setSearchText('')}
-        />
-      </StateMessage>
-    );
+    return <NoMatchingPoints onShowAll={() => model.setSearchText('')} />;
   }
   if (model.deviceObjects.isLoading) {
     return <LoadingState label="Reading the object list…" />;

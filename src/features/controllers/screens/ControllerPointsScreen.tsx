@@ -6,13 +6,24 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { ControllerBoundary, type ControllerPoints } from '@/features/points';
+import { NoMatchingPoints } from '@/features/bacnet';
+import { ControllerBoundary, matchesPointSearch, type ControllerPoints } from '@/features/points';
 import { ProjectScreen, useProject } from '@/features/projects';
 import type { Point } from '@/shared/database/schema/points';
 import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
 import { formatCount, joinDetails } from '@/shared/domain/text';
 import type { ProjectScreenProps } from '@/shared/navigation/routes';
-import { Badge, Button, Card, Icon, IconButton, StateMessage, Text, useIsWide } from '@/shared/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Icon,
+  IconButton,
+  SearchField,
+  StateMessage,
+  Text,
+  useIsWide,
+} from '@/shared/ui';
 
 import { PointSheet } from '../components/PointSheet';
 
@@ -30,8 +41,15 @@ export function ControllerPointsScreen({
 function PointsEditor({ controller, points, onBack }: ControllerPoints & { onBack: () => void }) {
   const isEditable = useProject().can('editConfiguration');
   const [sheet, setSheet] = useState<{ point: Point | null } | null>(null);
+  const [searchText, setSearchText] = useState('');
+  const shownPoints = points.filter(point => matchesPointSearch(point, searchText));
   const AddButton = useIsWide() ? Button : IconButton;
-  const openNewPoint = () => setSheet({ point: null });
+
+  function openNewPoint(): void {
+    // searchText could hide the new point.
+    setSearchText('');
+    setSheet({ point: null });
+  }
 
   return (
     <ProjectScreen
@@ -60,18 +78,27 @@ function PointsEditor({ controller, points, onBack }: ControllerPoints & { onBac
           )}
         </StateMessage>
       ) : (
-        <Card className="flex-1 overflow-hidden p-0">
-          <FlashList
-            data={points}
-            keyExtractor={point => point.id}
-            renderItem={({ item }) => (
-              <PointRow
-                point={item}
-                onPress={isEditable ? () => setSheet({ point: item }) : undefined}
+        <>
+          <SearchField label="Search points" value={searchText} onChange={setSearchText} />
+          <Card className="flex-1 overflow-hidden p-0">
+            {shownPoints.length === 0 ? (
+              <NoMatchingPoints onShowAll={() => setSearchText('')} />
+            ) : (
+              <FlashList
+                data={shownPoints}
+                keyboardShouldPersistTaps="handled"
+                maintainVisibleContentPosition={{ disabled: true }}
+                keyExtractor={point => point.id}
+                renderItem={({ item }) => (
+                  <PointRow
+                    point={item}
+                    onPress={isEditable ? () => setSheet({ point: item }) : undefined}
+                  />
+                )}
               />
             )}
-          />
-        </Card>
+          </Card>
+        </>
       )}
       {sheet && (
         <PointSheet controller={controller} point={sheet.point} onClose={() => setSheet(null)} />

@@ -3,15 +3,15 @@ import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { formatValue, useLiveReadings } from '@/features/bacnet';
+import { formatValue, NoMatchingPoints, useLiveReadings } from '@/features/bacnet';
 import type { Point } from '@/shared/database/schema/points';
 import { formatObjectIdentifier } from '@/shared/domain/objectTypes';
 import { formatCount } from '@/shared/domain/text';
 import { useHardwareBack } from '@/shared/navigation/useHardwareBack';
 import { useAction } from '@/shared/react/useAction';
-import { Button, Card, mergeClasses, Select, StateMessage } from '@/shared/ui';
+import { Button, Card, mergeClasses, SearchField, Select, StateMessage } from '@/shared/ui';
 
-import { POINT_FILTERS, type PointFilter } from '../domain/pointFilter';
+import { matchesPointSearch, POINT_FILTERS, type PointFilter } from '../domain/pointFilter';
 import { formatPointValue } from '../domain/verdict';
 import type { PointCheckout } from '../hooks/usePointCheckoutScreen';
 import { CheckoutProgress } from './CheckoutProgress';
@@ -32,7 +32,15 @@ interface PointListCardProps {
 
 export function PointListCard({ checkout, className, onChosen }: PointListCardProps) {
   const { points, point: currentPoint, filter, setFilter, link, send, canRecord } = checkout;
-  const shownPoints = useMemo(() => points.filter(POINT_FILTERS[filter].matches), [points, filter]);
+  const { searchText, setSearchText } = checkout;
+  const isSearching = searchText.trim() !== '';
+  const shownPoints = useMemo(
+    () =>
+      points
+        .filter(POINT_FILTERS[filter].matches)
+        .filter(point => matchesPointSearch(point, searchText)),
+    [points, filter, searchText],
+  );
   const readings = useLiveReadings(link.connection, points, POLL_INTERVAL_MS);
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const [isAskingReason, setIsAskingReason] = useState(false);
@@ -63,6 +71,11 @@ export function PointListCard({ checkout, className, onChosen }: PointListCardPr
     return value == null ? null : formatValue(value, point);
   }
 
+  function showAllPoints(): void {
+    setFilter('all');
+    setSearchText('');
+  }
+
   const togglePoint = useCallback(
     (id: string) =>
       setSelectedIds(
@@ -81,40 +94,53 @@ export function PointListCard({ checkout, className, onChosen }: PointListCardPr
   return (
     <Card className={mergeClasses('gap-1 px-2 pb-2 pt-4', className)}>
       <View className="gap-3 px-3 pb-1">
-        <CheckoutProgress points={points} labelLength="short" />
-        <View className="flex-row justify-between gap-2">
-          <Select
-            label="Filter points"
-            variant="filter"
-            options={FILTER_OPTIONS}
-            value={filter}
-            onChange={setFilter}
+        {!checkout.isKeyboardOpen && <CheckoutProgress points={points} labelLength="short" />}
+        <View className="flex-row flex-wrap gap-2">
+          <SearchField
+            label="Search points"
+            value={searchText}
+            onChange={setSearchText}
+            className="shrink grow basis-80"
           />
-          {canRecord && (
-            <Button
-              label={selectedIds ? 'Cancel' : 'Select'}
-              variant="plain"
-              className="-mr-4"
-              onPress={() => setSelectedIds(selectedIds ? null : [])}
+          <View className="grow flex-row justify-between gap-2">
+            <Select
+              label="Filter points"
+              variant="filter"
+              options={FILTER_OPTIONS}
+              value={filter}
+              onChange={setFilter}
             />
-          )}
+            {canRecord && (
+              <Button
+                label={selectedIds ? 'Cancel' : 'Select'}
+                variant="plain"
+                className="-mr-4"
+                onPress={() => setSelectedIds(selectedIds ? null : [])}
+              />
+            )}
+          </View>
         </View>
       </View>
       {shownPoints.length === 0 ? (
-        <StateMessage
-          icon={CircleCheckBig}
-          tone="neutral"
-          title="No matching points"
-          message="Choose another filter to see the rest."
-        >
-          <Button label="Show all points" variant="secondary" onPress={() => setFilter('all')} />
-        </StateMessage>
+        isSearching ? (
+          <NoMatchingPoints onShowAll={showAllPoints} />
+        ) : (
+          <StateMessage
+            icon={CircleCheckBig}
+            tone="neutral"
+            title="No matching points"
+            message="Choose another filter to see the rest."
+          >
+            <Button label="Show all points" variant="secondary" onPress={showAllPoints} />
+          </StateMessage>
+        )
       ) : (
         <FlashList
           ref={list}
           data={shownPoints}
           keyExtractor={point => point.id}
           keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
             <PointRow
               point={item}

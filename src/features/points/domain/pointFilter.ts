@@ -1,5 +1,6 @@
 import type { Point } from '@/shared/database/schema/points';
-import { isPhysicalPoint } from '@/shared/domain/objectTypes';
+import { formatObjectIdentifier, isPhysicalPoint } from '@/shared/domain/objectTypes';
+import { matchesSearch } from '@/shared/domain/text';
 
 export const POINT_FILTERS = {
   all: { label: 'All points', matches: () => true },
@@ -10,11 +11,16 @@ export const POINT_FILTERS = {
 
 export type PointFilter = keyof typeof POINT_FILTERS;
 
+export function matchesPointSearch(point: Point, searchText: string): boolean {
+  return matchesSearch(searchText, point.name, formatObjectIdentifier(point), point.description);
+}
+
 /** Returns the next point to check after currentId, wrapping around: a failed one when retesting, else an unchecked one. */
 export function findNextPoint(
   points: Point[],
   filter: PointFilter,
   currentId?: string,
+  searchText = '',
 ): Point | undefined {
   const currentIndex = points.findIndex(point => point.id === currentId);
   const candidates = [
@@ -23,6 +29,9 @@ export function findNextPoint(
   ];
   const status = filter === 'failed' ? 'fail' : 'unchecked';
   return candidates.find(
-    point => point.checkStatus === status && POINT_FILTERS[filter].matches(point),
+    point =>
+      point.checkStatus === status &&
+      POINT_FILTERS[filter].matches(point) &&
+      matchesPointSearch(point, searchText),
   );
 }

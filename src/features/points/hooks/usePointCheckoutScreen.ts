@@ -55,6 +55,7 @@ export function usePointCheckoutScreen(
   const commands = usePointCommands(controller, link.connection);
   const [state, send] = useMachine(checkoutMachine, { input: { pointId: firstPoint.id } });
   const [filter, setFilter] = useState<PointFilter>('all');
+  const [searchText, setSearchText] = useState('');
   const [recordedChecks, setRecordedChecks] = useState<RecordedCheck[]>([]);
   const lastChecks = recordedChecks.filter(check => !isCheckReplaced(check, points));
   const lastCheckText = lastChecks[0] && describeChecks(lastChecks[0], lastChecks.length);
@@ -68,9 +69,14 @@ export function usePointCheckoutScreen(
       void commands.release(check.previousPoint);
       setRecordedChecks([check]);
       undo.reset();
+      const nextMatch = findNextPoint(points, filter, check.previousPoint.id, searchText);
+      // A phone hides the list, so a search with no match left would stop checkout for no visible reason.
+      if (!nextMatch) {
+        setSearchText('');
+      }
       send({
         type: 'recorded',
-        nextPointId: findNextPoint(points, filter, check.previousPoint.id)?.id,
+        nextPointId: (nextMatch ?? findNextPoint(points, filter, check.previousPoint.id))?.id,
         raisedPunchItemId: action === 'create' ? punchItemId : null,
       });
     },
@@ -96,6 +102,8 @@ export function usePointCheckoutScreen(
     commands,
     filter,
     setFilter,
+    searchText,
+    setSearchText,
     recording,
     lastChecks,
     lastCheckText,

@@ -168,3 +168,12 @@ test('the comment button stays in view when the keyboard shortens the screen', a
     ratio: 1,
   });
 });
+
+test('punch: a title of one long word leaves the item number in view', async ({ openDevice }) => {
+  const page = await openPunchList(await openDevice((await seedScenario('small')).technician));
+  await startPunchItem(page, 'SUPPLY_FAN_'.repeat(10));
+
+  await submitPunchItem(page);
+
+  await expect(getPunchRows(page).getByText('#1', { exact: true })).toBeInViewport({ ratio: 1 });
+});

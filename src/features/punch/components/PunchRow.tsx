@@ -50,7 +50,7 @@ export function PunchRow({ item, onPress, isActive = false, isChecked }: PunchRo
       {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
       <View className="flex-1 gap-1">
         <View className="flex-row items-start gap-3">
-          <Text variant="strong" numberOfLines={2} className="flex-1 text-[15px] leading-5">
+          <Text variant="strong" numberOfLines={2} className="min-w-0 flex-1 text-[15px] leading-5">
             {item.title}
           </Text>
           <Text variant="mono" tone="muted">

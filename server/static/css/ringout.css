@@ -1823,8 +1823,8 @@ form[aria-busy] button {
   min-width: 0px;
 }
 
-.min-w-\[52rem\] {
-  min-width: 52rem;
+.min-w-\[45rem\] {
+  min-width: 45rem;
 }
 
 .max-w-2xl {
@@ -2235,6 +2235,14 @@ form[aria-busy] button {
   padding-bottom: 1.25rem;
 }
 
+.pl-0 {
+  padding-left: 0px;
+}
+
+.pr-2 {
+  padding-right: 0.5rem;
+}
+
 .pt-1 {
   padding-top: 0.25rem;
 }
@@ -2567,10 +2575,6 @@ form[aria-busy] button {
     width: 40%;
   }
 
-  .sm\:w-44 {
-    width: 11rem;
-  }
-
   .sm\:grid-cols-\[repeat\(auto-fill\2c minmax\(2\.125rem\2c 1fr\)\)\] {
     grid-template-columns: repeat(auto-fill,minmax(2.125rem,1fr));
   }
@@ -2698,6 +2702,10 @@ form[aria-busy] button {
 
   .xl\:col-span-2 {
     grid-column: span 2 / span 2;
+  }
+
+  .xl\:w-44 {
+    width: 11rem;
   }
 
   .xl\:w-80 {

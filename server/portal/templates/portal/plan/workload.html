@@ -9,15 +9,15 @@
     </div>
   </div>
   <div class="relative overflow-x-auto" tabindex="0">
-    <table class="data-table min-w-[52rem] table-fixed text-center [&_td]:px-1 [&_td]:py-1.5 [&_td:last-child]:pr-3">
+    <table class="data-table min-w-[45rem] table-fixed text-center [&_td]:px-1 [&_td]:py-1.5 [&_td:last-child]:pr-3">
       <thead>
         <tr>
-          <th scope="col" class="sticky left-0 w-32 bg-card text-left sm:w-44">Technician</th>
-          <th scope="col">Overdue</th>
+          <th scope="col" class="sticky left-0 w-32 bg-card text-left xl:w-44">Technician</th>
+          <th scope="col" class="px-0">Overdue</th>
           {% for start in week_starts %}
             <th scope="col" class="px-0 {% if start == current_week %}text-primary{% endif %}">{% if start == current_week %}This week{% else %}{{ start|date:"M j" }}{% endif %}</th>
           {% endfor %}
-          <th scope="col">No date</th>
+          <th scope="col" class="pl-0 pr-2">No date</th>
         </tr>
       </thead>
       <tbody>

@@ -140,13 +140,19 @@ function RunningTest({
           <Text tone="muted" className="text-center">
             {state.matches('checkingFailPosition')
               ? 'The output is back in the controller’s hands. Remove the actuator’s power or signal, then restore it.'
-              : `Controller reads ${formatLiveValue(point, stepReading, Date.now()) ?? '—'}`}
+              : describeLiveValue(formatLiveValue(point, stepReading, Date.now()))}
           </Text>
         </Panel>
       )}
       {steps.length > 0 && <StrokeStepList steps={steps} />}
     </Sheet>
   );
+}
+
+function describeLiveValue(liveValue: string | null): string {
+  return liveValue === null
+    ? 'No reading from the controller yet'
+    : `Controller reads ${liveValue}`;
 }
 
 /** Confirms the command, then leads through each position of the output. */

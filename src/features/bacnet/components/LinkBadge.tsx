@@ -7,9 +7,19 @@ import { Badge, useIsWide, type BadgeProps } from '@/shared/ui';
 
 import type { LinkStatus } from '../hooks/useControllerLink';
 
-const NOT_CONNECTED: BadgeProps = { label: 'Not connected', tone: 'neutral', icon: WifiOff };
-const BADGES: Record<LinkStatus, BadgeProps> = {
-  linked: { label: 'Controller live', tone: 'success', icon: Wifi },
+interface LinkBadgeContent extends BadgeProps {
+  /** Replaces label in a narrow window, where the subtitle and the sync badge share the row. */
+  shortLabel?: string;
+}
+
+const NOT_CONNECTED: LinkBadgeContent = {
+  label: 'Not connected',
+  shortLabel: 'No link',
+  tone: 'neutral',
+  icon: WifiOff,
+};
+const BADGES: Record<LinkStatus, LinkBadgeContent> = {
+  linked: { label: 'Controller live', shortLabel: 'Live', tone: 'success', icon: Wifi },
   searching: { label: 'Searching', tone: 'primary', icon: Radar },
   clash: { label: 'Instance clash', tone: 'destructive', icon: TriangleAlert },
   noWifi: NOT_CONNECTED,
@@ -17,8 +27,7 @@ const BADGES: Record<LinkStatus, BadgeProps> = {
   notFound: NOT_CONNECTED,
   failed: NOT_CONNECTED,
 };
-const SHORT_LINKED: BadgeProps = { ...BADGES.linked, label: 'Live' };
-const NOT_ANSWERING: BadgeProps = { label: 'Not answering', tone: 'warning', icon: WifiOff };
+const NOT_ANSWERING: LinkBadgeContent = { label: 'Not answering', tone: 'warning', icon: WifiOff };
 
 /** `isSilent` marks a linked controller that has stopped answering. */
 export function LinkBadge({
@@ -28,9 +37,7 @@ export function LinkBadge({
   status: LinkStatus;
   isSilent?: boolean;
 }) {
-  const linkedBadge = useIsWide() ? BADGES.linked : SHORT_LINKED;
-  if (status !== 'linked') {
-    return <Badge size="large" {...BADGES[status]} />;
-  }
-  return <Badge size="large" {...(isSilent ? NOT_ANSWERING : linkedBadge)} />;
+  const { shortLabel, ...badge } = status === 'linked' && isSilent ? NOT_ANSWERING : BADGES[status];
+  const label = useIsWide() ? badge.label : (shortLabel ?? badge.label);
+  return <Badge size="large" {...badge} label={label} />;
 }

@@ -28,7 +28,7 @@ function Fact({
     ? ['w-1/4 min-w-[140px]', 'w-1/2']
     : ['w-1/2', 'w-full'];
   return (
-    <View className={mergeClasses('pr-2', isLong ? doubleClass : narrowClass)}>
+    <View className={mergeClasses('pr-3', isLong ? doubleClass : narrowClass)}>
       <Text variant="overline">{label}</Text>
       <Text
         selectable

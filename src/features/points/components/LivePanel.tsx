@@ -129,9 +129,9 @@ function DesignValues({ checkout: { point, canEditTolerance, send }, evidence }:
   const valueClass = useIsWide() ? 'font-bold text-2xl' : 'font-bold text-lg';
   return (
     <>
-      <View className="flex-1 justify-center">
+      <View className="min-h-12 flex-1 justify-center">
         <Text variant="overline">Expected</Text>
-        <Text className={valueClass} numberOfLines={2}>
+        <Text className={valueClass} numberOfLines={4}>
           {formatExpectedValue(point) ?? '—'}
         </Text>
       </View>
@@ -179,7 +179,7 @@ export function LivePanel(props: LivePanelProps) {
   return (
     <Card className="gap-3 py-4">
       <LiveValue {...props} />
-      <View className="flex-row gap-3 border-t border-border pt-2">
+      <View className="flex-row items-start gap-3 border-t border-border pt-2">
         <DesignValues {...props} />
       </View>
     </Card>

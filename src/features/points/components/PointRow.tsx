@@ -63,9 +63,11 @@ export const PointRow = memo(function PointRow({
           </Text>
         )}
       </View>
-      <Text variant="mono" numberOfLines={1} className="max-w-32">
-        {valueText ?? '—'}
-      </Text>
+      {isSelected === undefined && (
+        <Text variant="mono" numberOfLines={2} className="min-w-0 max-w-32 text-right">
+          {valueText ?? '—'}
+        </Text>
+      )}
     </Pressable>
   );
 });

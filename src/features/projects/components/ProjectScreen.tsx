@@ -22,7 +22,7 @@ export function ProjectScreen({ status, className, children, ...headerProps }: P
         {...headerProps}
         status={
           <View className="shrink flex-row flex-wrap items-center justify-end gap-x-2">
-            {status}
+            {status && <View className="py-1">{status}</View>}
             <SyncBadge />
           </View>
         }

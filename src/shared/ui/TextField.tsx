@@ -118,14 +118,16 @@ export function FormTextField<Values extends FieldValues, Output>({
 }
 
 interface SearchFieldProps extends Pick<TextInputProps, 'onSubmitEditing' | 'className'> {
-  /** The placeholder and the screen reader's label. */
+  /** The screen reader's label, and the default placeholder. */
   label: string;
+  placeholder?: string;
   value: string;
   onChange: (value: string) => void;
 }
 
 export function SearchField({
   label,
+  placeholder = label,
   value,
   onChange,
   onSubmitEditing,
@@ -146,7 +148,7 @@ export function SearchField({
         aria-label={label}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={colorScheme}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={colors['muted-foreground']}
         value={value}
         onChangeText={onChange}

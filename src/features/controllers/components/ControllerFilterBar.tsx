@@ -40,6 +40,7 @@ export function ControllerFilterBar({ model }: { model: ControllersModel }) {
     <View className={hasTwoPanes ? 'flex-row gap-4' : 'gap-2'}>
       <SearchField
         label="Name, device instance or label"
+        placeholder="Name, instance or label"
         value={filters.searchText}
         onChange={searchText => changeFilters({ ...filters, searchText })}
         onSubmitEditing={model.openEnteredCode}

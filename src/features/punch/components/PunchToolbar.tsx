@@ -106,6 +106,7 @@ export function PunchToolbar(props: PunchToolbarProps) {
     <View className={hasRoomForFilters ? 'flex-row flex-wrap gap-2' : 'flex-row gap-2'}>
       <SearchField
         label="Search punch items"
+        placeholder="Search items"
         value={filter.searchText}
         onChange={searchText => onFilterChange({ ...filter, searchText })}
         className={hasRoomForFilters ? 'min-w-56 flex-[2]' : 'flex-1'}

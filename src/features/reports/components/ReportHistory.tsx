@@ -53,6 +53,7 @@ export function ReportHistory({ history, onCreate }: ReportHistoryProps) {
               <View className="flex-row flex-wrap gap-2">
                 <SearchField
                   label="Search reports"
+                  placeholder="Search"
                   value={history.searchText}
                   onChange={history.setSearchText}
                   className="grow-[3] basis-40"

@@ -3,6 +3,7 @@ import unicodedata
 from functools import lru_cache
 
 from reportlab.pdfbase.pdfmetrics import getFont, stringWidth
+from reportlab.pdfbase.ttfonts import TTFont
 
 from reports.pdf.styles import TextStyle
 
@@ -43,7 +44,9 @@ def _wrap_text(text: str, font_name: str, font_size: float, width: float) -> tup
 
 def _replace_missing_glyphs(text: str, font_name: str) -> str:
     """ReportLab would print nothing for a character that the font lacks."""
-    glyph_ids = getFont(font_name).face.charToGlyph
+    font = getFont(font_name)
+    assert isinstance(font, TTFont)
+    glyph_ids = font.face.charToGlyph
     return "".join(character if ord(character) in glyph_ids else "?" for character in text)
 
 

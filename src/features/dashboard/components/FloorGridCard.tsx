@@ -84,18 +84,13 @@ const Cell = memo(function Cell({ controller, mode, width, hasName, onOpen }: Ce
     >
       <View
         className={mergeClasses(
-          'flex-1 flex-row items-center gap-2 rounded-lg',
-          hasName ? 'px-3' : 'justify-center',
+          'flex-1 items-center justify-center gap-0.5 rounded-lg px-1',
           TONES[tone].surfaceClass,
         )}
       >
         {icon && <Icon icon={icon} color={TONES[tone].color} size={16} />}
         {hasName && (
-          <Text
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.2}
-            className="min-w-0 flex-1 font-semibold text-sm"
-          >
+          <Text numberOfLines={1} maxFontSizeMultiplier={1.2} className="font-medium text-xs">
             {controller.name}
           </Text>
         )}

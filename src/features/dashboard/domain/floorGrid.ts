@@ -16,10 +16,11 @@ export interface FloorGrid<Item> {
 }
 
 const MIN_CELL_WIDTH = 48;
-const MIN_NAMED_CELL_WIDTH = 120;
-const MAX_NAMED_ROW_COUNT = 6;
+const MIN_NAMED_CELL_WIDTH = 72;
+const MIN_WIDE_CELL_WIDTH = 120;
+const MAX_WIDE_ROW_COUNT = 6;
 
-/** Uses cells with names if they need few rows, or no more than small cells would. */
+/** Uses wide cells if they need few rows, or no more than small cells would. */
 export function layOutFloorGrid<Item extends { floor: string | null }>(
   items: Item[],
   width: number,
@@ -29,9 +30,10 @@ export function layOutFloorGrid<Item extends { floor: string | null }>(
     return { rows: buildFloorRows(items, columnCount), cellWidth: width / columnCount };
   }
   const compactGrid = layOutCells(MIN_CELL_WIDTH);
-  const namedGrid = layOutCells(MIN_NAMED_CELL_WIDTH);
-  const hasNames = namedGrid.rows.length <= Math.max(MAX_NAMED_ROW_COUNT, compactGrid.rows.length);
-  return { ...(hasNames ? namedGrid : compactGrid), hasNames };
+  const wideGrid = layOutCells(MIN_WIDE_CELL_WIDTH);
+  const isWide = wideGrid.rows.length <= Math.max(MAX_WIDE_ROW_COUNT, compactGrid.rows.length);
+  const grid = isWide ? wideGrid : compactGrid;
+  return { ...grid, hasNames: grid.cellWidth >= MIN_NAMED_CELL_WIDTH };
 }
 
 /** The columns that split the largest floor into even rows, so that no row holds a short remainder. */

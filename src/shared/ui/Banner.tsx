@@ -38,7 +38,7 @@ export function Banner({
     <View
       role="alert"
       className={mergeClasses(
-        'flex-row flex-wrap items-center justify-end gap-x-3 rounded-xl py-1.5 pl-4 pr-1.5',
+        'flex-row flex-wrap items-center justify-end gap-x-0.5 rounded-xl py-1.5 pl-4 pr-1.5',
         surfaceClass,
         className,
       )}
@@ -47,9 +47,8 @@ export function Banner({
         role={onPress && 'button'}
         onPress={onPress}
         className={mergeClasses(
-          'min-w-52 flex-1 flex-row items-center gap-3 py-1.5',
+          'min-w-52 flex-1 flex-row items-center gap-3 py-1.5 pr-2.5',
           onPress && 'min-h-12 active:opacity-70',
-          !children && 'pr-2.5',
         )}
       >
         <Icon icon={icon} color={color} />

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from itertools import islice
 
-from django.db.models import Window
+from django.db.models import Count, Window
 from django.db.models.functions import RowNumber
 from django.utils import timezone
 
@@ -16,10 +16,11 @@ PHOTO_UPLOAD_TIMEOUT = timedelta(hours=24)
 
 
 def dispatch_queued_reports() -> None:
-    """Take projects in turn, so that one project's backlog does not hold up the others."""
+    """Take projects in turn, smallest backlog first, so that large backlogs do not hold up the others."""
     index_in_project = Window(RowNumber(), partition_by="project_id", order_by="created_at")
+    backlog_size = Window(Count("id"), partition_by="project_id")
     queued_reports = Report.objects.filter(state=ReportState.QUEUED)
-    due_reports = filter_due_jobs(queued_reports).order_by(index_in_project, "created_at")
+    due_reports = filter_due_jobs(queued_reports).order_by(index_in_project, backlog_size, "created_at")
     unblocked_reports = (report for report in due_reports if not _must_wait_for_photos(report))
     for report in islice(unblocked_reports, MAX_DISPATCHES_PER_RUN):
         if report.is_waiting_for_photos:

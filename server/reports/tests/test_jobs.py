@@ -39,7 +39,17 @@ def test_backlog_does_not_delay_another_project(project, lead, send_task):
 
     dispatch_queued_reports()
 
-    assert send_task.call_args_list[1].kwargs["args"] == [str(other_report.id)]
+    assert send_task.call_args_list[0].kwargs["args"] == [str(other_report.id)]
+
+
+def test_many_older_backlogs_do_not_starve_a_small_one(project, lead, send_task):
+    for _ in range(MAX_DISPATCHES_PER_RUN):
+        ReportFactory.create_batch(2, project=create_test_project(lead))
+    report = ReportFactory(project=project)
+
+    dispatch_queued_reports()
+
+    assert send_task.call_args_list[0].kwargs["args"] == [str(report.id)]
 
 
 def test_report_of_a_killed_worker_is_dispatched_again(project, send_task):

@@ -10,7 +10,7 @@ import {
   waitUntilSynced,
 } from './support/fixtures';
 import { removeMember } from './support/members';
-import { openCheckoutOffline, recordVerdict } from './support/points';
+import { openCheckoutOffline, prepareVerdictConflict, recordVerdict } from './support/points';
 
 test('sync queue states', async ({ openDevice }) => {
   const { technician, projectId } = await seedScenario('small');
@@ -40,13 +40,7 @@ test('sync queue states', async ({ openDevice }) => {
 });
 
 test('sync conflict notice', async ({ openDevice }) => {
-  const { technician, lead } = await seedScenario('small');
-  const page = await openCheckoutOffline(openDevice, technician);
-  const leadPage = await openCheckoutOffline(openDevice, lead);
-  await recordVerdict(page, 'Pass');
-  await recordVerdict(leadPage, 'Fail');
-  await setOffline(leadPage, false);
-  await waitUntilSynced(leadPage);
+  const page = await prepareVerdictConflict(openDevice);
   await setOffline(page, false);
   await expect(getText(page, 'Dana Whitfield recorded Fail')).toBeVisible();
   await waitUntilSynced(page);

@@ -12,7 +12,7 @@ import {
   waitUntilSynced,
 } from './support/fixtures';
 import { addTechnician, removeMember } from './support/members';
-import { openCheckoutOffline, recordVerdict } from './support/points';
+import { openCheckoutOffline, prepareVerdictConflict, recordVerdict } from './support/points';
 
 const DAY_MS = 86_400_000;
 
@@ -61,13 +61,7 @@ test('sync: another user’s verdict appears without waiting for the 60 s timer'
 });
 
 test('sync: a conflict leaves a notice that survives a restart', async ({ openDevice }) => {
-  const { technician, lead } = await seedScenario('small');
-  const page = await openCheckoutOffline(openDevice, technician);
-  const leadPage = await openCheckoutOffline(openDevice, lead);
-  await recordVerdict(page, 'Pass');
-  await recordVerdict(leadPage, 'Fail');
-  await setOffline(leadPage, false);
-  await waitUntilSynced(leadPage);
+  const page = await prepareVerdictConflict(openDevice);
 
   await setOffline(page, false);
   await waitUntilSynced(page);

@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openProject, pressButton, setOffline } from './fixtures';
+import {
+  expect,
+  openProject,
+  pressButton,
+  seedScenario,
+  setOffline,
+  waitUntilSynced,
+} from './fixtures';
 
 /** Opens a controller's point checkout from the dashboard. */
 export async function openPointCheckout(page: Page, controllerName: string) {
@@ -26,6 +33,18 @@ export async function recordVerdict(page: Page, verdict: 'Pass' | 'Fail') {
     await pressButton(page, 'Close');
   }
   await expect(heading).not.toHaveText(pointTitle);
+}
+
+/** Returns a technician's offline page, whose Pass will lose to the lead's synced Fail. */
+export async function prepareVerdictConflict(openDevice) {
+  const { technician, lead } = await seedScenario('small');
+  const page = await openCheckoutOffline(openDevice, technician);
+  const leadPage = await openCheckoutOffline(openDevice, lead);
+  await recordVerdict(page, 'Pass');
+  await recordVerdict(leadPage, 'Fail');
+  await setOffline(leadPage, false);
+  await waitUntilSynced(leadPage);
+  return page;
 }
 
 export const READING_LABEL = 'What does your instrument read?';
